@@ -1,0 +1,41 @@
+"""Access policies. Every route declares one."""
+
+from dataclasses import dataclass, replace
+from enum import Enum, auto
+from typing import Self
+
+from deskbell.models.memberships import Role
+
+
+class AccessLevel(Enum):
+    PUBLIC = auto()
+    PRE_PIN = auto()
+    USER = auto()
+    MEMBER = auto()
+
+
+@dataclass(frozen=True)
+class AccessPolicy:
+    level: AccessLevel
+    roles: frozenset[Role] = frozenset()
+    is_allowed_when_read_only: bool = False
+
+    def allow_when_read_only(self) -> Self:
+        """Return this policy for a staff write that works with an expired subscription."""
+        return replace(self, is_allowed_when_read_only=True)
+
+
+def allow_roles(*roles: Role) -> AccessPolicy:
+    return AccessPolicy(AccessLevel.MEMBER, frozenset(roles))
+
+
+PUBLIC = AccessPolicy(AccessLevel.PUBLIC)
+# A token from a verified code, before or after its PIN.
+PRE_PIN = AccessPolicy(AccessLevel.PRE_PIN)
+# An active token, with or without a membership.
+ANY_USER = AccessPolicy(AccessLevel.USER)
+ANY_MEMBER = allow_roles(*Role)
+ANY_STAFF = allow_roles(Role.ADMIN, Role.DESK, Role.TUTOR)
+ADMIN_OR_DESK = allow_roles(Role.ADMIN, Role.DESK)
+ADMIN = allow_roles(Role.ADMIN)
+GUARDIAN = allow_roles(Role.GUARDIAN)

@@ -1,0 +1,75 @@
+"""The application factory."""
+
+from pathlib import Path
+from typing import Literal
+
+from flask_openapi import OpenAPI
+from sqlalchemy import make_url
+
+from deskbell.api.error_handlers import register_error_handlers, render_validation_error
+from deskbell.api.schemas import ErrorSchema
+from deskbell.auth.authorization import authorize_request
+from deskbell.auth.sockets import register_socket_handlers
+from deskbell.billing.read_only import enforce_read_only_mode
+from deskbell.celery_app import create_celery_app
+from deskbell.discovery import import_modules
+from deskbell.extensions import db, limiter, migrate, socketio
+from deskbell.gateways.registry import Gateways
+from deskbell.settings import Settings
+
+MAX_REQUEST_BYTES = 11 * 1024 * 1024
+MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
+
+
+def create_app(
+    settings: Settings, gateways: Gateways, async_mode: Literal["threading", "gevent"] = "threading"
+) -> OpenAPI:
+    app = OpenAPI(
+        "deskbell",
+        info={"title": "Deskbell API", "version": "1.0.0"},
+        security_schemes={"bearer": {"type": "http", "scheme": "bearer"}},
+        validation_error_model=ErrorSchema,
+        validation_error_callback=render_validation_error,
+        doc_ui=False,
+        static_folder=None,
+    )
+    app.openapi_version = "3.1.0"
+    app.config.update(
+        MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
+        RATELIMIT_ENABLED=settings.address_rate_limits_enabled,
+        RATELIMIT_STORAGE_URI=settings.redis_url or "memory://",
+        RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
+        SQLALCHEMY_DATABASE_URI=make_url(settings.database_url).set(
+            drivername="postgresql+psycopg"
+        ),
+        SQLALCHEMY_ENGINE_OPTIONS={
+            "pool_pre_ping": True,
+            "pool_size": 10,
+            "hide_parameters": True,
+            "connect_args": {"options": "-c timezone=UTC"},
+        },
+    )
+    app.extensions["settings"] = settings
+    app.extensions["gateways"] = gateways
+
+    import_modules("deskbell.models")
+    db.init_app(app)
+    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    limiter.init_app(app)
+    # Sockets authenticate with a token and not a cookie, so their origin grants nothing.
+    socketio.init_app(
+        app,
+        async_mode=async_mode,
+        message_queue=settings.redis_url,
+        transports=["websocket"],
+        cors_allowed_origins="*",
+    )
+    register_socket_handlers()
+    app.extensions["celery"] = create_celery_app(app, settings)
+
+    register_error_handlers(app)
+    app.before_request(authorize_request)
+    app.before_request(enforce_read_only_mode)
+    for module in import_modules("deskbell", "routes"):
+        app.register_api(module.router.blueprint)
+    return app

@@ -1,0 +1,120 @@
+"""Creation, lookup and termination of auth sessions."""
+
+from datetime import timedelta
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy.orm import joinedload
+
+from deskbell.api.schemas import ResponseSchema
+from deskbell.auth.tokens import decode_token
+from deskbell.clock import get_current_time
+from deskbell.errors import LockedError, UnauthorizedError
+from deskbell.extensions import db, socketio
+from deskbell.models.auth_sessions import (
+    AuthSession,
+    AuthSessionState,
+    AuthSessionTermination,
+    SocketConnection,
+    TerminationReason,
+)
+from deskbell.models.memberships import Guardian, Membership, StaffMember
+from deskbell.models.users import User
+from deskbell.realtime.events import SocketEvent
+from deskbell.transaction import run_after_commit
+
+PIN_STEP_TTL = timedelta(minutes=10)
+IDLE_TTL = timedelta(days=90)
+
+# Built once, because every request runs it.
+AUTH_SESSION_QUERY = (
+    select(AuthSession)
+    .where(AuthSession.id == bindparam("auth_session_id"))
+    .options(
+        joinedload(AuthSession.user, innerjoin=True),
+        joinedload(AuthSession.guardian).joinedload(Guardian.center),
+        joinedload(AuthSession.staff_member).joinedload(StaffMember.center),
+    )
+)
+
+
+class AuthSessionEndedSchema(ResponseSchema):
+    reason: TerminationReason
+
+
+AUTH_SESSION_ENDED = SocketEvent("auth:ended", AuthSessionEndedSchema)
+
+
+def create_auth_session(
+    user: User, membership: Membership | None, state: AuthSessionState
+) -> AuthSession:
+    auth_session = AuthSession(user=user, membership=membership, state=state)
+    db.session.add(auth_session)
+    db.session.flush()
+    return auth_session
+
+
+def load_auth_session(token: str) -> AuthSession:
+    """Return the auth session of token. Raises UnauthorizedError or LockedError."""
+    auth_session_id = decode_token(token)
+    auth_session = db.session.scalar(AUTH_SESSION_QUERY, {"auth_session_id": auth_session_id})
+    if auth_session is None or is_auth_session_expired(auth_session):
+        termination = db.session.get(AuthSessionTermination, auth_session_id)
+        reason = termination.reason.value if termination else "expired"
+        raise UnauthorizedError("unauthenticated", "auth session has ended", {"reason": reason})
+    if auth_session.state is AuthSessionState.LOCKED:
+        raise LockedError("pin_locked", "auth session is locked; verify a new code")
+    return auth_session
+
+
+def is_auth_session_expired(auth_session: AuthSession) -> bool:
+    if auth_session.state is AuthSessionState.PIN_REQUIRED:
+        return get_current_time() >= auth_session.created_at + PIN_STEP_TTL
+    return get_current_time() >= auth_session.last_used_at + IDLE_TTL
+
+
+def match_membership(membership: Membership) -> ColumnElement[bool]:
+    if isinstance(membership, Guardian):
+        return AuthSession.guardian_id == membership.id
+    return AuthSession.staff_member_id == membership.id
+
+
+def end_membership_auth_sessions(membership: Membership, reason: TerminationReason) -> None:
+    end_auth_sessions(match_membership(membership), reason)
+
+
+def end_auth_sessions(condition: ColumnElement[bool], reason: TerminationReason) -> None:
+    """Delete the auth sessions that match condition, and disconnect their sockets."""
+    auth_session_ids = lock_auth_sessions(condition)
+    socket_ids = list_socket_ids(auth_session_ids)
+    AUTH_SESSION_ENDED.emit(AuthSessionEndedSchema(reason=reason), socket_ids)
+    disconnect_sockets(socket_ids)
+    db.session.execute(delete(AuthSession).where(AuthSession.id.in_(auth_session_ids)))
+    db.session.add_all(
+        AuthSessionTermination(id=auth_session_id, reason=reason)
+        for auth_session_id in auth_session_ids
+    )
+
+
+def reset_sockets(condition: ColumnElement[bool]) -> None:
+    """Disconnect the sockets of matching auth sessions. Apps reconnect into their current rooms."""
+    disconnect_sockets(list_socket_ids(lock_auth_sessions(condition)))
+
+
+def lock_auth_sessions(condition: ColumnElement[bool]) -> list[UUID]:
+    # The lock makes a concurrently connecting socket either visible here or refused.
+    statement = select(AuthSession.id).where(condition).order_by(AuthSession.id).with_for_update()
+    return list(db.session.scalars(statement))
+
+
+def list_socket_ids(auth_session_ids: list[UUID]) -> list[str]:
+    statement = select(SocketConnection.socket_id).where(
+        SocketConnection.auth_session_id.in_(auth_session_ids)
+    )
+    return list(db.session.scalars(statement))
+
+
+def disconnect_sockets(socket_ids: list[str]) -> None:
+    for socket_id in socket_ids:
+        run_after_commit(partial(socketio.server.disconnect, socket_id))

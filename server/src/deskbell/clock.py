@@ -1,0 +1,23 @@
+"""The current instant, and conversions to a center's time zone."""
+
+from datetime import UTC, date, datetime, time
+from zoneinfo import ZoneInfo
+
+
+def get_current_time() -> datetime:
+    return datetime.now(UTC)
+
+
+def get_local_date(timezone: str, instant: datetime | None = None) -> date:
+    """Return the date in timezone at instant, which defaults to now."""
+    return (instant or get_current_time()).astimezone(ZoneInfo(timezone)).date()
+
+
+def build_instant(timezone: str, local_date: date, local_time: time = time.min) -> datetime:
+    """Return the UTC instant at which clocks in timezone show local_date and local_time."""
+    return datetime.combine(local_date, local_time, ZoneInfo(timezone)).astimezone(UTC)
+
+
+def get_weekday(local_date: date) -> int:
+    """Return the weekday of local_date, where 0 is Sunday."""
+    return local_date.isoweekday() % 7

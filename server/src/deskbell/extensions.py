@@ -1,0 +1,14 @@
+"""Flask extension instances, bound to the application in create_app."""
+
+from flask_limiter import Limiter
+from flask_limiter.util import get_remote_address
+from flask_migrate import Migrate
+from flask_socketio import SocketIO
+from flask_sqlalchemy import SQLAlchemy
+
+from deskbell.models.base import Base
+
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+limiter = Limiter(get_remote_address)
+migrate = Migrate()
+socketio = SocketIO()

@@ -1,0 +1,10 @@
+"""The Alembic environment. Flask-Migrate runs it inside an application context."""
+
+from alembic import context
+
+from deskbell.extensions import db
+
+with db.engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=db.metadata)
+    with context.begin_transaction():
+        context.run_migrations()

@@ -1,0 +1,554 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "auth_session_terminations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "signed_out",
+                "signed_out_remotely",
+                "invite_revoked",
+                "phone_changed",
+                "staff_deactivated",
+                "pin_changed",
+                "account_deleted",
+                name="terminationreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_session_terminations")),
+    )
+    op.create_table(
+        "centers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("country_code", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("sms_enabled", sa.Boolean(), nullable=False),
+        sa.Column(
+            "subscription_status",
+            sa.Enum(
+                "trialing",
+                "active",
+                "past_due",
+                "canceled",
+                name="subscriptionstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("trial_ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("subscription_ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_centers")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("confirmed_contact_email", sa.Text(), nullable=True),
+        sa.Column("pin_hash", sa.Text(), nullable=True),
+        sa.Column("failed_pin_attempt_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "locale",
+            sa.Enum("en", "es", name="locale", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("num_nonnulls(phone, email) = 1", name=op.f("ck_users_one_identifier")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+    )
+    op.create_table(
+        "closures",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_on", sa.Date(), nullable=False),
+        sa.Column("ends_on", sa.Date(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("starts_on <= ends_on", name=op.f("ck_closures_date_order")),
+        sa.ForeignKeyConstraint(
+            ["center_id"], ["centers.id"], name=op.f("fk_closures_center_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_closures")),
+    )
+    op.create_index(op.f("ix_closures_center_id"), "closures", ["center_id"], unique=False)
+    op.create_table(
+        "guardians",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column(
+            "invite_status",
+            sa.Enum(
+                "pending", "accepted", "revoked", name="invitestatus", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column("invited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sms_opt_in", sa.Boolean(), nullable=False),
+        sa.Column("last_opened_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["center_id"], ["centers.id"], name=op.f("fk_guardians_center_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_guardians_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_guardians")),
+        sa.UniqueConstraint("center_id", "phone", name=op.f("uq_guardians_center_id_phone")),
+    )
+    op.create_index(op.f("ix_guardians_phone"), "guardians", ["phone"], unique=False)
+    op.create_index(op.f("ix_guardians_user_id"), "guardians", ["user_id"], unique=False)
+    op.create_table(
+        "notification_preferences",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "check_in",
+                "pickup",
+                "message",
+                "announcement",
+                "schedule",
+                name="notificationcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_notification_preferences_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification_preferences")),
+        sa.UniqueConstraint(
+            "user_id", "category", name=op.f("uq_notification_preferences_user_id_category")
+        ),
+    )
+    op.create_table(
+        "slots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("weekday", sa.Integer(), nullable=False),
+        sa.Column("start_time", sa.Time(), nullable=False),
+        sa.Column("end_time", sa.Time(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("capacity >= 1", name=op.f("ck_slots_positive_capacity")),
+        sa.CheckConstraint("start_time < end_time", name=op.f("ck_slots_time_order")),
+        sa.CheckConstraint("weekday BETWEEN 0 AND 6", name=op.f("ck_slots_weekday_range")),
+        sa.ForeignKeyConstraint(
+            ["center_id"], ["centers.id"], name=op.f("fk_slots_center_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_slots")),
+    )
+    op.create_index(op.f("ix_slots_center_id"), "slots", ["center_id"], unique=False)
+    op.create_table(
+        "sms_usage",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("sms_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["center_id"], ["centers.id"], name=op.f("fk_sms_usage_center_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sms_usage")),
+        sa.UniqueConstraint(
+            "center_id", "local_date", name=op.f("uq_sms_usage_center_id_local_date")
+        ),
+    )
+    op.create_table(
+        "staff_members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "admin", "desk", "tutor", "guardian", name="role", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("last_opened_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("role <> 'guardian'", name=op.f("ck_staff_members_staff_role")),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_staff_members_center_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_staff_members_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_members")),
+        sa.UniqueConstraint("center_id", "email", name=op.f("uq_staff_members_center_id_email")),
+    )
+    op.create_index(op.f("ix_staff_members_email"), "staff_members", ["email"], unique=False)
+    op.create_index(op.f("ix_staff_members_user_id"), "staff_members", ["user_id"], unique=False)
+    op.create_table(
+        "students",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("grade", sa.Text(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("may_leave_alone", sa.Boolean(), nullable=False),
+        sa.Column("pickup_restriction", sa.Text(), nullable=True),
+        sa.Column("health_note", sa.Text(), nullable=True),
+        sa.Column("staff_notes", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["center_id"], ["centers.id"], name=op.f("fk_students_center_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_students")),
+    )
+    op.create_index(op.f("ix_students_center_id"), "students", ["center_id"], unique=False)
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("guardian_id", sa.Uuid(), nullable=True),
+        sa.Column("staff_member_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pin_required",
+                "active",
+                "locked",
+                name="authsessionstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("device_name", sa.Text(), nullable=True),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(guardian_id, staff_member_id) <= 1",
+            name=op.f("ck_auth_sessions_one_membership"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["guardian_id"],
+            ["guardians.id"],
+            name=op.f("fk_auth_sessions_guardian_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_member_id"],
+            ["staff_members.id"],
+            name=op.f("fk_auth_sessions_staff_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_guardian_id"), "auth_sessions", ["guardian_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_staff_member_id"), "auth_sessions", ["staff_member_id"], unique=False
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "enrollments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("slot_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_on", sa.Date(), nullable=False),
+        sa.Column("ends_on", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("starts_on <= ends_on", name=op.f("ck_enrollments_date_order")),
+        sa.ForeignKeyConstraint(
+            ["slot_id"], ["slots.id"], name=op.f("fk_enrollments_slot_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"],
+            ["students.id"],
+            name=op.f("fk_enrollments_student_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_enrollments")),
+    )
+    op.create_index(op.f("ix_enrollments_slot_id"), "enrollments", ["slot_id"], unique=False)
+    op.create_index(op.f("ix_enrollments_student_id"), "enrollments", ["student_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "check_in",
+                "pickup",
+                "message",
+                "announcement",
+                "schedule",
+                name="notificationcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "target",
+            sa.Enum(
+                "student",
+                "thread",
+                "announcement",
+                "schedule",
+                "schedule_requests",
+                "team",
+                "time_off",
+                name="notificationtarget",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_notifications_center_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"],
+            ["students.id"],
+            name=op.f("fk_notifications_student_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_center_id"), "notifications", ["center_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_student_id"), "notifications", ["student_id"], unique=False
+    )
+    op.create_index(op.f("ix_notifications_user_id"), "notifications", ["user_id"], unique=False)
+    op.create_table(
+        "outbox_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("guardian_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "channel",
+            sa.Enum("email", "sms", name="outboxchannel", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("html_body", sa.Text(), nullable=True),
+        sa.Column("reply_to", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued", "sent", "failed", name="deliverystatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cache_tag", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_outbox_messages_center_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["guardian_id"],
+            ["guardians.id"],
+            name=op.f("fk_outbox_messages_guardian_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_center_id"), "outbox_messages", ["center_id"], unique=False
+    )
+    op.create_index(
+        "ix_outbox_messages_due",
+        "outbox_messages",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'queued'"),
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_guardian_id"), "outbox_messages", ["guardian_id"], unique=False
+    )
+    op.create_table(
+        "pickup_contacts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("relation", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["student_id"],
+            ["students.id"],
+            name=op.f("fk_pickup_contacts_student_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pickup_contacts")),
+    )
+    op.create_index(
+        op.f("ix_pickup_contacts_student_id"), "pickup_contacts", ["student_id"], unique=False
+    )
+    op.create_table(
+        "reported_absences",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["student_id"],
+            ["students.id"],
+            name=op.f("fk_reported_absences_student_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reported_absences")),
+        sa.UniqueConstraint(
+            "student_id", "date", name=op.f("uq_reported_absences_student_id_date")
+        ),
+    )
+    op.create_table(
+        "student_guardians",
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("guardian_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["guardian_id"],
+            ["guardians.id"],
+            name=op.f("fk_student_guardians_guardian_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"],
+            ["students.id"],
+            name=op.f("fk_student_guardians_student_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("student_id", "guardian_id", name=op.f("pk_student_guardians")),
+    )
+    op.create_index(
+        op.f("ix_student_guardians_guardian_id"), "student_guardians", ["guardian_id"], unique=False
+    )
+    op.create_table(
+        "socket_connections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_socket_connections_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_socket_connections")),
+        sa.UniqueConstraint("socket_id", name=op.f("uq_socket_connections_socket_id")),
+    )
+    op.create_index(
+        op.f("ix_socket_connections_auth_session_id"),
+        "socket_connections",
+        ["auth_session_id"],
+        unique=False,
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_socket_connections_auth_session_id"), table_name="socket_connections")
+    op.drop_table("socket_connections")
+    op.drop_index(op.f("ix_student_guardians_guardian_id"), table_name="student_guardians")
+    op.drop_table("student_guardians")
+    op.drop_table("reported_absences")
+    op.drop_index(op.f("ix_pickup_contacts_student_id"), table_name="pickup_contacts")
+    op.drop_table("pickup_contacts")
+    op.drop_index(op.f("ix_outbox_messages_guardian_id"), table_name="outbox_messages")
+    op.drop_index(
+        "ix_outbox_messages_due",
+        table_name="outbox_messages",
+        postgresql_where=sa.text("status = 'queued'"),
+    )
+    op.drop_index(op.f("ix_outbox_messages_center_id"), table_name="outbox_messages")
+    op.drop_table("outbox_messages")
+    op.drop_index(op.f("ix_notifications_user_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_student_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_center_id"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_enrollments_student_id"), table_name="enrollments")
+    op.drop_index(op.f("ix_enrollments_slot_id"), table_name="enrollments")
+    op.drop_table("enrollments")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_index(op.f("ix_auth_sessions_staff_member_id"), table_name="auth_sessions")
+    op.drop_index(op.f("ix_auth_sessions_guardian_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_students_center_id"), table_name="students")
+    op.drop_table("students")
+    op.drop_index(op.f("ix_staff_members_user_id"), table_name="staff_members")
+    op.drop_index(op.f("ix_staff_members_email"), table_name="staff_members")
+    op.drop_table("staff_members")
+    op.drop_table("sms_usage")
+    op.drop_index(op.f("ix_slots_center_id"), table_name="slots")
+    op.drop_table("slots")
+    op.drop_table("notification_preferences")
+    op.drop_index(op.f("ix_guardians_user_id"), table_name="guardians")
+    op.drop_index(op.f("ix_guardians_phone"), table_name="guardians")
+    op.drop_table("guardians")
+    op.drop_index(op.f("ix_closures_center_id"), table_name="closures")
+    op.drop_table("closures")
+    op.drop_table("users")
+    op.drop_table("centers")
+    op.drop_table("auth_session_terminations")

@@ -1,0 +1,41 @@
+"""Server settings, read from environment variables of the same name in upper case."""
+
+from typing import Annotated
+
+from flask import current_app
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_SECRET_LENGTH = 32
+
+Secret = Annotated[SecretStr, Field(min_length=MIN_SECRET_LENGTH)]
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: str
+    redis_url: str | None
+    secret_key: Secret
+    public_url: str
+    support_email: str
+    trusted_proxy_count: int = 1
+    address_rate_limits_enabled: bool = True
+
+    sms_country_codes: frozenset[str] = frozenset({"US", "CA"})
+    sms_daily_limit_per_center: int = 2000
+    sms_callback_secret: Secret
+
+    inbound_mail_domain: str
+    inbound_mail_secret: Secret
+
+    app_id: str = "app.deskbell"
+    apple_team_id: str | None = None
+    android_certificate_fingerprints: tuple[str, ...] = ()
+    app_store_url: str | None = None
+    play_store_url: str | None = None
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.extensions["settings"]
+    return settings
