@@ -1,0 +1,33 @@
+@font-face {
+  font-family: NotoSans-Regular;
+  src: url('../../assets/fonts/NotoSans-Regular.ttf');
+}
+@font-face {
+  font-family: NotoSans-Medium;
+  src: url('../../assets/fonts/NotoSans-Medium.ttf');
+}
+@font-face {
+  font-family: NotoSans-SemiBold;
+  src: url('../../assets/fonts/NotoSans-SemiBold.ttf');
+}
+@font-face {
+  font-family: NotoSans-Bold;
+  src: url('../../assets/fonts/NotoSans-Bold.ttf');
+}
+
+html,
+body,
+#root {
+  display: flex;
+  flex-direction: column;
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+/* Fields draw their own focus border, as they do on a phone. */
+input,
+textarea {
+  min-width: 0;
+  outline: none;
+}

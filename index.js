@@ -1,0 +1,9 @@
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import { App } from './App';
+import { name as appName } from './app.json';
+import { createNativeServices } from './src/services/native-services';
+
+const services = createNativeServices();
+
+AppRegistry.registerComponent(appName, () => () => <App services={services} />);

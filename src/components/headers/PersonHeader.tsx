@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../../themes/ThemeProvider';
+import { Avatar } from '../images/Avatar';
+import { AppText } from '../text/AppText';
+import { Caption } from '../text/Caption';
+
+interface PersonHeaderProps {
+  name: string;
+  /** Defaults to name. */
+  title?: string;
+  subtitle?: string;
+  /** The size for the top of a screen. The default suits a card or a sheet. */
+  isLarge?: boolean;
+  trailing?: ReactNode;
+}
+
+export function PersonHeader({
+  name,
+  title = name,
+  subtitle,
+  isLarge,
+  trailing,
+}: PersonHeaderProps) {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`flex-row items-center gap-3`}>
+      <Avatar name={name} size={isLarge ? 64 : 52} />
+      <View style={tw`flex-1`}>
+        <AppText role="heading" variant={isLarge ? 'title' : 'heading'}>
+          {title}
+        </AppText>
+        {subtitle ? <Caption>{subtitle}</Caption> : null}
+      </View>
+      {trailing}
+    </View>
+  );
+}

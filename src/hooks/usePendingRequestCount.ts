@@ -1,0 +1,3 @@
+export function usePendingRequestCount(): number {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export function useUnreadAnnouncementCount(): number {
+  return 0;
+}

@@ -1,0 +1,6 @@
+import type { Role } from '../../redux/api/generated-api';
+import { Stack } from '../stack';
+
+export function renderKidsScreens(_role: Role) {
+  return <Stack.Group>{null}</Stack.Group>;
+}

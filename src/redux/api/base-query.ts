@@ -1,0 +1,78 @@
+import {
+  fetchBaseQuery,
+  type BaseQueryFn,
+  type FetchArgs,
+  type FetchBaseQueryError,
+} from '@reduxjs/toolkit/query/react';
+import { z } from 'zod';
+import { i18n } from '../../i18n/i18n';
+import type { Services } from '../../services/services';
+import { SERVER_UNREACHABLE, type ApiError } from '../../utils/api-errors';
+import { tokenRejected } from '../actions';
+import { selectToken, type AuthState } from '../slices/auth-slice';
+import { serverReachabilityChanged } from '../slices/connection-slice';
+
+const REQUEST_TIMEOUT_MS = 20_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
+const NO_CONTENT_STATUS = 204;
+const TOKEN_REJECTION_CODES = ['unauthenticated', 'pin_locked'];
+const UNREACHABLE_ERROR: ApiError = {
+  status: null,
+  code: SERVER_UNREACHABLE,
+  details: {},
+};
+
+const errorBodySchema = z.object({
+  code: z.string(),
+  details: z.record(z.string(), z.unknown()),
+});
+
+/** Anything but the API's own error body, such as a Wi-Fi login page, counts as no answer. */
+function convertFetchError(error: FetchBaseQueryError): ApiError {
+  const body = errorBodySchema.safeParse(error.data).data;
+  return body && typeof error.status === 'number'
+    ? { status: error.status, ...body }
+    : UNREACHABLE_ERROR;
+}
+
+export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (
+  request,
+  queryApi,
+) => {
+  const getToken = () =>
+    selectToken(queryApi.getState() as { auth: AuthState });
+  const token = getToken();
+  const sendRequest = fetchBaseQuery({
+    baseUrl: (queryApi.extra as Services).apiUrl,
+    timeout:
+      request.body instanceof FormData ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+    headers: {
+      'Accept-Language': i18n.language,
+      ...(token && { Authorization: `Bearer ${token}` }),
+    },
+  });
+
+  const {
+    data,
+    error: fetchError,
+    meta,
+  } = await sendRequest(request, queryApi, {});
+
+  const isBodyMissing =
+    data === null && meta?.response?.status !== NO_CONTENT_STATUS;
+  const error = isBodyMissing
+    ? UNREACHABLE_ERROR
+    : fetchError && convertFetchError(fetchError);
+  if (!queryApi.signal.aborted) {
+    queryApi.dispatch(serverReachabilityChanged(error !== UNREACHABLE_ERROR));
+  }
+  if (
+    error &&
+    TOKEN_REJECTION_CODES.includes(error.code) &&
+    token &&
+    token === getToken()
+  ) {
+    queryApi.dispatch(tokenRejected(error));
+  }
+  return error ? { error } : { data };
+};

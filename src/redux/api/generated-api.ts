@@ -1,0 +1,122 @@
+import { baseApi as api } from './base-api';
+export const addTagTypes = ['health', 'profile'] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: ['health'],
+      }),
+      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+        query: () => ({ url: `/profile` }),
+        providesTags: ['profile'],
+      }),
+      connectSocket: build.query<ConnectSocketApiResponse, ConnectSocketApiArg>(
+        {
+          query: () => ({ url: `/socket.io/` }),
+          providesTags: [],
+        },
+      ),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type GetHealthApiResponse = /** status 200 OK */ HealthSchema;
+export type GetHealthApiArg = void;
+export type GetProfileApiResponse = /** status 200 OK */ ProfileSchema;
+export type GetProfileApiArg = void;
+export type ConnectSocketApiResponse = unknown;
+export type ConnectSocketApiArg = void;
+export type HealthSchema = {
+  status: string;
+};
+export type ErrorSchema = {
+  code: string;
+  message: string;
+  details: {
+    [key: string]: unknown;
+  };
+};
+export type Locale = 'en' | 'es';
+export type UserSchema = {
+  id: string;
+  phone: string | null;
+  email: string | null;
+  locale: Locale;
+};
+export type Role = 'admin' | 'desk' | 'tutor' | 'guardian';
+export type SubscriptionStatus =
+  'trialing' | 'active' | 'past_due' | 'canceled';
+export type CenterSchema = {
+  id: string;
+  name: string;
+  timezone: string;
+  countryCode: string;
+  phone: string | null;
+  smsEnabled: boolean;
+  subscriptionStatus: SubscriptionStatus;
+  trialEndsAt: string;
+  createdAt: string;
+};
+export type MembershipSchema = {
+  id: string;
+  name: string;
+  role: Role;
+  center: CenterSchema;
+};
+export type ProfileSchema = {
+  user: UserSchema;
+  membership: MembershipSchema | null;
+  serverTime: string;
+};
+export type TerminationReason =
+  | 'signed_out'
+  | 'signed_out_remotely'
+  | 'invite_revoked'
+  | 'phone_changed'
+  | 'staff_deactivated'
+  | 'pin_changed'
+  | 'account_deleted';
+export type AuthSessionEndedSchema = {
+  reason: TerminationReason;
+};
+export type CacheInvalidationSchema = {
+  tags: string[];
+};
+export type NotificationCategory =
+  'check_in' | 'pickup' | 'message' | 'announcement' | 'schedule';
+export type NotificationTarget =
+  | 'student'
+  | 'thread'
+  | 'announcement'
+  | 'schedule'
+  | 'schedule_requests'
+  | 'team'
+  | 'time_off';
+export type NotificationSchema = {
+  id: string;
+  centerId: string;
+  studentId: string | null;
+  category: NotificationCategory;
+  title: string;
+  body: string;
+  target: NotificationTarget;
+  targetId: string | null;
+  createdAt: string;
+};
+export type SocketEvents = {
+  'auth:ended': AuthSessionEndedSchema;
+  'cache:invalidated': CacheInvalidationSchema;
+  'notification:new': NotificationSchema;
+};
+export const {
+  useGetHealthQuery,
+  useLazyGetHealthQuery,
+  useGetProfileQuery,
+  useLazyGetProfileQuery,
+  useConnectSocketQuery,
+  useLazyConnectSocketQuery,
+} = injectedRtkApi;

@@ -1,0 +1,5 @@
+import type { StartListening } from '../types';
+
+export function registerAttendanceListeners(
+  _startListening: StartListening,
+): void {}

@@ -1,0 +1,3 @@
+import type { StartListening } from '../types';
+
+export function registerDeskListeners(_startListening: StartListening): void {}

@@ -1,0 +1,5 @@
+import type { StartListening } from '../types';
+
+export function registerMessagingListeners(
+  _startListening: StartListening,
+): void {}

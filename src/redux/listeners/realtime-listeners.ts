@@ -1,0 +1,48 @@
+import { addTagTypes, api } from '../api/generated-api';
+import { refetchAllQueries, refetchProfile } from '../api/refetch';
+import { selectActiveToken } from '../slices/auth-slice';
+import { selectIsNetworkConnected } from '../slices/connection-slice';
+import { createSocketAction, getSocketActionType } from '../socket-events';
+import type { RootState, StartListening } from '../types';
+import { matchStateChange } from './state-changes';
+
+function selectSocketToken(state: RootState): string | null {
+  return selectIsNetworkConnected(state) ? selectActiveToken(state) : null;
+}
+
+export function registerRealtimeListeners(
+  startListening: StartListening,
+): void {
+  let disconnect: (() => void) | undefined;
+
+  startListening({
+    predicate: matchStateChange(selectSocketToken),
+    effect(_action, { dispatch, getState, extra: services }) {
+      disconnect?.();
+      disconnect = undefined;
+      const token = selectSocketToken(getState());
+      if (!token) {
+        return;
+      }
+      dispatch(refetchProfile());
+      disconnect = services.realtime.connect(token, {
+        onConnect: () => dispatch(refetchAllQueries()),
+        // The answer tells an outage from an ended auth session.
+        onDisconnect: () => dispatch(refetchProfile()),
+        onEvent: (name, payload) =>
+          dispatch({ type: getSocketActionType(name), payload }),
+      });
+    },
+  });
+
+  startListening({
+    actionCreator: createSocketAction('cache:invalidated'),
+    effect({ payload }, { dispatch }) {
+      dispatch(
+        api.util.invalidateTags(
+          addTagTypes.filter(tag => payload.tags.includes(tag)),
+        ),
+      );
+    },
+  });
+}

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const deskCacheSlice = createSlice({
+  name: 'deskCache',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const eventQueueSlice = createSlice({
+  name: 'eventQueue',
+  initialState: {},
+  reducers: {},
+});

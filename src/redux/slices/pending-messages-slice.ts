@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const pendingMessagesSlice = createSlice({
+  name: 'pendingMessages',
+  initialState: {},
+  reducers: {},
+});

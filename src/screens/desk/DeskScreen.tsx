@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { ListSkeleton } from '../../components/feedback/ListSkeleton';
+import { TabScreen } from '../shared/TabScreen';
+
+export function DeskScreen() {
+  const { t } = useTranslation();
+  return (
+    <TabScreen title={t('common.tabs.desk')}>
+      <ListSkeleton />
+    </TabScreen>
+  );
+}

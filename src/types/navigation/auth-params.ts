@@ -1,0 +1,3 @@
+export type AuthParams = {
+  Welcome: undefined;
+};

@@ -1,0 +1,5 @@
+export type CenterParams = {
+  CenterSettings: undefined;
+  Subscription: undefined;
+  AttendanceReport: undefined;
+};

@@ -1,0 +1,3 @@
+export type DeskParams = {
+  EventQueue: undefined;
+};

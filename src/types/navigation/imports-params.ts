@@ -1,0 +1,3 @@
+export type ImportsParams = {
+  Imports: undefined;
+};

@@ -1,0 +1,3 @@
+export type KidsParams = {
+  ChildDetail: { studentId: string };
+};

@@ -1,0 +1,3 @@
+export type MessagingParams = {
+  Thread: { guardianId: string };
+};

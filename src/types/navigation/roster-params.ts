@@ -1,0 +1,5 @@
+export type RosterParams = {
+  Students: undefined;
+  StudentDetail: { studentId: string };
+  AddStudent: { name?: string } | undefined;
+};

@@ -1,0 +1,3 @@
+export type StaffParams = {
+  StaffMembers: undefined;
+};

@@ -1,0 +1,3 @@
+export type TeamParams = {
+  TimeOff: undefined;
+};

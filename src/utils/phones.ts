@@ -1,0 +1,63 @@
+import {
+  AsYouType,
+  isSupportedCountry,
+  parseIncompletePhoneNumber,
+  parsePhoneNumberFromString,
+  type CountryCode,
+} from 'libphonenumber-js';
+
+const DEFAULT_COUNTRY_CODE = 'US';
+const NO_BREAK_SPACE = '\u00a0';
+const WORD_JOINER = '\u2060';
+
+export function resolveCountryCode(countryCode: string): CountryCode {
+  return isSupportedCountry(countryCode) ? countryCode : DEFAULT_COUNTRY_CODE;
+}
+
+/** Returns text as E.164, or null if it is invalid. countryCode applies to national formats. */
+export function parsePhone(text: string, countryCode: string): string | null {
+  const phone = parsePhoneNumberFromString(
+    text,
+    resolveCountryCode(countryCode),
+  );
+  return phone?.isValid() ? phone.number : null;
+}
+
+/** Formats an E.164 phone for a text field: nationally in countryCode, else internationally. */
+export function formatPhoneForInput(
+  e164Phone: string,
+  countryCode: string,
+): string {
+  const phone = parsePhoneNumberFromString(e164Phone);
+  if (!phone) {
+    return e164Phone;
+  }
+  return phone.country === countryCode
+    ? phone.formatNational()
+    : phone.formatInternational();
+}
+
+/** Formats an E.164 phone for display, so that it never wraps. */
+export function formatPhone(e164Phone: string, countryCode: string): string {
+  return formatPhoneForInput(e164Phone, countryCode)
+    .replaceAll(' ', NO_BREAK_SPACE)
+    .replaceAll('-', `-${WORD_JOINER}`);
+}
+
+/** Formats a phone field's text after an edit that changed it from previousText. */
+export function formatPhoneWhileTyping(
+  text: string,
+  previousText: string,
+  countryCode: string,
+): string {
+  const formatCharacters = (characters: string) =>
+    new AsYouType(resolveCountryCode(countryCode)).input(characters);
+  const characters = parseIncompletePhoneNumber(text);
+  const formattedText = formatCharacters(characters);
+  // Formatting would restore a deleted closing bracket, so that backspace deletes the digit too.
+  const hasDeletedTrailingPunctuation =
+    formattedText === previousText && text === previousText.slice(0, -1);
+  return hasDeletedTrailingPunctuation
+    ? formatCharacters(characters.slice(0, -1))
+    : formattedText;
+}
