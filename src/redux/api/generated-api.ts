@@ -1,18 +1,18 @@
-import { baseApi as api } from './base-api';
-export const addTagTypes = ['health', 'profile'] as const;
+import { baseApi as api } from "./base-api";
+export const addTagTypes = ["health", "profile"] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
-    endpoints: build => ({
+    endpoints: (build) => ({
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
-        providesTags: ['health'],
+        providesTags: ["health"],
       }),
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({ url: `/profile` }),
-        providesTags: ['profile'],
+        providesTags: ["profile"],
       }),
       connectSocket: build.query<ConnectSocketApiResponse, ConnectSocketApiArg>(
         {
@@ -40,16 +40,16 @@ export type ErrorSchema = {
     [key: string]: unknown;
   };
 };
-export type Locale = 'en' | 'es';
+export type Locale = "en" | "es";
 export type UserSchema = {
   id: string;
   phone: string | null;
   email: string | null;
   locale: Locale;
 };
-export type Role = 'admin' | 'desk' | 'tutor' | 'guardian';
+export type Role = "admin" | "desk" | "tutor" | "guardian";
 export type SubscriptionStatus =
-  'trialing' | 'active' | 'past_due' | 'canceled';
+  "trialing" | "active" | "past_due" | "canceled";
 export type CenterSchema = {
   id: string;
   name: string;
@@ -73,13 +73,13 @@ export type ProfileSchema = {
   serverTime: string;
 };
 export type TerminationReason =
-  | 'signed_out'
-  | 'signed_out_remotely'
-  | 'invite_revoked'
-  | 'phone_changed'
-  | 'staff_deactivated'
-  | 'pin_changed'
-  | 'account_deleted';
+  | "signed_out"
+  | "signed_out_remotely"
+  | "invite_revoked"
+  | "phone_changed"
+  | "staff_deactivated"
+  | "pin_changed"
+  | "account_deleted";
 export type AuthSessionEndedSchema = {
   reason: TerminationReason;
 };
@@ -87,15 +87,15 @@ export type CacheInvalidationSchema = {
   tags: string[];
 };
 export type NotificationCategory =
-  'check_in' | 'pickup' | 'message' | 'announcement' | 'schedule';
+  "check_in" | "pickup" | "message" | "announcement" | "schedule";
 export type NotificationTarget =
-  | 'student'
-  | 'thread'
-  | 'announcement'
-  | 'schedule'
-  | 'schedule_requests'
-  | 'team'
-  | 'time_off';
+  | "student"
+  | "thread"
+  | "announcement"
+  | "schedule"
+  | "schedule_requests"
+  | "team"
+  | "time_off";
 export type NotificationSchema = {
   id: string;
   centerId: string;
@@ -108,9 +108,9 @@ export type NotificationSchema = {
   createdAt: string;
 };
 export type SocketEvents = {
-  'auth:ended': AuthSessionEndedSchema;
-  'cache:invalidated': CacheInvalidationSchema;
-  'notification:new': NotificationSchema;
+  "auth:ended": AuthSessionEndedSchema;
+  "cache:invalidated": CacheInvalidationSchema;
+  "notification:new": NotificationSchema;
 };
 export const {
   useGetHealthQuery,

@@ -239,6 +239,227 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_students_center_id"), "students", ["center_id"], unique=False)
     op.create_table(
+        "attendance_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("client_event_id", sa.Uuid(), nullable=False),
+        sa.Column("receipt_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "check_in",
+                "check_out",
+                "pick_up",
+                "mark_absent",
+                "undo",
+                name="attendanceeventtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("target_event_id", sa.Uuid(), nullable=True),
+        sa.Column("is_new_visit", sa.Boolean(), nullable=False),
+        sa.Column("slot_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "collector_type",
+            sa.Enum(
+                "guardian",
+                "contact",
+                "other",
+                "alone",
+                name="collectortype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("collector_name", sa.Text(), nullable=True),
+        sa.Column("recorded_by_id", sa.Uuid(), nullable=True),
+        sa.Column("recorded_by_name", sa.Text(), nullable=False),
+        sa.Column("synced_by_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_attendance_events_center_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["recorded_by_id"],
+            ["staff_members.id"],
+            name=op.f("fk_attendance_events_recorded_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"],
+            ["students.id"],
+            name=op.f("fk_attendance_events_student_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["synced_by_id"],
+            ["staff_members.id"],
+            name=op.f("fk_attendance_events_synced_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attendance_events")),
+        sa.UniqueConstraint(
+            "center_id",
+            "client_event_id",
+            name=op.f("uq_attendance_events_center_id_client_event_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_attendance_events_recorded_by_id"),
+        "attendance_events",
+        ["recorded_by_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_attendance_events_student_id_date"),
+        "attendance_events",
+        ["student_id", "date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_attendance_events_synced_by_id"),
+        "attendance_events",
+        ["synced_by_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_attendance_events_undo",
+        "attendance_events",
+        ["student_id"],
+        unique=False,
+        postgresql_where=sa.text("type = 'undo'"),
+    )
+    op.create_table(
+        "attendance_versions",
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["student_id"],
+            ["students.id"],
+            name=op.f("fk_attendance_versions_student_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("student_id", name=op.f("pk_attendance_versions")),
+    )
+    op.create_table(
+        "attendances",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "expected",
+                "checked_in",
+                "ready",
+                "picked_up",
+                "absent",
+                name="attendancestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("client_event_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("slot_id", sa.Uuid(), nullable=True),
+        sa.Column("slot_subject", sa.Text(), nullable=True),
+        sa.Column("slot_starts_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("slot_ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("check_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("check_out_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("note_author_name", sa.Text(), nullable=True),
+        sa.Column("picked_up_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "pickup_method",
+            sa.Enum(
+                "staff",
+                "automatic",
+                "next_visit",
+                name="pickupmethod",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "collector_type",
+            sa.Enum(
+                "guardian",
+                "contact",
+                "other",
+                "alone",
+                name="collectortype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("collector_name", sa.Text(), nullable=True),
+        sa.Column("auto_close_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("undo_event_ids", sa.ARRAY(sa.Uuid(), dimensions=1), nullable=False),
+        sa.Column(
+            "parent_signal",
+            sa.Enum("none", "late", "arrived", name="parentsignal", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("signal_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("signal_guardian_name", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["center_id"], ["centers.id"], name=op.f("fk_attendances_center_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["slot_id"], ["slots.id"], name=op.f("fk_attendances_slot_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"],
+            ["students.id"],
+            name=op.f("fk_attendances_student_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attendances")),
+    )
+    op.create_index(
+        op.f("ix_attendances_auto_close_at"),
+        "attendances",
+        ["auto_close_at"],
+        unique=False,
+        postgresql_where=sa.text("auto_close_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_attendances_center_id_date"), "attendances", ["center_id", "date"], unique=False
+    )
+    op.create_index(op.f("ix_attendances_slot_id"), "attendances", ["slot_id"], unique=False)
+    op.create_index(
+        op.f("ix_attendances_student_id_date"), "attendances", ["student_id", "date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_attendances_student_id_started_at_id"),
+        "attendances",
+        ["student_id", "started_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_attendances_open_visit",
+        "attendances",
+        ["student_id", "date"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('checked_in', 'ready')"),
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -486,6 +707,71 @@ def upgrade() -> None:
         op.f("ix_student_guardians_guardian_id"), "student_guardians", ["guardian_id"], unique=False
     )
     op.create_table(
+        "attendance_alerts",
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.Column("guardian_id", sa.Uuid(), nullable=False),
+        sa.Column("attendance_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "checked_in",
+                "ready",
+                "ended",
+                "note_added",
+                "visit_undone",
+                "check_out_undone",
+                "pickup_undone",
+                name="alertkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("fallback_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("outbox_message_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["guardian_id"],
+            ["guardians.id"],
+            name=op.f("fk_attendance_alerts_guardian_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_attendance_alerts_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["outbox_message_id"],
+            ["outbox_messages.id"],
+            name=op.f("fk_attendance_alerts_outbox_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("notification_id", name=op.f("pk_attendance_alerts")),
+    )
+    op.create_index(
+        op.f("ix_attendance_alerts_attendance_id"),
+        "attendance_alerts",
+        ["attendance_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_attendance_alerts_fallback_due_at"),
+        "attendance_alerts",
+        ["fallback_due_at"],
+        unique=False,
+        postgresql_where=sa.text("fallback_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_attendance_alerts_guardian_id"), "attendance_alerts", ["guardian_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_attendance_alerts_outbox_message_id"),
+        "attendance_alerts",
+        ["outbox_message_id"],
+        unique=False,
+    )
+    op.create_table(
         "socket_connections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("auth_session_id", sa.Uuid(), nullable=False),
@@ -511,6 +797,15 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_socket_connections_auth_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
+    op.drop_index(op.f("ix_attendance_alerts_outbox_message_id"), table_name="attendance_alerts")
+    op.drop_index(op.f("ix_attendance_alerts_guardian_id"), table_name="attendance_alerts")
+    op.drop_index(
+        op.f("ix_attendance_alerts_fallback_due_at"),
+        table_name="attendance_alerts",
+        postgresql_where=sa.text("fallback_due_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_attendance_alerts_attendance_id"), table_name="attendance_alerts")
+    op.drop_table("attendance_alerts")
     op.drop_index(op.f("ix_student_guardians_guardian_id"), table_name="student_guardians")
     op.drop_table("student_guardians")
     op.drop_table("reported_absences")
@@ -535,6 +830,31 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_staff_member_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_guardian_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(
+        "uq_attendances_open_visit",
+        table_name="attendances",
+        postgresql_where=sa.text("status IN ('checked_in', 'ready')"),
+    )
+    op.drop_index(op.f("ix_attendances_student_id_started_at_id"), table_name="attendances")
+    op.drop_index(op.f("ix_attendances_student_id_date"), table_name="attendances")
+    op.drop_index(op.f("ix_attendances_slot_id"), table_name="attendances")
+    op.drop_index(op.f("ix_attendances_center_id_date"), table_name="attendances")
+    op.drop_index(
+        op.f("ix_attendances_auto_close_at"),
+        table_name="attendances",
+        postgresql_where=sa.text("auto_close_at IS NOT NULL"),
+    )
+    op.drop_table("attendances")
+    op.drop_table("attendance_versions")
+    op.drop_index(
+        "ix_attendance_events_undo",
+        table_name="attendance_events",
+        postgresql_where=sa.text("type = 'undo'"),
+    )
+    op.drop_index(op.f("ix_attendance_events_synced_by_id"), table_name="attendance_events")
+    op.drop_index(op.f("ix_attendance_events_student_id_date"), table_name="attendance_events")
+    op.drop_index(op.f("ix_attendance_events_recorded_by_id"), table_name="attendance_events")
+    op.drop_table("attendance_events")
     op.drop_index(op.f("ix_students_center_id"), table_name="students")
     op.drop_table("students")
     op.drop_index(op.f("ix_staff_members_user_id"), table_name="staff_members")
