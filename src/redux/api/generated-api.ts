@@ -1,5 +1,5 @@
 import { baseApi as api } from "./base-api";
-export const addTagTypes = ["health", "profile"] as const;
+export const addTagTypes = ["health", "profile", "students"] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -13,6 +13,21 @@ const injectedRtkApi = api
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({ url: `/profile` }),
         providesTags: ["profile"],
+      }),
+      listStudents: build.query<ListStudentsApiResponse, ListStudentsApiArg>({
+        query: () => ({ url: `/students` }),
+        providesTags: ["students"],
+      }),
+      createStudent: build.mutation<
+        CreateStudentApiResponse,
+        CreateStudentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/students`,
+          method: "POST",
+          body: queryArg.createStudentBody,
+        }),
+        invalidatesTags: ["students"],
       }),
       connectSocket: build.query<ConnectSocketApiResponse, ConnectSocketApiArg>(
         {
@@ -28,6 +43,12 @@ export type GetHealthApiResponse = /** status 200 OK */ HealthSchema;
 export type GetHealthApiArg = void;
 export type GetProfileApiResponse = /** status 200 OK */ ProfileSchema;
 export type GetProfileApiArg = void;
+export type ListStudentsApiResponse = /** status 200 OK */ StudentListSchema;
+export type ListStudentsApiArg = void;
+export type CreateStudentApiResponse = /** status 201 Created */ StudentSchema;
+export type CreateStudentApiArg = {
+  createStudentBody: CreateStudentBody;
+};
 export type ConnectSocketApiResponse = unknown;
 export type ConnectSocketApiArg = void;
 export type HealthSchema = {
@@ -71,6 +92,63 @@ export type ProfileSchema = {
   user: UserSchema;
   membership: MembershipSchema | null;
   serverTime: string;
+};
+export type SlotSchema = {
+  id: string;
+  weekday: number;
+  startTime: string;
+  endTime: string;
+  capacity: number;
+  subject: string;
+};
+export type InviteStatus = "pending" | "accepted" | "revoked";
+export type OutboxChannel = "email" | "sms";
+export type DeliveryStatus = "queued" | "sent" | "failed";
+export type InviteDeliverySchema = {
+  channel: OutboxChannel;
+  status: DeliveryStatus;
+};
+export type GuardianSchema = {
+  id: string;
+  name: string;
+  phone: string;
+  email: string | null;
+  inviteStatus: InviteStatus | null;
+  invitedAt: string | null;
+  inviteDeliveries: InviteDeliverySchema[];
+};
+export type PickupContactSchema = {
+  id: string;
+  name: string;
+  relation: string | null;
+  phone: string | null;
+};
+export type StudentSchema = {
+  id: string;
+  name: string;
+  grade: string | null;
+  active: boolean;
+  slots: SlotSchema[];
+  mayLeaveAlone: boolean | null;
+  pickupRestriction: string | null;
+  healthNote: string | null;
+  staffNotes: string | null;
+  guardians: GuardianSchema[];
+  pickupContacts: PickupContactSchema[];
+};
+export type StudentListSchema = {
+  items: StudentSchema[];
+};
+export type GuardianBody = {
+  name: string;
+  phone: string;
+  email?: string | null;
+};
+export type CreateStudentBody = {
+  name: string;
+  grade?: string | null;
+  guardians: GuardianBody[];
+  slotIds?: string[];
 };
 export type TerminationReason =
   | "signed_out"
@@ -117,6 +195,9 @@ export const {
   useLazyGetHealthQuery,
   useGetProfileQuery,
   useLazyGetProfileQuery,
+  useListStudentsQuery,
+  useLazyListStudentsQuery,
+  useCreateStudentMutation,
   useConnectSocketQuery,
   useLazyConnectSocketQuery,
 } = injectedRtkApi;

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from deskbell.models.base import Base, Entity, map_foreign_key
 from deskbell.models.centers import Center
 from deskbell.models.memberships import Guardian
+from deskbell.models.outbox import OutboxMessage
 
 
 class StudentGuardian(Base):
@@ -18,6 +19,17 @@ class StudentGuardian(Base):
     guardian_id: Mapped[UUID] = mapped_column(
         ForeignKey("guardians.id", ondelete="CASCADE"), primary_key=True, index=True
     )
+
+
+class InviteDelivery(Entity):
+    """An email or SMS of the guardian's latest invite."""
+
+    __tablename__ = "invite_deliveries"
+
+    guardian_id: Mapped[UUID] = map_foreign_key("guardians")
+    outbox_message_id: Mapped[UUID] = map_foreign_key("outbox_messages")
+
+    outbox_message: Mapped[OutboxMessage] = relationship()
 
 
 class PickupContact(Entity):
@@ -49,5 +61,5 @@ class Student(Entity):
         secondary="student_guardians", order_by=(Guardian.created_at, Guardian.id)
     )
     pickup_contacts: Mapped[list[PickupContact]] = relationship(
-        cascade="all, delete-orphan", passive_deletes=True, order_by=PickupContact.created_at
+        cascade="all, delete-orphan", passive_deletes=True, order_by=PickupContact.name
     )

@@ -772,6 +772,35 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "invite_deliveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("guardian_id", sa.Uuid(), nullable=False),
+        sa.Column("outbox_message_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["guardian_id"],
+            ["guardians.id"],
+            name=op.f("fk_invite_deliveries_guardian_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["outbox_message_id"],
+            ["outbox_messages.id"],
+            name=op.f("fk_invite_deliveries_outbox_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invite_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_invite_deliveries_guardian_id"), "invite_deliveries", ["guardian_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_invite_deliveries_outbox_message_id"),
+        "invite_deliveries",
+        ["outbox_message_id"],
+        unique=False,
+    )
+    op.create_table(
         "socket_connections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("auth_session_id", sa.Uuid(), nullable=False),
@@ -797,6 +826,9 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_socket_connections_auth_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
+    op.drop_index(op.f("ix_invite_deliveries_outbox_message_id"), table_name="invite_deliveries")
+    op.drop_index(op.f("ix_invite_deliveries_guardian_id"), table_name="invite_deliveries")
+    op.drop_table("invite_deliveries")
     op.drop_index(op.f("ix_attendance_alerts_outbox_message_id"), table_name="attendance_alerts")
     op.drop_index(op.f("ix_attendance_alerts_guardian_id"), table_name="attendance_alerts")
     op.drop_index(
