@@ -13,7 +13,7 @@ from deskbell.auth.sockets import register_socket_handlers
 from deskbell.billing.read_only import enforce_read_only_mode
 from deskbell.celery_app import create_celery_app
 from deskbell.discovery import import_modules
-from deskbell.extensions import db, limiter, migrate, socketio
+from deskbell.extensions import db, limiter, mail, migrate, socketio
 from deskbell.gateways.registry import Gateways
 from deskbell.settings import Settings
 
@@ -56,6 +56,7 @@ def create_app(
     db.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     limiter.init_app(app)
+    mail.init_app(app)
     # Sockets authenticate with a token and not a cookie, so their origin grants nothing.
     socketio.init_app(
         app,
