@@ -1,4 +1,3 @@
-import Config from 'react-native-config';
 import { createOperatorBillingService } from './billing/operator-billing-service';
 import { nativeCredentials } from './credentials/native-credentials-service';
 import { nativeDevice } from './device/native-device-service';
@@ -11,10 +10,7 @@ import type { Services } from './services';
 import { nativeShare } from './share/native-share-service';
 import { createNativeStorageService } from './storage/native-storage-service';
 
-export function createNativeServices(apiUrl = Config.API_URL): Services {
-  if (!apiUrl) {
-    throw new Error('API_URL is missing from the .env file of this build');
-  }
+export function createNativeServices(apiUrl: string): Services {
   return {
     apiUrl,
     storage: createNativeStorageService(nativeCredentials),
