@@ -1,5 +1,5 @@
 import { baseApi as api } from "./base-api";
-export const addTagTypes = ["health", "profile", "students"] as const;
+export const addTagTypes = ["health", "profile", "students", "slots"] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -29,6 +29,18 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["students"],
       }),
+      listSlots: build.query<ListSlotsApiResponse, ListSlotsApiArg>({
+        query: () => ({ url: `/slots` }),
+        providesTags: ["slots"],
+      }),
+      createSlot: build.mutation<CreateSlotApiResponse, CreateSlotApiArg>({
+        query: (queryArg) => ({
+          url: `/slots`,
+          method: "POST",
+          body: queryArg.createSlotBody,
+        }),
+        invalidatesTags: ["slots"],
+      }),
       connectSocket: build.query<ConnectSocketApiResponse, ConnectSocketApiArg>(
         {
           query: () => ({ url: `/socket.io/` }),
@@ -48,6 +60,12 @@ export type ListStudentsApiArg = void;
 export type CreateStudentApiResponse = /** status 201 Created */ StudentSchema;
 export type CreateStudentApiArg = {
   createStudentBody: CreateStudentBody;
+};
+export type ListSlotsApiResponse = /** status 200 OK */ SlotListSchema;
+export type ListSlotsApiArg = void;
+export type CreateSlotApiResponse = /** status 201 Created */ SlotSeatsSchema;
+export type CreateSlotApiArg = {
+  createSlotBody: CreateSlotBody;
 };
 export type ConnectSocketApiResponse = unknown;
 export type ConnectSocketApiArg = void;
@@ -150,6 +168,26 @@ export type CreateStudentBody = {
   guardians: GuardianBody[];
   slotIds?: string[];
 };
+export type SlotSeatsSchema = {
+  id: string;
+  weekday: number;
+  startTime: string;
+  endTime: string;
+  capacity: number;
+  subject: string;
+  enrolledCount: number;
+  availableSeatCount: number;
+};
+export type SlotListSchema = {
+  items: SlotSeatsSchema[];
+};
+export type CreateSlotBody = {
+  startTime: string;
+  endTime: string;
+  capacity: number;
+  subject: string;
+  weekday: number;
+};
 export type TerminationReason =
   | "signed_out"
   | "signed_out_remotely"
@@ -198,6 +236,9 @@ export const {
   useListStudentsQuery,
   useLazyListStudentsQuery,
   useCreateStudentMutation,
+  useListSlotsQuery,
+  useLazyListSlotsQuery,
+  useCreateSlotMutation,
   useConnectSocketQuery,
   useLazyConnectSocketQuery,
 } = injectedRtkApi;

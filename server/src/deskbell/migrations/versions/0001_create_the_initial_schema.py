@@ -530,6 +530,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_enrollments_slot_id"), "enrollments", ["slot_id"], unique=False)
     op.create_index(op.f("ix_enrollments_student_id"), "enrollments", ["student_id"], unique=False)
+    op.create_index(
+        "uq_enrollments_open_ended",
+        "enrollments",
+        ["student_id", "slot_id"],
+        unique=True,
+        postgresql_where=sa.text("ends_on IS NULL"),
+    )
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -686,6 +693,111 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "schedule_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("from_slot_id", sa.Uuid(), nullable=False),
+        sa.Column("to_slot_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_on", sa.Date(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "declined",
+                "withdrawn",
+                name="schedulerequeststatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "decline_reason",
+            sa.Enum(
+                "slot_full",
+                "slot_changed",
+                "enrollment_changed",
+                name="declinereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("decline_note", sa.Text(), nullable=True),
+        sa.Column("decided_by", sa.Uuid(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'pending') = (decided_at IS NULL)",
+            name=op.f("ck_schedule_requests_decision_time"),
+        ),
+        sa.CheckConstraint(
+            "from_slot_id <> to_slot_id", name=op.f("ck_schedule_requests_distinct_slots")
+        ),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_schedule_requests_center_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["decided_by"],
+            ["staff_members.id"],
+            name=op.f("fk_schedule_requests_decided_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["from_slot_id"],
+            ["slots.id"],
+            name=op.f("fk_schedule_requests_from_slot_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"],
+            ["students.id"],
+            name=op.f("fk_schedule_requests_student_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["to_slot_id"],
+            ["slots.id"],
+            name=op.f("fk_schedule_requests_to_slot_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_schedule_requests")),
+    )
+    op.create_index(
+        op.f("ix_schedule_requests_center_id_decided_at"),
+        "schedule_requests",
+        ["center_id", "decided_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_schedule_requests_decided_by"), "schedule_requests", ["decided_by"], unique=False
+    )
+    op.create_index(
+        op.f("ix_schedule_requests_from_slot_id"),
+        "schedule_requests",
+        ["from_slot_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_schedule_requests_student_id"), "schedule_requests", ["student_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_schedule_requests_to_slot_id"), "schedule_requests", ["to_slot_id"], unique=False
+    )
+    op.create_index(
+        "uq_schedule_requests_pending",
+        "schedule_requests",
+        ["student_id"],
+        unique=True,
+        postgresql_where=sa.text("decided_at IS NULL"),
+    )
+    op.create_table(
         "student_guardians",
         sa.Column("student_id", sa.Uuid(), nullable=False),
         sa.Column("guardian_id", sa.Uuid(), nullable=False),
@@ -840,6 +952,17 @@ def downgrade() -> None:
     op.drop_table("attendance_alerts")
     op.drop_index(op.f("ix_student_guardians_guardian_id"), table_name="student_guardians")
     op.drop_table("student_guardians")
+    op.drop_index(
+        "uq_schedule_requests_pending",
+        table_name="schedule_requests",
+        postgresql_where=sa.text("decided_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_schedule_requests_to_slot_id"), table_name="schedule_requests")
+    op.drop_index(op.f("ix_schedule_requests_student_id"), table_name="schedule_requests")
+    op.drop_index(op.f("ix_schedule_requests_from_slot_id"), table_name="schedule_requests")
+    op.drop_index(op.f("ix_schedule_requests_decided_by"), table_name="schedule_requests")
+    op.drop_index(op.f("ix_schedule_requests_center_id_decided_at"), table_name="schedule_requests")
+    op.drop_table("schedule_requests")
     op.drop_table("reported_absences")
     op.drop_index(op.f("ix_pickup_contacts_student_id"), table_name="pickup_contacts")
     op.drop_table("pickup_contacts")
@@ -855,6 +978,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_student_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_center_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(
+        "uq_enrollments_open_ended",
+        table_name="enrollments",
+        postgresql_where=sa.text("ends_on IS NULL"),
+    )
     op.drop_index(op.f("ix_enrollments_student_id"), table_name="enrollments")
     op.drop_index(op.f("ix_enrollments_slot_id"), table_name="enrollments")
     op.drop_table("enrollments")
