@@ -1,5 +1,12 @@
 import { baseApi as api } from "./base-api";
-export const addTagTypes = ["health", "profile", "students", "slots"] as const;
+export const addTagTypes = [
+  "health",
+  "profile",
+  "auth",
+  "centerCreation",
+  "students",
+  "slots",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -14,6 +21,109 @@ const injectedRtkApi = api
         query: () => ({ url: `/profile` }),
         providesTags: ["profile"],
       }),
+      switchCenter: build.mutation<SwitchCenterApiResponse, SwitchCenterApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/profile/center`,
+            method: "PUT",
+            body: queryArg.centerSwitchBody,
+          }),
+          invalidatesTags: ["profile"],
+        },
+      ),
+      listMemberships: build.query<
+        ListMembershipsApiResponse,
+        ListMembershipsApiArg
+      >({
+        query: () => ({ url: `/memberships` }),
+        providesTags: ["profile"],
+      }),
+      acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/memberships/${queryArg.id}/accept`,
+            method: "POST",
+          }),
+          invalidatesTags: ["profile"],
+        },
+      ),
+      requestPhoneCode: build.mutation<
+        RequestPhoneCodeApiResponse,
+        RequestPhoneCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/code`,
+          method: "POST",
+          body: queryArg.phoneCodeBody,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      verifyPhoneCode: build.mutation<
+        VerifyPhoneCodeApiResponse,
+        VerifyPhoneCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/verify`,
+          method: "POST",
+          body: queryArg.phoneVerificationBody,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      requestStaffCode: build.mutation<
+        RequestStaffCodeApiResponse,
+        RequestStaffCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/staff/code`,
+          method: "POST",
+          body: queryArg.staffCodeBody,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      verifyStaffCode: build.mutation<
+        VerifyStaffCodeApiResponse,
+        VerifyStaffCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/staff/verify`,
+          method: "POST",
+          body: queryArg.staffVerificationBody,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      setPin: build.mutation<SetPinApiResponse, SetPinApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/pin`,
+          method: "POST",
+          body: queryArg.setPinBody,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      unlockWithPin: build.mutation<
+        UnlockWithPinApiResponse,
+        UnlockWithPinApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/pin/unlock`,
+          method: "POST",
+          body: queryArg.pinUnlockBody,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/sign-out`, method: "POST" }),
+        invalidatesTags: ["auth"],
+      }),
+      createCenter: build.mutation<CreateCenterApiResponse, CreateCenterApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/centers`,
+            method: "POST",
+            body: queryArg.centerCreationBody,
+          }),
+          invalidatesTags: ["centerCreation"],
+        },
+      ),
       listStudents: build.query<ListStudentsApiResponse, ListStudentsApiArg>({
         query: () => ({ url: `/students` }),
         providesTags: ["students"],
@@ -55,6 +165,51 @@ export type GetHealthApiResponse = /** status 200 OK */ HealthSchema;
 export type GetHealthApiArg = void;
 export type GetProfileApiResponse = /** status 200 OK */ ProfileSchema;
 export type GetProfileApiArg = void;
+export type SwitchCenterApiResponse = /** status 200 OK */ ProfileSchema;
+export type SwitchCenterApiArg = {
+  centerSwitchBody: CenterSwitchBody;
+};
+export type ListMembershipsApiResponse =
+  /** status 200 OK */ MembershipListSchema;
+export type ListMembershipsApiArg = void;
+export type AcceptInviteApiResponse = unknown;
+export type AcceptInviteApiArg = {
+  id: string;
+};
+export type RequestPhoneCodeApiResponse =
+  /** status 202 Accepted */ CodeSentSchema;
+export type RequestPhoneCodeApiArg = {
+  phoneCodeBody: PhoneCodeBody;
+};
+export type VerifyPhoneCodeApiResponse =
+  /** status 200 OK */ VerificationSchema;
+export type VerifyPhoneCodeApiArg = {
+  phoneVerificationBody: PhoneVerificationBody;
+};
+export type RequestStaffCodeApiResponse =
+  /** status 202 Accepted */ CodeSentSchema;
+export type RequestStaffCodeApiArg = {
+  staffCodeBody: StaffCodeBody;
+};
+export type VerifyStaffCodeApiResponse =
+  /** status 200 OK */ VerificationSchema;
+export type VerifyStaffCodeApiArg = {
+  staffVerificationBody: StaffVerificationBody;
+};
+export type SetPinApiResponse = /** status 200 OK */ ProfileSchema;
+export type SetPinApiArg = {
+  setPinBody: SetPinBody;
+};
+export type UnlockWithPinApiResponse = /** status 200 OK */ ProfileSchema;
+export type UnlockWithPinApiArg = {
+  pinUnlockBody: PinUnlockBody;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type CreateCenterApiResponse = /** status 201 Created */ CenterSchema;
+export type CreateCenterApiArg = {
+  centerCreationBody: CenterCreationBody;
+};
 export type ListStudentsApiResponse = /** status 200 OK */ StudentListSchema;
 export type ListStudentsApiArg = void;
 export type CreateStudentApiResponse = /** status 201 Created */ StudentSchema;
@@ -110,6 +265,63 @@ export type ProfileSchema = {
   user: UserSchema;
   membership: MembershipSchema | null;
   serverTime: string;
+};
+export type CenterSwitchBody = {
+  centerId: string;
+};
+export type MembershipSummarySchema = {
+  id: string;
+  centerId: string;
+  centerName: string;
+  role: Role;
+  isPending: boolean;
+};
+export type MembershipListSchema = {
+  items: MembershipSummarySchema[];
+};
+export type CodeSentSchema = {
+  resendAfterSeconds: number;
+};
+export type PhoneCodeBody = {
+  phone: string;
+  /** Applies to a phone in national format. */
+  countryCode?: string;
+};
+export type NextStep = "set_pin" | "enter_pin";
+export type VerificationSchema = {
+  token: string;
+  nextStep: NextStep;
+  invitingCenterName: string | null;
+};
+export type PhoneVerificationBody = {
+  phone: string;
+  /** Applies to a phone in national format. */
+  countryCode?: string;
+  code: string;
+  deviceName?: string | null;
+};
+export type StaffCodeBody = {
+  email: string;
+};
+export type StaffVerificationBody = {
+  email: string;
+  code: string;
+  deviceName?: string | null;
+};
+export type SetPinBody = {
+  pin: string;
+  currentPin?: string | null;
+};
+export type PinUnlockBody = {
+  pin: string;
+};
+export type CenterCreationBody = {
+  name: string;
+  timezone: string;
+  countryCode: string;
+  adminName: string;
+  phone?: string | null;
+  smsEnabled?: boolean;
 };
 export type SlotSchema = {
   id: string;
@@ -233,6 +445,18 @@ export const {
   useLazyGetHealthQuery,
   useGetProfileQuery,
   useLazyGetProfileQuery,
+  useSwitchCenterMutation,
+  useListMembershipsQuery,
+  useLazyListMembershipsQuery,
+  useAcceptInviteMutation,
+  useRequestPhoneCodeMutation,
+  useVerifyPhoneCodeMutation,
+  useRequestStaffCodeMutation,
+  useVerifyStaffCodeMutation,
+  useSetPinMutation,
+  useUnlockWithPinMutation,
+  useSignOutMutation,
+  useCreateCenterMutation,
   useListStudentsQuery,
   useLazyListStudentsQuery,
   useCreateStudentMutation,

@@ -21,7 +21,8 @@ from deskbell.models.auth_sessions import (
 )
 from deskbell.models.memberships import Guardian, Membership, StaffMember
 from deskbell.models.users import User
-from deskbell.realtime.events import SocketEvent
+from deskbell.realtime.events import SocketEvent, emit_cache_invalidation
+from deskbell.realtime.rooms import get_user_rooms
 from deskbell.transaction import run_after_commit
 
 PIN_STEP_TTL = timedelta(minutes=10)
@@ -59,6 +60,29 @@ def load_auth_session(token: str) -> AuthSession:
     """Return the auth session of token. Raises UnauthorizedError or LockedError."""
     auth_session_id = decode_token(token)
     auth_session = db.session.scalar(AUTH_SESSION_QUERY, {"auth_session_id": auth_session_id})
+    return validate_auth_session(auth_session_id, auth_session)
+
+
+def reload_auth_session(auth_session: AuthSession) -> None:
+    """Refresh auth_session and its user. Raises if a concurrent request ended or locked it."""
+    statement = AUTH_SESSION_QUERY.execution_options(populate_existing=True)
+    current_row = db.session.scalar(statement, {"auth_session_id": auth_session.id})
+    validate_auth_session(auth_session.id, current_row)
+
+
+def lock_user(auth_session: AuthSession) -> User:
+    """Serialize the user's PIN and membership changes, and return the refreshed user.
+
+    The lock order is user, memberships, auth sessions.
+    """
+    db.session.execute(
+        select(User.id).where(User.id == auth_session.user_id).with_for_update(key_share=True)
+    )
+    reload_auth_session(auth_session)
+    return auth_session.user
+
+
+def validate_auth_session(auth_session_id: UUID, auth_session: AuthSession | None) -> AuthSession:
     if auth_session is None or is_auth_session_expired(auth_session):
         termination = db.session.get(AuthSessionTermination, auth_session_id)
         reason = termination.reason.value if termination else "expired"
@@ -82,6 +106,9 @@ def match_membership(membership: Membership) -> ColumnElement[bool]:
 
 def end_membership_auth_sessions(membership: Membership, reason: TerminationReason) -> None:
     end_auth_sessions(match_membership(membership), reason)
+    if membership.user_id:
+        # The user's auth sessions at other centers list this one in their switcher.
+        emit_cache_invalidation(get_user_rooms(membership.user_id), "profile")
 
 
 def end_auth_sessions(condition: ColumnElement[bool], reason: TerminationReason) -> None:

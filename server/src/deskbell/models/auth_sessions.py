@@ -39,6 +39,8 @@ class AuthSession(Entity):
     guardian_id: Mapped[UUID | None] = map_foreign_key("guardians")
     staff_member_id: Mapped[UUID | None] = map_foreign_key("staff_members")
     state: Mapped[AuthSessionState]
+    # Set on all of a user's auth sessions when one of them reaches the limit of PIN failures.
+    is_pin_entry_locked: Mapped[bool] = mapped_column(default=False)
     device_name: Mapped[str | None]
     last_used_at: Mapped[datetime] = mapped_column(default=get_current_time)
 

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from deskbell.localization import Locale
 from deskbell.models.base import Entity, map_foreign_key
 from deskbell.models.centers import Center
 from deskbell.models.users import User
@@ -62,6 +63,8 @@ class Guardian(Entity):
     email: Mapped[str | None]
     invite_status: Mapped[InviteStatus | None]
     invited_at: Mapped[datetime | None]
+    # The language that staff chose for the invite.
+    invite_locale: Mapped[Locale | None]
     sms_opt_in: Mapped[bool] = mapped_column(default=False)
     last_opened_at: Mapped[datetime | None]
 

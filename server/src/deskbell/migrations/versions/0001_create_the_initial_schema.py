@@ -57,6 +57,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_centers")),
     )
     op.create_table(
+        "code_failures",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("identifier", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("sign_in", "contact_email", name="codepurpose", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_code_failures")),
+    )
+    op.create_index(
+        op.f("ix_code_failures_identifier"), "code_failures", ["identifier"], unique=False
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=True),
@@ -74,6 +89,31 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+    )
+    op.create_table(
+        "verification_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("identifier", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("sign_in", "contact_email", name="codepurpose", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_verification_codes")),
+    )
+    op.create_index(
+        op.f("ix_verification_codes_identifier"), "verification_codes", ["identifier"], unique=False
+    )
+    op.create_index(
+        "uq_verification_codes_current",
+        "verification_codes",
+        ["identifier", "purpose"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
     )
     op.create_table(
         "closures",
@@ -106,6 +146,11 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("invited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "invite_locale",
+            sa.Enum("en", "es", name="locale", native_enum=False, length=40),
+            nullable=True,
+        ),
         sa.Column("sms_opt_in", sa.Boolean(), nullable=False),
         sa.Column("last_opened_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -477,6 +522,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("is_pin_entry_locked", sa.Boolean(), nullable=False),
         sa.Column("device_name", sa.Text(), nullable=True),
         sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1029,6 +1075,15 @@ def downgrade() -> None:
     op.drop_table("guardians")
     op.drop_index(op.f("ix_closures_center_id"), table_name="closures")
     op.drop_table("closures")
+    op.drop_index(
+        "uq_verification_codes_current",
+        table_name="verification_codes",
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_verification_codes_identifier"), table_name="verification_codes")
+    op.drop_table("verification_codes")
     op.drop_table("users")
+    op.drop_index(op.f("ix_code_failures_identifier"), table_name="code_failures")
+    op.drop_table("code_failures")
     op.drop_table("centers")
     op.drop_table("auth_session_terminations")

@@ -1,0 +1,51 @@
+"""Argon2 hashing of PINs. One hash takes 64 MiB and tens of milliseconds of CPU."""
+
+from collections.abc import Iterator
+from concurrent.futures import Executor, ThreadPoolExecutor
+from contextlib import contextmanager
+from functools import cache
+from threading import BoundedSemaphore
+
+from argon2 import PasswordHasher
+from argon2.exceptions import VerifyMismatchError
+from gevent import monkey, threadpool
+
+from deskbell.extensions import db
+
+MAX_CONCURRENT_HASHES = 4
+
+password_hasher = PasswordHasher()
+pin_request_semaphore = BoundedSemaphore(MAX_CONCURRENT_HASHES)
+
+
+@contextmanager
+def limit_pin_concurrency() -> Iterator[None]:
+    """Decorate a view that hashes a PIN, so that a burst waits without database connections."""
+    # Authorization has only read. Ending its transaction returns the connection to the pool.
+    db.session.commit()
+    with pin_request_semaphore:
+        yield
+
+
+def hash_pin(pin: str) -> str:
+    return get_hash_executor().submit(password_hasher.hash, pin).result()
+
+
+def is_matching_pin(pin_hash: str, pin: str) -> bool:
+    return get_hash_executor().submit(compare_pin, pin_hash, pin).result()
+
+
+def compare_pin(pin_hash: str, pin: str) -> bool:
+    try:
+        return password_hasher.verify(pin_hash, pin)
+    except VerifyMismatchError:
+        return False
+
+
+@cache
+def get_hash_executor() -> Executor:
+    # Under gevent the standard executor's threads are greenlets, which would block the event loop.
+    if monkey.is_module_patched("threading"):
+        executor: Executor = threadpool.ThreadPoolExecutor(MAX_CONCURRENT_HASHES)
+        return executor
+    return ThreadPoolExecutor(MAX_CONCURRENT_HASHES)
