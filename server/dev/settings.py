@@ -11,7 +11,8 @@ class DevSettings(Settings):
     database_url: str = "postgresql:///deskbell_dev"
     redis_url: str | None = None
     secret_key: SecretStr = DEV_SECRET
-    public_url: str = "http://localhost:8000"
+    # The preview's origin, which its passkeys are bound to.
+    public_url: str = "http://localhost:5173"
     support_email: str = "support@deskbell.example"
     address_rate_limits_enabled: bool = False
     sms_callback_secret: SecretStr = DEV_SECRET

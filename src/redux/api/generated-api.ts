@@ -6,6 +6,7 @@ export const addTagTypes = [
   "centerCreation",
   "students",
   "slots",
+  "staffMembers",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -151,6 +152,65 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["slots"],
       }),
+      listStaffMembers: build.query<
+        ListStaffMembersApiResponse,
+        ListStaffMembersApiArg
+      >({
+        query: () => ({ url: `/staff-members` }),
+        providesTags: ["staffMembers"],
+      }),
+      createStaffMember: build.mutation<
+        CreateStaffMemberApiResponse,
+        CreateStaffMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-members`,
+          method: "POST",
+          body: queryArg.createStaffMemberBody,
+        }),
+        invalidatesTags: ["staffMembers"],
+      }),
+      updateStaffMember: build.mutation<
+        UpdateStaffMemberApiResponse,
+        UpdateStaffMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-members/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.updateStaffMemberBody,
+        }),
+        invalidatesTags: ["staffMembers"],
+      }),
+      resendStaffInvite: build.mutation<
+        ResendStaffInviteApiResponse,
+        ResendStaffInviteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-members/${queryArg.id}/invite`,
+          method: "POST",
+        }),
+        invalidatesTags: ["staffMembers"],
+      }),
+      deactivateStaffMember: build.mutation<
+        DeactivateStaffMemberApiResponse,
+        DeactivateStaffMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-members/${queryArg.id}/deactivate`,
+          method: "POST",
+        }),
+        invalidatesTags: ["staffMembers"],
+      }),
+      reactivateStaffMember: build.mutation<
+        ReactivateStaffMemberApiResponse,
+        ReactivateStaffMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-members/${queryArg.id}/reactivate`,
+          method: "POST",
+        }),
+        invalidatesTags: ["staffMembers"],
+      }),
       connectSocket: build.query<ConnectSocketApiResponse, ConnectSocketApiArg>(
         {
           query: () => ({ url: `/socket.io/` }),
@@ -221,6 +281,35 @@ export type ListSlotsApiArg = void;
 export type CreateSlotApiResponse = /** status 201 Created */ SlotSeatsSchema;
 export type CreateSlotApiArg = {
   createSlotBody: CreateSlotBody;
+};
+export type ListStaffMembersApiResponse =
+  /** status 200 OK */ StaffMemberListSchema;
+export type ListStaffMembersApiArg = void;
+export type CreateStaffMemberApiResponse =
+  /** status 201 Created */ StaffMemberSchema;
+export type CreateStaffMemberApiArg = {
+  createStaffMemberBody: CreateStaffMemberBody;
+};
+export type UpdateStaffMemberApiResponse =
+  /** status 200 OK */ StaffMemberSchema;
+export type UpdateStaffMemberApiArg = {
+  id: string;
+  updateStaffMemberBody: UpdateStaffMemberBody;
+};
+export type ResendStaffInviteApiResponse =
+  /** status 200 OK */ StaffMemberSchema;
+export type ResendStaffInviteApiArg = {
+  id: string;
+};
+export type DeactivateStaffMemberApiResponse =
+  /** status 200 OK */ StaffMemberSchema;
+export type DeactivateStaffMemberApiArg = {
+  id: string;
+};
+export type ReactivateStaffMemberApiResponse =
+  /** status 200 OK */ StaffMemberSchema;
+export type ReactivateStaffMemberApiArg = {
+  id: string;
 };
 export type ConnectSocketApiResponse = unknown;
 export type ConnectSocketApiArg = void;
@@ -400,6 +489,32 @@ export type CreateSlotBody = {
   subject: string;
   weekday: number;
 };
+export type StaffRole = "admin" | "desk" | "tutor";
+export type StaffInviteSchema = {
+  sentAt: string;
+  deliveryStatus: DeliveryStatus | null;
+};
+export type StaffMemberSchema = {
+  id: string;
+  name: string;
+  role: StaffRole;
+  active: boolean;
+  hasAcceptedInvite: boolean;
+  email: string | null;
+  latestInvite: StaffInviteSchema | null;
+};
+export type StaffMemberListSchema = {
+  items: StaffMemberSchema[];
+};
+export type CreateStaffMemberBody = {
+  name: string;
+  email: string;
+  role: StaffRole;
+};
+export type UpdateStaffMemberBody = {
+  name?: string | null;
+  role?: StaffRole | null;
+};
 export type TerminationReason =
   | "signed_out"
   | "signed_out_remotely"
@@ -463,6 +578,13 @@ export const {
   useListSlotsQuery,
   useLazyListSlotsQuery,
   useCreateSlotMutation,
+  useListStaffMembersQuery,
+  useLazyListStaffMembersQuery,
+  useCreateStaffMemberMutation,
+  useUpdateStaffMemberMutation,
+  useResendStaffInviteMutation,
+  useDeactivateStaffMemberMutation,
+  useReactivateStaffMemberMutation,
   useConnectSocketQuery,
   useLazyConnectSocketQuery,
 } = injectedRtkApi;

@@ -197,6 +197,23 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "passkeys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("credential_id", sa.Text(), nullable=False),
+        sa.Column("public_key", sa.LargeBinary(), nullable=False),
+        sa.Column("sign_count", sa.BigInteger(), nullable=False),
+        sa.Column("device_name", sa.Text(), nullable=True),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_passkeys_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_passkeys")),
+        sa.UniqueConstraint("credential_id", name=op.f("uq_passkeys_credential_id")),
+    )
+    op.create_index(op.f("ix_passkeys_user_id"), "passkeys", ["user_id"], unique=False)
+    op.create_table(
         "slots",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("center_id", sa.Uuid(), nullable=False),
@@ -930,6 +947,51 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "biometric_keys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("public_key", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_biometric_keys_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_biometric_keys")),
+        sa.UniqueConstraint("auth_session_id", name=op.f("uq_biometric_keys_auth_session_id")),
+    )
+    op.create_table(
+        "challenges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "biometric_unlock",
+                "passkey_registration",
+                "passkey_unlock",
+                name="challengepurpose",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("value", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_challenges_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_challenges")),
+        sa.UniqueConstraint(
+            "auth_session_id", "purpose", name=op.f("uq_challenges_auth_session_id_purpose")
+        ),
+    )
+    op.create_table(
         "invite_deliveries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("guardian_id", sa.Uuid(), nullable=False),
@@ -979,14 +1041,48 @@ def upgrade() -> None:
         ["auth_session_id"],
         unique=False,
     )
+    op.create_table(
+        "staff_invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("staff_member_id", sa.Uuid(), nullable=False),
+        sa.Column("outbox_message_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["outbox_message_id"],
+            ["outbox_messages.id"],
+            name=op.f("fk_staff_invites_outbox_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_member_id"],
+            ["staff_members.id"],
+            name=op.f("fk_staff_invites_staff_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_invites")),
+    )
+    op.create_index(
+        op.f("ix_staff_invites_outbox_message_id"),
+        "staff_invites",
+        ["outbox_message_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_staff_invites_staff_member_id"), "staff_invites", ["staff_member_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_staff_invites_staff_member_id"), table_name="staff_invites")
+    op.drop_index(op.f("ix_staff_invites_outbox_message_id"), table_name="staff_invites")
+    op.drop_table("staff_invites")
     op.drop_index(op.f("ix_socket_connections_auth_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
     op.drop_index(op.f("ix_invite_deliveries_outbox_message_id"), table_name="invite_deliveries")
     op.drop_index(op.f("ix_invite_deliveries_guardian_id"), table_name="invite_deliveries")
     op.drop_table("invite_deliveries")
+    op.drop_table("challenges")
+    op.drop_table("biometric_keys")
     op.drop_index(op.f("ix_attendance_alerts_outbox_message_id"), table_name="attendance_alerts")
     op.drop_index(op.f("ix_attendance_alerts_guardian_id"), table_name="attendance_alerts")
     op.drop_index(
@@ -1069,6 +1165,8 @@ def downgrade() -> None:
     op.drop_table("sms_usage")
     op.drop_index(op.f("ix_slots_center_id"), table_name="slots")
     op.drop_table("slots")
+    op.drop_index(op.f("ix_passkeys_user_id"), table_name="passkeys")
+    op.drop_table("passkeys")
     op.drop_table("notification_preferences")
     op.drop_index(op.f("ix_guardians_user_id"), table_name="guardians")
     op.drop_index(op.f("ix_guardians_phone"), table_name="guardians")
