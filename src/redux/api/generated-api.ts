@@ -1,9 +1,11 @@
 import { baseApi as api } from "./base-api";
 export const addTagTypes = [
   "health",
+  "attendance",
   "profile",
   "auth",
   "centerCreation",
+  "notifications",
   "students",
   "slots",
   "staffMembers",
@@ -17,6 +19,60 @@ const injectedRtkApi = api
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
+      }),
+      syncAttendanceEvents: build.mutation<
+        SyncAttendanceEventsApiResponse,
+        SyncAttendanceEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/attendance/events`,
+          method: "POST",
+          body: queryArg.attendanceEventBatchBody,
+        }),
+        invalidatesTags: ["attendance"],
+      }),
+      getTodayAttendance: build.query<
+        GetTodayAttendanceApiResponse,
+        GetTodayAttendanceApiArg
+      >({
+        query: () => ({ url: `/attendance/today` }),
+        providesTags: ["attendance"],
+      }),
+      listAttendanceDays: build.query<
+        ListAttendanceDaysApiResponse,
+        ListAttendanceDaysApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/attendance/days`,
+          params: {
+            dayCount: queryArg.dayCount,
+          },
+        }),
+        providesTags: ["attendance"],
+      }),
+      listStudentAttendance: build.query<
+        ListStudentAttendanceApiResponse,
+        ListStudentAttendanceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/students/${queryArg.id}/attendance`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["attendance"],
+      }),
+      setParentSignal: build.mutation<
+        SetParentSignalApiResponse,
+        SetParentSignalApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/students/${queryArg.id}/signal`,
+          method: "PUT",
+          body: queryArg.signalBody,
+        }),
+        invalidatesTags: ["attendance"],
       }),
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({ url: `/profile` }),
@@ -125,6 +181,24 @@ const injectedRtkApi = api
           invalidatesTags: ["centerCreation"],
         },
       ),
+      listUnacknowledgedNotifications: build.query<
+        ListUnacknowledgedNotificationsApiResponse,
+        ListUnacknowledgedNotificationsApiArg
+      >({
+        query: () => ({ url: `/notifications/unacknowledged` }),
+        providesTags: ["notifications"],
+      }),
+      acknowledgeNotifications: build.mutation<
+        AcknowledgeNotificationsApiResponse,
+        AcknowledgeNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/acknowledge`,
+          method: "POST",
+          body: queryArg.notificationIdsBody,
+        }),
+        invalidatesTags: ["notifications"],
+      }),
       listStudents: build.query<ListStudentsApiResponse, ListStudentsApiArg>({
         query: () => ({ url: `/students` }),
         providesTags: ["students"],
@@ -223,6 +297,32 @@ const injectedRtkApi = api
 export { injectedRtkApi as api };
 export type GetHealthApiResponse = /** status 200 OK */ HealthSchema;
 export type GetHealthApiArg = void;
+export type SyncAttendanceEventsApiResponse =
+  /** status 200 OK */ AttendanceSyncSchema;
+export type SyncAttendanceEventsApiArg = {
+  attendanceEventBatchBody: AttendanceEventBatchBody;
+};
+export type GetTodayAttendanceApiResponse =
+  /** status 200 OK */ TodayAttendanceSchema;
+export type GetTodayAttendanceApiArg = void;
+export type ListAttendanceDaysApiResponse =
+  /** status 200 OK */ AttendanceDaysSchema;
+export type ListAttendanceDaysApiArg = {
+  dayCount?: number;
+};
+export type ListStudentAttendanceApiResponse =
+  /** status 200 OK */ AttendancePageSchema;
+export type ListStudentAttendanceApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type SetParentSignalApiResponse =
+  /** status 200 OK */ SignaledAttendanceSchema;
+export type SetParentSignalApiArg = {
+  id: string;
+  signalBody: SignalBody;
+};
 export type GetProfileApiResponse = /** status 200 OK */ ProfileSchema;
 export type GetProfileApiArg = void;
 export type SwitchCenterApiResponse = /** status 200 OK */ ProfileSchema;
@@ -269,6 +369,13 @@ export type SignOutApiArg = void;
 export type CreateCenterApiResponse = /** status 201 Created */ CenterSchema;
 export type CreateCenterApiArg = {
   centerCreationBody: CenterCreationBody;
+};
+export type ListUnacknowledgedNotificationsApiResponse =
+  /** status 200 OK */ NotificationListSchema;
+export type ListUnacknowledgedNotificationsApiArg = void;
+export type AcknowledgeNotificationsApiResponse = unknown;
+export type AcknowledgeNotificationsApiArg = {
+  notificationIdsBody: NotificationIdsBody;
 };
 export type ListStudentsApiResponse = /** status 200 OK */ StudentListSchema;
 export type ListStudentsApiArg = void;
@@ -322,6 +429,139 @@ export type ErrorSchema = {
   details: {
     [key: string]: unknown;
   };
+};
+export type EventResultStatus =
+  "applied" | "duplicate" | "ignored" | "rejected";
+export type EventRejectionCode =
+  "unknown_student" | "subscription_required" | "event_too_old";
+export type AttendanceEventResultSchema = {
+  clientEventId: string;
+  status: EventResultStatus;
+  code: EventRejectionCode | null;
+};
+export type AttendanceStatus =
+  "expected" | "checked_in" | "ready" | "picked_up" | "absent";
+export type AttendanceSlotSchema = {
+  id: string;
+  subject: string;
+  startsAt: string;
+  endsAt: string;
+};
+export type PickupMethod = "staff" | "automatic" | "next_visit";
+export type CollectorType = "guardian" | "contact" | "other" | "alone";
+export type ParentSignal = "none" | "late" | "arrived";
+export type AttendanceSchema = {
+  /** Null unless the desk recorded it. */
+  id: string | null;
+  studentId: string;
+  date: string;
+  status: AttendanceStatus;
+  slotId: string | null;
+  slot: AttendanceSlotSchema | null;
+  clientEventId: string | null;
+  checkInAt: string | null;
+  checkOutAt: string | null;
+  note: string | null;
+  noteAuthorName: string | null;
+  pickedUpAt: string | null;
+  pickupMethod: PickupMethod | null;
+  collectorType: CollectorType | null;
+  collectorName: string | null;
+  autoCloseAt: string | null;
+  parentSignal: ParentSignal;
+  signalAt: string | null;
+  signalGuardianName: string | null;
+  isAbsenceReported: boolean;
+  /** Staff only. */
+  absenceReason: string | null;
+  /** Staff only. */
+  isGuardianUnreached: boolean;
+  /** Staff only. Undoing all of these events reverts status. */
+  undoEventIds: string[];
+};
+export type StudentDaySchema = {
+  studentId: string;
+  date: string;
+  version: number;
+  attendances: AttendanceSchema[];
+};
+export type AttendanceSyncSchema = {
+  results: AttendanceEventResultSchema[];
+  /** Today for each student in the batch, and yesterday if the batch reaches it. */
+  days: StudentDaySchema[];
+};
+export type AttendanceEventType =
+  "check_in" | "check_out" | "pick_up" | "mark_absent" | "undo";
+export type CollectorBody = {
+  type: CollectorType;
+  name?: string | null;
+};
+export type AttendanceEventBody = {
+  clientEventId: string;
+  type: AttendanceEventType;
+  studentId: string;
+  at: string;
+  note?: string | null;
+  targetEventId?: string | null;
+  isNewVisit?: boolean | null;
+  /** The slot of a mark_absent event. */
+  slotId?: string | null;
+  collector?: CollectorBody | null;
+  isRestrictionAcknowledged?: boolean | null;
+  /** The staff member who queued the event. Defaults to the caller. */
+  recordedById?: string | null;
+};
+export type AttendanceEventBatchBody = {
+  events: AttendanceEventBody[];
+};
+export type TodayAttendanceSchema = {
+  date: string;
+  items: AttendanceSchema[];
+};
+export type AttendanceDaysSchema = {
+  date: string;
+  items: StudentDaySchema[];
+  /** By student id. It also covers empty days, which items omits. Defaults to 0. */
+  versions: {
+    [key: string]: number;
+  };
+};
+export type AttendancePageSchema = {
+  items: AttendanceSchema[];
+  nextCursor: string | null;
+};
+export type SignaledAttendanceSchema = {
+  /** Null unless the desk recorded it. */
+  id: string | null;
+  studentId: string;
+  date: string;
+  status: AttendanceStatus;
+  slotId: string | null;
+  slot: AttendanceSlotSchema | null;
+  clientEventId: string | null;
+  checkInAt: string | null;
+  checkOutAt: string | null;
+  note: string | null;
+  noteAuthorName: string | null;
+  pickedUpAt: string | null;
+  pickupMethod: PickupMethod | null;
+  collectorType: CollectorType | null;
+  collectorName: string | null;
+  autoCloseAt: string | null;
+  parentSignal: ParentSignal;
+  signalAt: string | null;
+  signalGuardianName: string | null;
+  isAbsenceReported: boolean;
+  /** Staff only. */
+  absenceReason: string | null;
+  /** Staff only. */
+  isGuardianUnreached: boolean;
+  /** Staff only. Undoing all of these events reverts status. */
+  undoEventIds: string[];
+  day: StudentDaySchema;
+};
+export type SignalBody = {
+  signal: "late" | "arrived";
 };
 export type Locale = "en" | "es";
 export type UserSchema = {
@@ -411,6 +651,33 @@ export type CenterCreationBody = {
   adminName: string;
   phone?: string | null;
   smsEnabled?: boolean;
+};
+export type NotificationCategory =
+  "check_in" | "pickup" | "message" | "announcement" | "schedule";
+export type NotificationTarget =
+  | "student"
+  | "thread"
+  | "announcement"
+  | "schedule"
+  | "schedule_requests"
+  | "team"
+  | "time_off";
+export type NotificationSchema = {
+  id: string;
+  centerId: string;
+  studentId: string | null;
+  category: NotificationCategory;
+  title: string;
+  body: string;
+  target: NotificationTarget;
+  targetId: string | null;
+  createdAt: string;
+};
+export type NotificationListSchema = {
+  items: NotificationSchema[];
+};
+export type NotificationIdsBody = {
+  ids: string[];
 };
 export type SlotSchema = {
   id: string;
@@ -515,6 +782,18 @@ export type UpdateStaffMemberBody = {
   name?: string | null;
   role?: StaffRole | null;
 };
+export type AttendanceUpdateSchema = {
+  studentId: string;
+  date: string;
+  version: number;
+  attendances: AttendanceSchema[];
+  status: AttendanceStatus | null;
+  checkInAt: string | null;
+  checkOutAt: string | null;
+  note: string | null;
+  parentSignal: ParentSignal;
+  signalAt: string | null;
+};
 export type TerminationReason =
   | "signed_out"
   | "signed_out_remotely"
@@ -529,35 +808,24 @@ export type AuthSessionEndedSchema = {
 export type CacheInvalidationSchema = {
   tags: string[];
 };
-export type NotificationCategory =
-  "check_in" | "pickup" | "message" | "announcement" | "schedule";
-export type NotificationTarget =
-  | "student"
-  | "thread"
-  | "announcement"
-  | "schedule"
-  | "schedule_requests"
-  | "team"
-  | "time_off";
-export type NotificationSchema = {
-  id: string;
-  centerId: string;
-  studentId: string | null;
-  category: NotificationCategory;
-  title: string;
-  body: string;
-  target: NotificationTarget;
-  targetId: string | null;
-  createdAt: string;
-};
 export type SocketEvents = {
+  "attendance:updated": AttendanceUpdateSchema;
   "auth:ended": AuthSessionEndedSchema;
   "cache:invalidated": CacheInvalidationSchema;
   "notification:new": NotificationSchema;
+  "signal:updated": AttendanceUpdateSchema;
 };
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
+  useSyncAttendanceEventsMutation,
+  useGetTodayAttendanceQuery,
+  useLazyGetTodayAttendanceQuery,
+  useListAttendanceDaysQuery,
+  useLazyListAttendanceDaysQuery,
+  useListStudentAttendanceQuery,
+  useLazyListStudentAttendanceQuery,
+  useSetParentSignalMutation,
   useGetProfileQuery,
   useLazyGetProfileQuery,
   useSwitchCenterMutation,
@@ -572,6 +840,9 @@ export const {
   useUnlockWithPinMutation,
   useSignOutMutation,
   useCreateCenterMutation,
+  useListUnacknowledgedNotificationsQuery,
+  useLazyListUnacknowledgedNotificationsQuery,
+  useAcknowledgeNotificationsMutation,
   useListStudentsQuery,
   useLazyListStudentsQuery,
   useCreateStudentMutation,

@@ -36,6 +36,7 @@ class AttendanceEventBody(Schema):
     is_new_visit: bool | None = None
     slot_id: UUID | None = Field(default=None, description="The slot of a mark_absent event.")
     collector: CollectorBody | None = None
+    is_restriction_acknowledged: bool | None = None
     recorded_by_id: UUID | None = Field(
         default=None, description="The staff member who queued the event. Defaults to the caller."
     )
@@ -131,7 +132,9 @@ class AttendanceEventResultSchema(ResponseSchema):
 
 class AttendanceSyncSchema(ResponseSchema):
     results: list[AttendanceEventResultSchema]
-    days: list[StudentDaySchema] = Field(description="The days of the events, after the batch.")
+    days: list[StudentDaySchema] = Field(
+        description="Today for each student in the batch, and yesterday if the batch reaches it."
+    )
 
 
 class TodayAttendanceSchema(ResponseSchema):

@@ -60,6 +60,8 @@ class AlertKind(StrEnum):
 
 
 OPEN_STATUSES = (AttendanceStatus.CHECKED_IN, AttendanceStatus.READY)
+# The alerts from which a guardian learns that the student is waiting.
+PICKUP_ALERT_KINDS = (AlertKind.READY, AlertKind.ENDED, AlertKind.PICKUP_UNDONE)
 
 
 class AttendanceEvent(Entity):
@@ -87,6 +89,7 @@ class AttendanceEvent(Entity):
     slot_id: Mapped[UUID | None]
     collector_type: Mapped[CollectorType | None]
     collector_name: Mapped[str | None]
+    is_restriction_acknowledged: Mapped[bool] = mapped_column(default=False)
     recorded_by_id: Mapped[UUID | None] = map_foreign_key("staff_members", ondelete="SET NULL")
     recorded_by_name: Mapped[str]
     synced_by_id: Mapped[UUID | None] = map_foreign_key("staff_members", ondelete="SET NULL")

@@ -1,7 +1,10 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
-from deskbell.api.schemas import ResponseSchema
+from pydantic import Field
+
+from deskbell.api.schemas import ResponseSchema, Schema
 from deskbell.models.notifications import NotificationCategory, NotificationTarget
 
 
@@ -15,3 +18,11 @@ class NotificationSchema(ResponseSchema):
     target: NotificationTarget
     target_id: UUID | None
     created_at: datetime
+
+
+class NotificationListSchema(ResponseSchema):
+    items: list[NotificationSchema]
+
+
+class NotificationIdsBody(Schema):
+    ids: Annotated[list[UUID], Field(max_length=200)]

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from functools import partial
 from uuid import UUID, uuid4
 
-from sqlalchemy import exists, select
+from sqlalchemy import ColumnElement, exists, select
 
 from deskbell.extensions import db
 from deskbell.gateways.registry import get_gateways
@@ -43,29 +43,46 @@ def send_notifications(
     }
     if not center_id_by_user_id:
         return []
-    is_category_disabled = exists().where(
-        NotificationPreference.user_id == User.id,
-        NotificationPreference.category == content.category,
-        ~NotificationPreference.enabled,
-    )
     users = db.session.execute(
-        select(User.id, User.locale).where(User.id.in_(center_id_by_user_id), ~is_category_disabled)
+        select(User.id, User.locale).where(
+            User.id.in_(center_id_by_user_id), match_enabled_category(content.category)
+        )
     )
     notifications = [
-        Notification(
-            id=uuid4(),
-            user_id=user_id,
-            center_id=center_id_by_user_id[user_id],
-            student_id=content.student_id,
-            category=content.category,
-            title=content.render_title(locale),
-            body=content.render_body(locale),
-            target=content.target,
-            target_id=content.target_id,
-        )
+        build_notification(user_id, center_id_by_user_id[user_id], locale, content)
         for user_id, locale in users
     ]
+    store_notifications(notifications)
+    return notifications
+
+
+def match_enabled_category(category: NotificationCategory) -> ColumnElement[bool]:
+    """Return a condition on User."""
+    return ~exists().where(
+        NotificationPreference.user_id == User.id,
+        NotificationPreference.category == category,
+        ~NotificationPreference.enabled,
+    )
+
+
+def build_notification(
+    user_id: UUID, center_id: UUID, locale: Locale, content: NotificationContent
+) -> Notification:
+    return Notification(
+        id=uuid4(),
+        user_id=user_id,
+        center_id=center_id,
+        student_id=content.student_id,
+        category=content.category,
+        title=content.render_title(locale),
+        body=content.render_body(locale),
+        target=content.target,
+        target_id=content.target_id,
+    )
+
+
+def store_notifications(notifications: list[Notification]) -> None:
+    """Save notifications, and push them once the transaction has committed."""
     db.session.add_all(notifications)
     for notification in notifications:
         run_after_commit(partial(get_gateways().push.send_notification, notification))
-    return notifications

@@ -341,6 +341,7 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("collector_name", sa.Text(), nullable=True),
+        sa.Column("is_restriction_acknowledged", sa.Boolean(), nullable=False),
         sa.Column("recorded_by_id", sa.Uuid(), nullable=True),
         sa.Column("recorded_by_name", sa.Text(), nullable=False),
         sa.Column("synced_by_id", sa.Uuid(), nullable=True),

@@ -1,0 +1,92 @@
+"""Notifies guardians of changes to a visit."""
+
+from functools import partial
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import update
+
+from deskbell.attendance.recipients import RecipientsByStudentId
+from deskbell.attendance.texts import render_alert_body, render_alert_title
+from deskbell.attendance.timelines import LockedStudent
+from deskbell.attendance.visits import Visit
+from deskbell.clock import get_current_time
+from deskbell.extensions import db
+from deskbell.models.attendance import AlertKind, AttendanceAlert, AttendanceStatus
+from deskbell.models.centers import Center
+from deskbell.models.notifications import NotificationCategory, NotificationTarget
+from deskbell.notifications.acknowledgements import ACKNOWLEDGEMENT_TIMEOUT
+from deskbell.notifications.service import (
+    NotificationContent,
+    build_notification,
+    store_notifications,
+)
+
+RETRACTED_KINDS_BY_CORRECTION = {
+    AlertKind.VISIT_UNDONE: (AlertKind.CHECKED_IN, AlertKind.READY, AlertKind.ENDED),
+    AlertKind.CHECK_OUT_UNDONE: (AlertKind.READY, AlertKind.ENDED, AlertKind.NOTE_ADDED),
+    AlertKind.PICKUP_UNDONE: (AlertKind.ENDED,),
+}
+
+
+class Alert(NamedTuple):
+    kind: AlertKind
+    attendance_id: UUID
+    student: LockedStudent
+    visit: Visit
+
+
+def send_alerts(center: Center, alerts: list[Alert], recipients: RecipientsByStudentId) -> None:
+    fallback_due_at = get_current_time() + ACKNOWLEDGEMENT_TIMEOUT
+    rows: list[AttendanceAlert] = []
+    for alert in alerts:
+        if alert.kind in RETRACTED_KINDS_BY_CORRECTION:
+            cancel_retracted_fallbacks(alert)
+        content = build_content(center, alert)
+        rows += [
+            AttendanceAlert(
+                notification=build_notification(
+                    recipient.user_id, center.id, recipient.locale, content
+                ),
+                guardian_id=recipient.guardian.id,
+                attendance_id=alert.attendance_id,
+                kind=alert.kind,
+                fallback_due_at=fallback_due_at,
+            )
+            for recipient in recipients[alert.student.id]
+            if recipient.is_category_enabled(content.category)
+        ]
+    store_notifications([row.notification for row in rows])
+    db.session.add_all(rows)
+    db.session.flush()
+
+
+def cancel_retracted_fallbacks(correction: Alert) -> None:
+    db.session.execute(
+        update(AttendanceAlert)
+        .where(
+            AttendanceAlert.attendance_id == correction.attendance_id,
+            AttendanceAlert.kind.in_(RETRACTED_KINDS_BY_CORRECTION[correction.kind]),
+        )
+        .values(fallback_due_at=None)
+    )
+
+
+def choose_category(alert: Alert) -> NotificationCategory:
+    """A correction has the category of the alert that it retracts."""
+    is_about_check_in = (
+        alert.kind in (AlertKind.CHECKED_IN, AlertKind.VISIT_UNDONE)
+        and alert.visit.status is AttendanceStatus.CHECKED_IN
+    )
+    return NotificationCategory.CHECK_IN if is_about_check_in else NotificationCategory.PICKUP
+
+
+def build_content(center: Center, alert: Alert) -> NotificationContent:
+    return NotificationContent(
+        category=choose_category(alert),
+        render_title=partial(render_alert_title, alert.kind, alert.visit, alert.student.name),
+        render_body=partial(render_alert_body, alert.kind, alert.visit, center),
+        target=NotificationTarget.STUDENT,
+        target_id=alert.student.id,
+        student_id=alert.student.id,
+    )

@@ -1,0 +1,69 @@
+"""The statements that a sync runs on the event log."""
+
+from collections.abc import Sequence
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, insert, select
+from sqlalchemy.exc import IntegrityError
+
+from deskbell.attendance.schemas import AttendanceEventBody
+from deskbell.attendance.visits import Event
+from deskbell.errors import ConflictError
+from deskbell.extensions import db
+from deskbell.models.attendance import AttendanceEvent
+from deskbell.models.memberships import StaffMember
+
+EVENT_DATE_QUERY = select(AttendanceEvent.client_event_id, AttendanceEvent.date).where(
+    AttendanceEvent.center_id == bindparam("center_id"),
+    AttendanceEvent.client_event_id == any_(bindparam("ids", type_=ARRAY(Uuid, dimensions=1))),
+)
+INSERT_STATEMENT = insert(AttendanceEvent)
+
+RecordersById = dict[UUID | None, StaffMember]
+
+
+def load_event_dates(center_id: UUID, bodies: Sequence[AttendanceEventBody]) -> dict[UUID, date]:
+    """Return the date of each stored event that bodies repeat or target, by client_event_id."""
+    ids = [body.client_event_id for body in bodies]
+    ids += [body.target_event_id for body in bodies if body.target_event_id]
+    rows = db.session.connection().execute(EVENT_DATE_QUERY, {"center_id": center_id, "ids": ids})
+    return {row.client_event_id: row.date for row in rows.all()}
+
+
+def load_recorders(caller: StaffMember, bodies: Sequence[AttendanceEventBody]) -> RecordersById:
+    """Resolve each recorded_by_id. One that is not on the center's staff resolves to caller."""
+    recorders: RecordersById = {body.recorded_by_id: caller for body in bodies}
+    if other_ids := recorders.keys() - {None, caller.id}:
+        staff_members = db.session.scalars(
+            select(StaffMember).where(
+                StaffMember.center_id == caller.center_id, StaffMember.id.in_(other_ids)
+            )
+        )
+        recorders.update({staff_member.id: staff_member for staff_member in staff_members})
+    return recorders
+
+
+def insert_events(
+    caller: StaffMember, recorders: RecordersById, events: list[tuple[AttendanceEventBody, Event]]
+) -> None:
+    if not events:
+        return
+    rows = [
+        event._asdict()
+        | {
+            "center_id": caller.center_id,
+            "student_id": body.student_id,
+            "is_restriction_acknowledged": bool(body.is_restriction_acknowledged),
+            "recorded_by_id": recorders[body.recorded_by_id].id,
+            "synced_by_id": caller.id,
+        }
+        for body, event in events
+    ]
+    try:
+        db.session.connection().execute(INSERT_STATEMENT, rows)
+    except IntegrityError as error:
+        # The student locks serialize replays, so this needs one id sent for two students at once.
+        raise ConflictError(
+            "sync_conflict", "a concurrent request stored one of these clientEventIds; retry"
+        ) from error
