@@ -6,6 +6,7 @@ import signal
 from threading import Thread
 
 from celery import Celery
+from celery.beat import Scheduler
 from celery.beat import Service as BeatService
 from flask_migrate import upgrade
 
@@ -20,12 +21,11 @@ from dev.settings import DevSettings
 def start_celery_threads(celery_app: Celery) -> None:
     celery_app.conf.update(
         broker_transport_options={"polling_interval": 0.1},
-        beat_scheduler="celery.beat:Scheduler",
         worker_prefetch_multiplier=0,
     )
     worker = celery_app.WorkController(pool_cls="solo", without_mingle=True, without_gossip=True)
     Thread(target=worker.start, daemon=True).start()
-    Thread(target=BeatService(celery_app).start, daemon=True).start()
+    Thread(target=BeatService(celery_app, scheduler_cls=Scheduler).start, daemon=True).start()
 
 
 def run_server(settings: DevSettings) -> None:

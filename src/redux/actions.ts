@@ -5,6 +5,8 @@ export const appStarted = createAction('app/started');
 
 export const appForegrounded = createAction('app/foregrounded');
 
+export const socketConnected = createAction('app/socketConnected');
+
 /** On sign-out and on a switch of center. Every slice that holds a center's data resets. */
 export const centerDataCleared = createAction('app/centerDataCleared');
 

@@ -9,7 +9,6 @@ const PERSISTED_SLICES: (keyof RootState)[] = [
   'preferences',
   'profile',
   'clock',
-  'deskCache',
   'pendingMessages',
 ];
 

@@ -6,6 +6,7 @@ from enum import StrEnum, auto
 from functools import cached_property
 
 from flask import current_app
+from flask.testing import FlaskClient
 
 from deskbell.models.auth_sessions import AuthSessionState
 from deskbell.models.memberships import InviteStatus, Role
@@ -92,9 +93,11 @@ class Expectation:
     """Who may call route, given as "METHOD /rule".
 
     build_request takes the Scenario and returns the arguments of a valid request for the test
-    client, such as path and json. path defaults to the rule.
+    client, such as path and json. path defaults to the rule. build_caller_request takes the actor's
+    client and adds the arguments that are bound to its auth session.
     """
 
     route: str
     allowed_actors: frozenset[Actor]
     build_request: Callable[[Scenario], dict] = lambda _scenario: {}
+    build_caller_request: Callable[[FlaskClient], dict] = lambda _client: {}

@@ -30,7 +30,8 @@ def build_request_arguments(expectation, scenario):
 
 def send_request(expectation, scenario, actor):
     arguments = build_request_arguments(expectation, scenario)
-    return scenario.create_actor_client(actor).open(**arguments)
+    client = scenario.create_actor_client(actor)
+    return client.open(**arguments | expectation.build_caller_request(client))
 
 
 def test_every_route_has_an_expectation(app):

@@ -1,3 +1,4 @@
+import { socketConnected } from '../actions';
 import { addTagTypes, api } from '../api/generated-api';
 import { refetchAllQueries, refetchProfile } from '../api/refetch';
 import { selectActiveToken } from '../slices/auth-slice';
@@ -26,7 +27,10 @@ export function registerRealtimeListeners(
       }
       dispatch(refetchProfile());
       disconnect = services.realtime.connect(token, {
-        onConnect: () => dispatch(refetchAllQueries()),
+        onConnect() {
+          dispatch(socketConnected());
+          dispatch(refetchAllQueries());
+        },
         // The answer tells an outage from an ended auth session.
         onDisconnect: () => dispatch(refetchProfile()),
         onEvent: (name, payload) =>
