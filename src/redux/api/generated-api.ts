@@ -59,6 +59,7 @@ const injectedRtkApi = api
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
+            beforeDate: queryArg.beforeDate,
           },
         }),
         providesTags: ["attendance"],
@@ -316,6 +317,7 @@ export type ListStudentAttendanceApiArg = {
   id: string;
   cursor?: string | null;
   limit?: number;
+  beforeDate?: string | null;
 };
 export type SetParentSignalApiResponse =
   /** status 200 OK */ SignaledAttendanceSchema;

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import inspect, select
 
-from deskbell.api.pagination import PageQuery, fetch_page
+from deskbell.api.pagination import fetch_page
 from deskbell.attendance.days import (
     build_day,
     build_guardian_day,
@@ -18,6 +18,7 @@ from deskbell.attendance.fold import ONE_DAY
 from deskbell.attendance.schedules import load_schedules
 from deskbell.attendance.schemas import (
     AttendanceDaysSchema,
+    AttendanceHistoryQuery,
     AttendancePageSchema,
     AttendanceSchema,
     TodayAttendanceSchema,
@@ -91,14 +92,13 @@ def is_awaiting_pickup(attendance: AttendanceSchema) -> bool:
 
 
 def load_history(
-    membership: Membership, student_id: UUID, page_query: PageQuery
+    membership: Membership, student_id: UUID, query: AttendanceHistoryQuery
 ) -> AttendancePageSchema:
     student = get_visible_student(membership, student_id)
-    page = fetch_page(
-        select(Attendance).where(Attendance.student_id == student.id),
-        Attendance.started_at,
-        page_query,
-    )
+    statement = select(Attendance).where(Attendance.student_id == student.id)
+    if query.before_date:
+        statement = statement.where(Attendance.date < query.before_date)
+    page = fetch_page(statement, Attendance.started_at, query)
     attendances = [serialize_attendance(inspect(attendance).dict) for attendance in page.items]
     if isinstance(membership, Guardian):
         attendances = hide_staff_fields(attendances)

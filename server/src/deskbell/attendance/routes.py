@@ -1,5 +1,4 @@
 from deskbell.api.access import ADMIN_OR_DESK, ANY_MEMBER, GUARDIAN, allow_roles
-from deskbell.api.pagination import PageQuery
 from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.attendance.board import load_days, load_history, load_today
@@ -7,6 +6,7 @@ from deskbell.attendance.schemas import (
     AttendanceDaysQuery,
     AttendanceDaysSchema,
     AttendanceEventBatchBody,
+    AttendanceHistoryQuery,
     AttendancePageSchema,
     AttendanceSyncSchema,
     SignalBody,
@@ -43,7 +43,7 @@ def list_attendance_days(query: AttendanceDaysQuery) -> AttendanceDaysSchema:
 
 
 @router.get("/students/<id>/attendance", access=allow_roles(Role.ADMIN, Role.DESK, Role.GUARDIAN))
-def list_student_attendance(path: IdPath, query: PageQuery) -> AttendancePageSchema:
+def list_student_attendance(path: IdPath, query: AttendanceHistoryQuery) -> AttendancePageSchema:
     return load_history(get_current_membership(), path.id, query)
 
 

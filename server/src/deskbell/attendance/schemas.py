@@ -5,7 +5,8 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field
 
-from deskbell.api.fields import MAX_NAME_LENGTH, Text
+from deskbell.api.fields import MAX_NAME_LENGTH, LocalDate, Text
+from deskbell.api.pagination import PageQuery
 from deskbell.api.schemas import ResponseSchema, Schema
 from deskbell.models.attendance import (
     AttendanceEventType,
@@ -48,6 +49,10 @@ class AttendanceEventBatchBody(Schema):
 
 class AttendanceDaysQuery(Schema):
     day_count: Annotated[int, Field(ge=1, le=MAX_DAY_COUNT)] = 7
+
+
+class AttendanceHistoryQuery(PageQuery):
+    before_date: LocalDate | None = None
 
 
 class SignalBody(Schema):
