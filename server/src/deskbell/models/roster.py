@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from deskbell.models.base import Base, Entity, map_foreign_key
@@ -45,6 +45,7 @@ class PickupContact(Entity):
 
 class Student(Entity):
     __tablename__ = "students"
+    __table_args__ = (Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),)
 
     center_id: Mapped[UUID] = map_foreign_key("centers")
     name: Mapped[str]

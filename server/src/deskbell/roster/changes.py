@@ -13,6 +13,7 @@ from deskbell.models.memberships import Guardian, StaffMember
 from deskbell.models.roster import Student
 from deskbell.realtime.events import emit_cache_invalidation
 from deskbell.realtime.rooms import get_guardian_rooms, get_staff_rooms
+from deskbell.scheduling.invalidation import SCHEDULE_TAGS
 
 STUDENTS_TAG = "students"
 
@@ -44,6 +45,7 @@ def lock_guardian(center_id: UUID, guardian_id: UUID) -> Guardian:
         select(Guardian)
         .where(Guardian.id == guardian_id, Guardian.center_id == center_id)
         .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
     )
     if guardian is None:
         raise NotFoundError("guardian", guardian_id)
@@ -53,4 +55,4 @@ def lock_guardian(center_id: UUID, guardian_id: UUID) -> Guardian:
 def emit_roster_change(center_id: UUID, guardians: Iterable[Guardian] = ()) -> None:
     """Make staff and guardians refetch everything that lists students."""
     rooms = get_staff_rooms(center_id) + get_guardian_rooms(guardians)
-    emit_cache_invalidation(rooms, STUDENTS_TAG, "attendance", "slots")
+    emit_cache_invalidation(rooms, *SCHEDULE_TAGS)

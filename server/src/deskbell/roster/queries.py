@@ -30,6 +30,7 @@ GUARDIAN_COLUMNS = (
     Guardian.name,
     Guardian.phone,
     Guardian.email,
+    Guardian.invite_locale,
     Guardian.invite_status,
     Guardian.invited_at,
 )

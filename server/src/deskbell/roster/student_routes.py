@@ -1,12 +1,26 @@
 from http import HTTPStatus
 
-from deskbell.api.access import ADMIN_OR_DESK, ANY_MEMBER
+from deskbell.api.access import ADMIN, ADMIN_OR_DESK, ANY_MEMBER
 from deskbell.api.router import Router
-from deskbell.auth.caller import get_current_membership, get_current_staff_member
-from deskbell.roster import students
+from deskbell.api.schemas import IdPath
+from deskbell.auth.caller import (
+    get_current_center,
+    get_current_membership,
+    get_current_staff_member,
+)
+from deskbell.roster import guardians, pickup_safety, students
 from deskbell.roster.changes import STUDENTS_TAG
-from deskbell.roster.queries import fetch_student, fetch_students
-from deskbell.roster.student_schemas import CreateStudentBody, StudentListSchema, StudentSchema
+from deskbell.roster.guardian_schemas import GuardianBody, GuardianSchema, StudentGuardianPath
+from deskbell.roster.queries import fetch_guardian, fetch_student, fetch_students
+from deskbell.roster.student_schemas import (
+    CreateStudentBody,
+    PickupContactBody,
+    PickupContactPath,
+    PickupRestrictionBody,
+    StudentListSchema,
+    StudentSchema,
+    UpdateStudentBody,
+)
 
 router = Router(STUDENTS_TAG)
 
@@ -18,6 +32,60 @@ def list_students() -> StudentListSchema:
 
 @router.post("/students", access=ADMIN_OR_DESK, status=HTTPStatus.CREATED)
 def create_student(body: CreateStudentBody) -> StudentSchema:
-    staff_member = get_current_staff_member()
-    student = students.create_student(staff_member.center, body)
-    return fetch_student(staff_member, student.id)
+    student = students.create_student(get_current_center(), body)
+    return fetch_student(get_current_membership(), student.id)
+
+
+@router.patch("/students/<id>", access=ADMIN)
+def update_student(path: IdPath, body: UpdateStudentBody) -> StudentSchema:
+    students.update_student(get_current_staff_member(), path.id, body)
+    return fetch_student(get_current_membership(), path.id)
+
+
+@router.delete("/students/<id>", access=ADMIN)
+def delete_student(path: IdPath) -> None:
+    students.delete_student(get_current_staff_member(), path.id)
+
+
+@router.post("/students/<id>/guardians", access=ADMIN, status=HTTPStatus.CREATED)
+def add_guardian(path: IdPath, body: GuardianBody) -> StudentSchema:
+    guardians.add_guardian(get_current_staff_member(), path.id, body)
+    return fetch_student(get_current_membership(), path.id)
+
+
+@router.put("/guardians/<id>", access=ADMIN)
+def update_guardian(path: IdPath, body: GuardianBody) -> GuardianSchema:
+    guardians.update_guardian(get_current_center(), path.id, body)
+    return fetch_guardian(path.id)
+
+
+@router.delete("/students/<id>/guardians/<guardianId>", access=ADMIN.allow_when_read_only())
+def unlink_guardian(path: StudentGuardianPath) -> StudentSchema:
+    guardians.unlink_guardian(get_current_staff_member(), path.id, path.guardian_id)
+    return fetch_student(get_current_membership(), path.id)
+
+
+@router.put("/students/<id>/pickup-restriction", access=ADMIN.allow_when_read_only())
+def set_pickup_restriction(path: IdPath, body: PickupRestrictionBody) -> StudentSchema:
+    pickup_safety.set_pickup_restriction(
+        get_current_staff_member(), path.id, body.pickup_restriction
+    )
+    return fetch_student(get_current_membership(), path.id)
+
+
+@router.post("/students/<id>/pickup-contacts", access=ADMIN, status=HTTPStatus.CREATED)
+def add_pickup_contact(path: IdPath, body: PickupContactBody) -> StudentSchema:
+    pickup_safety.add_pickup_contact(get_current_staff_member(), path.id, body)
+    return fetch_student(get_current_membership(), path.id)
+
+
+@router.put("/students/<id>/pickup-contacts/<contactId>", access=ADMIN)
+def update_pickup_contact(path: PickupContactPath, body: PickupContactBody) -> StudentSchema:
+    pickup_safety.update_pickup_contact(get_current_staff_member(), path.id, path.contact_id, body)
+    return fetch_student(get_current_membership(), path.id)
+
+
+@router.delete("/students/<id>/pickup-contacts/<contactId>", access=ADMIN.allow_when_read_only())
+def delete_pickup_contact(path: PickupContactPath) -> StudentSchema:
+    pickup_safety.delete_pickup_contact(get_current_staff_member(), path.id, path.contact_id)
+    return fetch_student(get_current_membership(), path.id)

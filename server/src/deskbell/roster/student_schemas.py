@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from deskbell.api.fields import Name, Text
+from deskbell.api.fields import Name, PhoneInput, Text
 from deskbell.api.schemas import ResponseSchema, Schema
 from deskbell.roster.guardian_schemas import GuardianBody, GuardianSchema
 from deskbell.scheduling.slot_schemas import SlotSchema
@@ -13,6 +13,7 @@ MAX_SLOT_COUNT = 50
 
 Grade = Annotated[Text, Field(max_length=30)]
 StaffNotes = Annotated[Text, Field(max_length=2000)]
+SafetyNote = Annotated[Text, Field(max_length=500)]
 
 
 class CreateStudentBody(Schema):
@@ -20,6 +21,34 @@ class CreateStudentBody(Schema):
     grade: Grade | None = None
     guardians: Annotated[list[GuardianBody], Field(max_length=MAX_GUARDIAN_COUNT)]
     slot_ids: list[UUID] = Field(default_factory=list, max_length=MAX_SLOT_COUNT)
+
+
+class UpdateStudentBody(Schema):
+    """An omitted or null field is left unchanged. An empty string clears a text."""
+
+    name: Name | None = None
+    grade: Grade | None = None
+    active: bool | None = None
+    staff_notes: StaffNotes | None = None
+    health_note: SafetyNote | None = None
+    may_leave_alone: bool | None = None
+
+
+class PickupRestrictionBody(Schema):
+    """An empty pickupRestriction removes the restriction."""
+
+    pickup_restriction: SafetyNote
+
+
+class PickupContactPath(Schema):
+    id: UUID
+    contact_id: UUID
+
+
+class PickupContactBody(Schema):
+    name: Name
+    relation: Annotated[Text, Field(max_length=50)] | None = None
+    phone: PhoneInput | None = None
 
 
 class PickupContactSchema(ResponseSchema):

@@ -1,16 +1,26 @@
 """Creation, editing and deletion of students."""
 
-from sqlalchemy import select
+from datetime import timedelta
+from uuid import UUID
 
-from deskbell.clock import get_local_date
-from deskbell.errors import NotFoundError
+from sqlalchemy import delete, exists, select
+
+from deskbell.clock import get_current_time
+from deskbell.errors import ConflictError
 from deskbell.extensions import db
+from deskbell.models.attendance import OPEN_STATUSES, Attendance, AttendanceAlert
 from deskbell.models.centers import Center
+from deskbell.models.memberships import StaffMember
+from deskbell.models.notifications import Notification
+from deskbell.models.outbox import OutboxMessage
 from deskbell.models.roster import Student
-from deskbell.models.scheduling import Enrollment, Slot
-from deskbell.roster.changes import emit_roster_change, lock_roster
+from deskbell.roster.changes import emit_roster_change, lock_roster, lock_student
 from deskbell.roster.guardians import link_guardian
-from deskbell.roster.student_schemas import CreateStudentBody
+from deskbell.roster.invites import revoke_access_without_students
+from deskbell.roster.student_schemas import CreateStudentBody, UpdateStudentBody
+from deskbell.scheduling.enrollment_service import enroll_student, release_student_seats
+
+DELETED_STUDENT_RETENTION = timedelta(days=90)
 
 
 def create_student(center: Center, details: CreateStudentBody) -> Student:
@@ -20,14 +30,51 @@ def create_student(center: Center, details: CreateStudentBody) -> Student:
     for index, guardian_details in enumerate(details.guardians):
         link_guardian(student, guardian_details, f"guardians.{index}.phone")
     db.session.flush()
-    for slot_id in set(details.slot_ids):
-        slot = db.session.scalar(
-            select(Slot).filter_by(id=slot_id, center_id=center.id, deleted_at=None)
-        )
-        if slot is None:
-            raise NotFoundError("slot", slot_id)
-        db.session.add(
-            Enrollment(student=student, slot=slot, starts_on=get_local_date(center.timezone))
-        )
+    enroll_student(student, details.slot_ids)
     emit_roster_change(center.id, student.guardians)
     return student
+
+
+def update_student(staff_member: StaffMember, student_id: UUID, changes: UpdateStudentBody) -> None:
+    student = lock_student(staff_member, student_id)
+    if student.active and changes.active is False:
+        validate_no_open_visit(student)
+        release_student_seats(student)
+    for field_name, value in changes.model_dump(exclude_none=True, by_alias=False).items():
+        setattr(student, field_name, None if value == "" else value)
+    emit_roster_change(student.center_id, student.guardians)
+
+
+def delete_student(staff_member: StaffMember, student_id: UUID) -> None:
+    """Hide the student at once. purge_deleted_students removes the rows later."""
+    student = lock_student(staff_member, student_id)
+    validate_no_open_visit(student)
+    release_student_seats(student)
+    student.deleted_at = get_current_time()
+    guardians = list(student.guardians)
+    student.guardians.clear()
+    for guardian in guardians:
+        revoke_access_without_students(guardian)
+    emit_roster_change(student.center_id, guardians)
+
+
+def validate_no_open_visit(student: Student) -> None:
+    has_open_visit = exists().where(
+        Attendance.student_id == student.id, Attendance.status.in_(OPEN_STATUSES)
+    )
+    if db.session.scalar(select(has_open_visit)):
+        raise ConflictError("student_has_open_visit", f"student {student.id} has an open visit")
+
+
+def purge_deleted_students() -> None:
+    """Remove students past the retention period. Their other rows follow by cascade."""
+    is_expired = Student.deleted_at <= get_current_time() - DELETED_STUDENT_RETENTION
+    # An alert's fallback SMS or email quotes the note, and has no foreign key to the student.
+    fallback_message_ids = (
+        select(AttendanceAlert.outbox_message_id)
+        .join(AttendanceAlert.notification)
+        .join(Student, Student.id == Notification.student_id)
+        .where(is_expired)
+    )
+    db.session.execute(delete(OutboxMessage).where(OutboxMessage.id.in_(fallback_message_ids)))
+    db.session.execute(delete(Student).where(is_expired))

@@ -1,0 +1,102 @@
+from datetime import timedelta
+
+import pytest
+
+from deskbell.models.attendance import Attendance, AttendanceEvent
+from deskbell.models.memberships import InviteStatus
+from deskbell.models.notifications import Notification
+from deskbell.models.roster import Student
+from deskbell.roster.tasks import purge_deleted_students
+from tests.roster.factories import count_rows, record_events
+from tests.support import factories
+
+PURGED_MODELS = (Student, Attendance, AttendanceEvent, Notification)
+
+
+def delete_student(client, student):
+    return client.delete(f"/students/{student.id}")
+
+
+def mark_inactive(client, student):
+    return client.patch(f"/students/{student.id}", json={"active": False})
+
+
+@pytest.fixture
+def deleted_student(admin_client, center, guardian, student):
+    """A student with one finished visit, whose guardian has another student."""
+    factories.create_student(center, [guardian])
+    record_events(admin_client, student, "check_in", "check_out", "pick_up")
+    delete_student(admin_client, student)
+    return student
+
+
+@pytest.mark.usefixtures("deleted_student")
+def test_deleted_student_leaves_every_list(admin_client, guardian_client):
+    for client in (admin_client, guardian_client):
+        assert "Maya" not in client.get("/students").text
+        assert client.get("/attendance/today").json["items"] == []
+
+
+@pytest.mark.parametrize("remove_student", [delete_student, mark_inactive])
+def test_seat_is_freed(center, admin_client, student, remove_student):
+    factories.create_enrollment(student, factories.create_slot(center, capacity=1))
+
+    remove_student(admin_client, student)
+
+    assert admin_client.get("/slots").json["items"][0]["availableSeatCount"] == 1
+
+
+@pytest.mark.parametrize("remove_student", [delete_student, mark_inactive])
+@pytest.mark.parametrize("event_types", [["check_in"], ["check_in", "check_out"]], ids=str)
+def test_open_visit_blocks_removal(admin_client, student, remove_student, event_types):
+    record_events(admin_client, student, *event_types)
+
+    response = remove_student(admin_client, student)
+
+    assert (response.status_code, response.json["code"]) == (409, "student_has_open_visit")
+
+
+def test_deleting_the_last_student_revokes_the_invite(
+    admin_client, guardian, guardian_client, student
+):
+    delete_student(admin_client, student)
+
+    assert guardian.invite_status is InviteStatus.REVOKED
+    assert guardian_client.get("/students").status_code == 401
+
+
+@pytest.mark.usefixtures("deleted_student")
+def test_guardian_with_another_student_keeps_the_invite(guardian):
+    assert guardian.invite_status is InviteStatus.ACCEPTED
+
+
+def test_inactive_student_keeps_the_history(admin_client, guardian_client, student):
+    record_events(admin_client, student, "check_in", "pick_up")
+
+    mark_inactive(admin_client, student)
+
+    assert len(guardian_client.get(f"/students/{student.id}/attendance").json["items"]) == 1
+
+
+@pytest.mark.usefixtures("deleted_student")
+def test_purge_keeps_the_records_for_90_days(clock):
+    row_counts = [count_rows(model) for model in PURGED_MODELS]
+    clock.shift(timedelta(days=90, seconds=-1))
+
+    purge_deleted_students.delay()
+
+    assert all(row_counts)
+    assert [count_rows(model) for model in PURGED_MODELS] == row_counts
+
+
+@pytest.mark.usefixtures("deleted_student")
+def test_purge_leaves_only_the_sibling_after_90_days(clock):
+    clock.shift(timedelta(days=90))
+
+    purge_deleted_students.delay()
+
+    assert [count_rows(model) for model in PURGED_MODELS] == [1, 0, 0, 0]
+
+
+def test_purge_is_on_the_beat_schedule(app):
+    assert purge_deleted_students.name in app.extensions["celery"].conf.beat_schedule
