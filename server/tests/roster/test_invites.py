@@ -146,7 +146,9 @@ def test_guardian_without_students_cannot_be_invited(center, admin_client):
 
 
 def test_invite_refreshes_the_profile_at_another_center(admin_client, uninvited_guardian):
-    membership = factories.create_guardian(factories.create_center(), phone=uninvited_guardian.phone)
+    membership = factories.create_guardian(
+        factories.create_center(), phone=uninvited_guardian.phone
+    )
     socket = connect_socket(create_client(membership))
 
     post_invite(admin_client, uninvited_guardian)

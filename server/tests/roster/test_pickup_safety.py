@@ -18,7 +18,9 @@ def canceled_center(center):
 
 
 def put_restriction(client, student, text):
-    return client.put(f"/students/{student.id}/pickup-restriction", json={"pickupRestriction": text})
+    return client.put(
+        f"/students/{student.id}/pickup-restriction", json={"pickupRestriction": text}
+    )
 
 
 def test_contact_is_added_with_an_e164_phone(admin_client, student):

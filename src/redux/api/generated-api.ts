@@ -6,6 +6,7 @@ export const addTagTypes = [
   "auth",
   "centerCreation",
   "notifications",
+  "guardianInvites",
   "students",
   "slots",
   "staffMembers",
@@ -200,6 +201,48 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["notifications"],
       }),
+      inviteGuardian: build.mutation<
+        InviteGuardianApiResponse,
+        InviteGuardianApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/guardians/${queryArg.id}/invite`,
+          method: "POST",
+        }),
+        invalidatesTags: ["guardianInvites"],
+      }),
+      revokeGuardianInvite: build.mutation<
+        RevokeGuardianInviteApiResponse,
+        RevokeGuardianInviteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/guardians/${queryArg.id}/invite`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["guardianInvites"],
+      }),
+      getInviteText: build.query<GetInviteTextApiResponse, GetInviteTextApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/guardians/${queryArg.id}/invite-text`,
+          }),
+          providesTags: ["guardianInvites"],
+        },
+      ),
+      previewBulkInvite: build.query<
+        PreviewBulkInviteApiResponse,
+        PreviewBulkInviteApiArg
+      >({
+        query: () => ({ url: `/bulk-invite` }),
+        providesTags: ["guardianInvites"],
+      }),
+      inviteAllGuardians: build.mutation<
+        InviteAllGuardiansApiResponse,
+        InviteAllGuardiansApiArg
+      >({
+        query: () => ({ url: `/bulk-invite`, method: "POST" }),
+        invalidatesTags: ["guardianInvites"],
+      }),
       listStudents: build.query<ListStudentsApiResponse, ListStudentsApiArg>({
         query: () => ({ url: `/students` }),
         providesTags: ["students"],
@@ -212,6 +255,99 @@ const injectedRtkApi = api
           url: `/students`,
           method: "POST",
           body: queryArg.createStudentBody,
+        }),
+        invalidatesTags: ["students"],
+      }),
+      deleteStudent: build.mutation<
+        DeleteStudentApiResponse,
+        DeleteStudentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/students/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["students"],
+      }),
+      updateStudent: build.mutation<
+        UpdateStudentApiResponse,
+        UpdateStudentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/students/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.updateStudentBody,
+        }),
+        invalidatesTags: ["students"],
+      }),
+      addGuardian: build.mutation<AddGuardianApiResponse, AddGuardianApiArg>({
+        query: (queryArg) => ({
+          url: `/students/${queryArg.id}/guardians`,
+          method: "POST",
+          body: queryArg.guardianBody,
+        }),
+        invalidatesTags: ["students"],
+      }),
+      updateGuardian: build.mutation<
+        UpdateGuardianApiResponse,
+        UpdateGuardianApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/guardians/${queryArg.id}`,
+          method: "PUT",
+          body: queryArg.guardianBody,
+        }),
+        invalidatesTags: ["students"],
+      }),
+      unlinkGuardian: build.mutation<
+        UnlinkGuardianApiResponse,
+        UnlinkGuardianApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/students/${queryArg.id}/guardians/${queryArg.guardianId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["students"],
+      }),
+      setPickupRestriction: build.mutation<
+        SetPickupRestrictionApiResponse,
+        SetPickupRestrictionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/students/${queryArg.id}/pickup-restriction`,
+          method: "PUT",
+          body: queryArg.pickupRestrictionBody,
+        }),
+        invalidatesTags: ["students"],
+      }),
+      addPickupContact: build.mutation<
+        AddPickupContactApiResponse,
+        AddPickupContactApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/students/${queryArg.id}/pickup-contacts`,
+          method: "POST",
+          body: queryArg.pickupContactBody,
+        }),
+        invalidatesTags: ["students"],
+      }),
+      updatePickupContact: build.mutation<
+        UpdatePickupContactApiResponse,
+        UpdatePickupContactApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/students/${queryArg.id}/pickup-contacts/${queryArg.contactId}`,
+          method: "PUT",
+          body: queryArg.pickupContactBody,
+        }),
+        invalidatesTags: ["students"],
+      }),
+      deletePickupContact: build.mutation<
+        DeletePickupContactApiResponse,
+        DeletePickupContactApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/students/${queryArg.id}/pickup-contacts/${queryArg.contactId}`,
+          method: "DELETE",
         }),
         invalidatesTags: ["students"],
       }),
@@ -379,11 +515,77 @@ export type AcknowledgeNotificationsApiResponse = unknown;
 export type AcknowledgeNotificationsApiArg = {
   notificationIdsBody: NotificationIdsBody;
 };
+export type InviteGuardianApiResponse = /** status 200 OK */ GuardianSchema;
+export type InviteGuardianApiArg = {
+  id: string;
+};
+export type RevokeGuardianInviteApiResponse =
+  /** status 200 OK */ GuardianSchema;
+export type RevokeGuardianInviteApiArg = {
+  id: string;
+};
+export type GetInviteTextApiResponse = /** status 200 OK */ InviteTextSchema;
+export type GetInviteTextApiArg = {
+  id: string;
+};
+export type PreviewBulkInviteApiResponse =
+  /** status 200 OK */ BulkInvitePreviewSchema;
+export type PreviewBulkInviteApiArg = void;
+export type InviteAllGuardiansApiResponse =
+  /** status 200 OK */ BulkInviteResultSchema;
+export type InviteAllGuardiansApiArg = void;
 export type ListStudentsApiResponse = /** status 200 OK */ StudentListSchema;
 export type ListStudentsApiArg = void;
 export type CreateStudentApiResponse = /** status 201 Created */ StudentSchema;
 export type CreateStudentApiArg = {
   createStudentBody: CreateStudentBody;
+};
+export type DeleteStudentApiResponse = unknown;
+export type DeleteStudentApiArg = {
+  id: string;
+};
+export type UpdateStudentApiResponse = /** status 200 OK */ StudentSchema;
+export type UpdateStudentApiArg = {
+  id: string;
+  updateStudentBody: UpdateStudentBody;
+};
+export type AddGuardianApiResponse = /** status 201 Created */ StudentSchema;
+export type AddGuardianApiArg = {
+  id: string;
+  guardianBody: GuardianBody;
+};
+export type UpdateGuardianApiResponse = /** status 200 OK */ GuardianSchema;
+export type UpdateGuardianApiArg = {
+  id: string;
+  guardianBody: GuardianBody;
+};
+export type UnlinkGuardianApiResponse = /** status 200 OK */ StudentSchema;
+export type UnlinkGuardianApiArg = {
+  id: string;
+  guardianId: string;
+};
+export type SetPickupRestrictionApiResponse =
+  /** status 200 OK */ StudentSchema;
+export type SetPickupRestrictionApiArg = {
+  id: string;
+  pickupRestrictionBody: PickupRestrictionBody;
+};
+export type AddPickupContactApiResponse =
+  /** status 201 Created */ StudentSchema;
+export type AddPickupContactApiArg = {
+  id: string;
+  pickupContactBody: PickupContactBody;
+};
+export type UpdatePickupContactApiResponse = /** status 200 OK */ StudentSchema;
+export type UpdatePickupContactApiArg = {
+  id: string;
+  contactId: string;
+  pickupContactBody: PickupContactBody;
+};
+export type DeletePickupContactApiResponse = /** status 200 OK */ StudentSchema;
+export type DeletePickupContactApiArg = {
+  id: string;
+  contactId: string;
 };
 export type ListSlotsApiResponse = /** status 200 OK */ SlotListSchema;
 export type ListSlotsApiArg = void;
@@ -681,14 +883,6 @@ export type NotificationListSchema = {
 export type NotificationIdsBody = {
   ids: string[];
 };
-export type SlotSchema = {
-  id: string;
-  weekday: number;
-  startTime: string;
-  endTime: string;
-  capacity: number;
-  subject: string;
-};
 export type InviteStatus = "pending" | "accepted" | "revoked";
 export type OutboxChannel = "email" | "sms";
 export type DeliveryStatus = "queued" | "sent" | "failed";
@@ -701,9 +895,29 @@ export type GuardianSchema = {
   name: string;
   phone: string;
   email: string | null;
+  inviteLocale: Locale | null;
   inviteStatus: InviteStatus | null;
   invitedAt: string | null;
   inviteDeliveries: InviteDeliverySchema[];
+};
+export type InviteTextSchema = {
+  text: string;
+};
+export type BulkInvitePreviewSchema = {
+  guardianCount: number;
+  unreachableCount: number;
+  restrictedCount: number;
+};
+export type BulkInviteResultSchema = {
+  guardianIds: string[];
+};
+export type SlotSchema = {
+  id: string;
+  weekday: number;
+  startTime: string;
+  endTime: string;
+  capacity: number;
+  subject: string;
 };
 export type PickupContactSchema = {
   id: string;
@@ -731,12 +945,30 @@ export type GuardianBody = {
   name: string;
   phone: string;
   email?: string | null;
+  inviteLocale?: Locale | null;
 };
 export type CreateStudentBody = {
   name: string;
   grade?: string | null;
   guardians: GuardianBody[];
   slotIds?: string[];
+  allowOverfill?: boolean;
+};
+export type UpdateStudentBody = {
+  name?: string | null;
+  grade?: string | null;
+  active?: boolean | null;
+  staffNotes?: string | null;
+  healthNote?: string | null;
+  mayLeaveAlone?: boolean | null;
+};
+export type PickupRestrictionBody = {
+  pickupRestriction: string;
+};
+export type PickupContactBody = {
+  name: string;
+  relation?: string | null;
+  phone?: string | null;
 };
 export type SlotSeatsSchema = {
   id: string;
@@ -845,9 +1077,25 @@ export const {
   useListUnacknowledgedNotificationsQuery,
   useLazyListUnacknowledgedNotificationsQuery,
   useAcknowledgeNotificationsMutation,
+  useInviteGuardianMutation,
+  useRevokeGuardianInviteMutation,
+  useGetInviteTextQuery,
+  useLazyGetInviteTextQuery,
+  usePreviewBulkInviteQuery,
+  useLazyPreviewBulkInviteQuery,
+  useInviteAllGuardiansMutation,
   useListStudentsQuery,
   useLazyListStudentsQuery,
   useCreateStudentMutation,
+  useDeleteStudentMutation,
+  useUpdateStudentMutation,
+  useAddGuardianMutation,
+  useUpdateGuardianMutation,
+  useUnlinkGuardianMutation,
+  useSetPickupRestrictionMutation,
+  useAddPickupContactMutation,
+  useUpdatePickupContactMutation,
+  useDeletePickupContactMutation,
   useListSlotsQuery,
   useLazyListSlotsQuery,
   useCreateSlotMutation,

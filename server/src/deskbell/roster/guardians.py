@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
+from deskbell.auth.memberships import notify_invitee
 from deskbell.errors import ConflictError, FieldValidationError, NotFoundError
 from deskbell.extensions import db
 from deskbell.models.auth_sessions import TerminationReason
@@ -12,8 +13,6 @@ from deskbell.models.memberships import Guardian, InviteStatus, StaffMember
 from deskbell.models.notifications import Notification
 from deskbell.models.roster import Student
 from deskbell.phones import parse_phone
-from deskbell.realtime.events import emit_cache_invalidation
-from deskbell.realtime.rooms import get_guardian_rooms
 from deskbell.roster.changes import emit_roster_change, lock_guardian, lock_student
 from deskbell.roster.guardian_schemas import GuardianBody
 from deskbell.roster.invite_messages import discard_invite_messages
@@ -74,7 +73,7 @@ def update_guardian(center: Center, guardian_id: UUID, details: GuardianBody) ->
     elif details.email != guardian.email:
         discard_invite_messages(guardian)
     set_guardian_details(guardian, details)
-    emit_cache_invalidation(get_guardian_rooms([guardian]), "profile")
+    notify_invitee(guardian)
     emit_roster_change(center.id)
 
 

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, delete, exists, select
 
+from deskbell.auth.memberships import notify_invitee
 from deskbell.auth.sessions import end_membership_auth_sessions
 from deskbell.clock import get_current_time
 from deskbell.errors import ConflictError, ForbiddenError, NotFoundError
@@ -94,7 +95,8 @@ def send_invites(inviter: StaffMember, guardians: list[Guardian]) -> None:
         guardian.invited_at = get_current_time()
         locale = choose_invite_locale(inviter, guardian, user_by_phone.get(guardian.phone))
         enqueue_invite_messages(guardian, locale)
-    emit_profile_change(list(user_by_phone.values()))
+    for user in user_by_phone.values():
+        emit_cache_invalidation(get_user_rooms(user.id), "profile")
     emit_roster_change(inviter.center_id)
 
 
@@ -138,7 +140,7 @@ def detach_user(guardian: Guardian, reason: TerminationReason) -> None:
     db.session.execute(
         delete(Notification).filter_by(user_id=guardian.user_id, center_id=guardian.center_id)
     )
-    emit_profile_change(list(fetch_user_by_phone([guardian]).values()))
+    notify_invitee(guardian)
     guardian.user_id = None
 
 
@@ -146,9 +148,3 @@ def fetch_user_by_phone(guardians: list[Guardian]) -> dict[str | None, User]:
     phones = [guardian.phone for guardian in guardians]
     users = db.session.scalars(select(User).where(User.phone.in_(phones)))
     return {user.phone: user for user in users}
-
-
-def emit_profile_change(users: list[User]) -> None:
-    """Update the invites and centers of users who are signed in at another center."""
-    rooms = [room for user in users for room in get_user_rooms(user.id)]
-    emit_cache_invalidation(rooms, "profile")

@@ -4,7 +4,7 @@ from collections import defaultdict
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import ColumnElement, func, select
 
 from deskbell.auth.student_scope import match_visible_students
 from deskbell.clock import get_local_date
@@ -15,6 +15,7 @@ from deskbell.models.roster import InviteDelivery, PickupContact, Student, Stude
 from deskbell.models.scheduling import Enrollment, Slot
 from deskbell.roster.guardian_schemas import GuardianSchema, InviteDeliverySchema
 from deskbell.roster.student_schemas import PickupContactSchema, StudentSchema
+from deskbell.scheduling.seats import match_unexpired_enrollments
 from deskbell.scheduling.slot_schemas import SlotSchema
 
 BASIC_COLUMNS = (Student.id, Student.name, Student.grade, Student.active)
@@ -84,7 +85,7 @@ def fetch_slots_by_student_id(
             student_condition,
             Slot.deleted_at.is_(None),
             Enrollment.starts_on <= today,
-            or_(Enrollment.ends_on.is_(None), Enrollment.ends_on >= today),
+            match_unexpired_enrollments(today),
         )
         .group_by(Slot.id)
         .order_by(Slot.weekday, Slot.start_time, Slot.id)

@@ -21,6 +21,7 @@ class CreateStudentBody(Schema):
     grade: Grade | None = None
     guardians: Annotated[list[GuardianBody], Field(max_length=MAX_GUARDIAN_COUNT)]
     slot_ids: list[UUID] = Field(default_factory=list, max_length=MAX_SLOT_COUNT)
+    allow_overfill: bool = False
 
 
 class UpdateStudentBody(Schema):

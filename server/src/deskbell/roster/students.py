@@ -30,7 +30,7 @@ def create_student(center: Center, details: CreateStudentBody) -> Student:
     for index, guardian_details in enumerate(details.guardians):
         link_guardian(student, guardian_details, f"guardians.{index}.phone")
     db.session.flush()
-    enroll_student(student, details.slot_ids)
+    enroll_student(student, details.slot_ids, allow_overfill=details.allow_overfill)
     emit_roster_change(center.id, student.guardians)
     return student
 

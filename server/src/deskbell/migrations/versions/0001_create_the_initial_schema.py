@@ -300,6 +300,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_students")),
     )
     op.create_index(op.f("ix_students_center_id"), "students", ["center_id"], unique=False)
+    op.create_index(
+        op.f("ix_students_deleted_at"),
+        "students",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
     op.create_table(
         "attendance_events",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1158,6 +1165,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_attendance_events_student_id_date"), table_name="attendance_events")
     op.drop_index(op.f("ix_attendance_events_recorded_by_id"), table_name="attendance_events")
     op.drop_table("attendance_events")
+    op.drop_index(
+        op.f("ix_students_deleted_at"),
+        table_name="students",
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_students_center_id"), table_name="students")
     op.drop_table("students")
     op.drop_index(op.f("ix_staff_members_user_id"), table_name="staff_members")
