@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
+import { showToast } from '../../../components/feedback/toast';
+import { ConfirmSheet } from '../../../components/modals/ConfirmSheet';
+import {
+  useUnlinkGuardianMutation,
+  type GuardianSchema,
+  type StudentSchema,
+} from '../../../redux/api/generated-api';
+import { getFirstName } from '../../../utils/names';
+
+interface UnlinkGuardianButtonProps {
+  student: StudentSchema;
+  guardian: GuardianSchema;
+  hasOtherStudents: boolean;
+}
+
+/** Removes the guardian from the student after a confirmation. It also works in read-only mode. */
+export function UnlinkGuardianButton({
+  student,
+  guardian,
+  hasOtherStudents,
+}: UnlinkGuardianButtonProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [unlinkGuardian] = useUnlinkGuardianMutation();
+  const names = {
+    name: getFirstName(guardian.name),
+    student: getFirstName(student.name),
+  };
+
+  async function handleConfirm() {
+    await unlinkGuardian({ id: student.id, guardianId: guardian.id }).unwrap();
+    navigation.goBack();
+    showToast(t('roster.unlink.done', names));
+  }
+
+  return (
+    <>
+      <Button
+        label={t('roster.unlink.action', names)}
+        variant="dangerText"
+        icon={Unlink}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          isDestructive
+          icon={Unlink}
+          title={t('roster.unlink.title', names)}
+          description={t(
+            hasOtherStudents
+              ? 'roster.unlink.description'
+              : 'roster.unlink.lastDescription',
+            names,
+          )}
+          confirmLabel={t('common.remove')}
+          onConfirm={handleConfirm}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
+import { QueryBoundary } from '../../../components/feedback/QueryBoundary';
+import { IllustratedHeading } from '../../../components/headers/IllustratedHeading';
+import { useListStudentsQuery } from '../../../redux/api/generated-api';
+import { useTheme } from '../../../themes/ThemeProvider';
+import { StackScreen } from '../../shared/StackScreen';
+import { useRosterAccess } from '../useRosterAccess';
+import { StudentList } from './StudentList';
+
+function EmptyRoster() {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const navigation = useNavigation();
+  const { isAdmin, isReadOnly } = useRosterAccess();
+  return (
+    <View style={tw`grow items-center justify-center gap-2 pb-10`}>
+      <IllustratedHeading
+        icon={Users}
+        title={t('roster.list.emptyTitle')}
+        description={t('roster.list.emptyDescription')}
+      />
+      <Button
+        label={t('roster.addStudent')}
+        icon={Plus}
+        isDisabled={isReadOnly}
+        onPress={() => navigation.navigate('AddStudent')}
+        style={tw`mt-2 min-w-56`}
+      />
+      {isAdmin && (
+        <Button
+          label={t('roster.list.import')}
+          variant="text"
+          isDisabled={isReadOnly}
+          onPress={() => navigation.navigate('Imports')}
+        />
+      )}
+    </View>
+  );
+}
+
+export function StudentsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isReadOnly } = useRosterAccess();
+  const studentsQuery = useListStudentsQuery();
+  const isEmpty = studentsQuery.currentData?.items.length === 0;
+
+  return (
+    <StackScreen
+      title={t('roster.title')}
+      isScrollable={isEmpty}
+      onRefresh={studentsQuery.refetch}
+      headerAction={
+        !isEmpty && (
+          <IconButton
+            icon={Plus}
+            variant="filled"
+            label={t('roster.addStudent')}
+            isDisabled={isReadOnly}
+            onPress={() => navigation.navigate('AddStudent')}
+          />
+        )
+      }
+    >
+      <QueryBoundary
+        isPadded
+        query={studentsQuery}
+        skeleton={<ListSkeleton rowCount={9} />}
+      >
+        {({ items }) =>
+          isEmpty ? (
+            <EmptyRoster />
+          ) : (
+            <StudentList students={items} onRefresh={studentsQuery.refetch} />
+          )
+        }
+      </QueryBoundary>
+    </StackScreen>
+  );
+}
