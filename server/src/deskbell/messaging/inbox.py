@@ -1,0 +1,132 @@
+"""The staff inbox: its thread list, and the guardians that staff can write to."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, exists, func, literal_column, or_, select, tuple_
+
+from deskbell.api.pagination import decode_cursor, encode_cursor
+from deskbell.auth.student_scope import match_visible_students
+from deskbell.extensions import db
+from deskbell.messaging.channels import find_unavailable_reason
+from deskbell.messaging.schemas import (
+    MessageRecipientSchema,
+    ThreadChannelSchema,
+    ThreadListQuery,
+    ThreadPageSchema,
+    ThreadSchema,
+    ThreadSummarySchema,
+)
+from deskbell.messaging.threads import find_default_channel, match_unread_messages
+from deskbell.models.memberships import Guardian, StaffMember
+from deskbell.models.messaging import Message, MessageChannel, Thread
+from deskbell.models.outbox import DeliveryStatus, OutboxMessage
+from deskbell.models.roster import Student, StudentGuardian
+
+PREVIEW_LENGTH = 140
+ACCENTS_AND_APOSTROPHES = "[\u0300-\u036f'’]"
+
+
+def list_threads(staff_member: StaffMember, query: ThreadListQuery) -> ThreadPageSchema:
+    is_unread = match_any_message(match_unread_messages(staff_member))
+    statement = (
+        select(
+            Thread.id,
+            Thread.last_message_at,
+            Guardian.id.label("guardian_id"),
+            Guardian.name.label("guardian_name"),
+            is_unread.label("is_unread"),
+            func.left(Message.body, PREVIEW_LENGTH).label("preview"),
+            Message.channel,
+            Message.staff_member_id,
+            StaffMember.name.label("staff_name"),
+            func.coalesce(OutboxMessage.status, DeliveryStatus.SENT).label("delivery_status"),
+        )
+        .join(Thread.guardian)
+        .join(Message, Message.thread_id == Thread.id)
+        .outerjoin(Message.staff_member)
+        .outerjoin(Message.outbox_message)
+        .where(
+            Thread.center_id == staff_member.center_id, Message.sent_at == Thread.last_message_at
+        )
+        .order_by(Thread.last_message_at.desc(), Thread.id.desc())
+        .limit(query.limit + 1)
+    )
+    if query.is_unread_only:
+        statement = statement.where(is_unread)
+    if query.channel:
+        statement = statement.where(Message.channel == query.channel)
+    if query.search:
+        statement = statement.where(match_search(query.search))
+    if query.cursor:
+        statement = statement.where(
+            tuple_(Thread.last_message_at, Thread.id) < decode_cursor(query.cursor)
+        )
+    rows = db.session.execute(statement).mappings().all()
+    items = [ThreadSummarySchema(**row) for row in rows[: query.limit]]
+    has_next_page = len(rows) > query.limit
+    next_cursor = encode_cursor(items[-1].last_message_at, items[-1].id) if has_next_page else None
+    return ThreadPageSchema(items=items, next_cursor=next_cursor)
+
+
+def match_any_message(condition: ColumnElement[bool]) -> ColumnElement[bool]:
+    return exists().where(Message.thread_id == Thread.id, condition).correlate(Thread)
+
+
+def match_search(search: str) -> ColumnElement[bool]:
+    has_matching_student = exists().where(
+        StudentGuardian.guardian_id == Thread.id,
+        StudentGuardian.student_id == Student.id,
+        Student.deleted_at.is_(None),
+        match_substring(Student.name, search),
+    )
+    return or_(
+        match_substring(Guardian.name, search),
+        has_matching_student,
+        match_any_message(match_substring(Message.body, search)),
+    )
+
+
+def match_substring(column: SQLColumnExpression[str], substring: str) -> ColumnElement[bool]:
+    return func.strpos(normalize_search_text(column), normalize_search_text(substring)) > 0
+
+
+def normalize_search_text(text: SQLColumnExpression[str] | str) -> ColumnElement[str]:
+    """Remove case, accents and apostrophes, as the app's own searches do."""
+    decomposed_text = func.normalize(text, literal_column("NFD"))
+    return func.lower(func.regexp_replace(decomposed_text, ACCENTS_AND_APOSTROPHES, "", "g"))
+
+
+def describe_thread(guardian: Guardian) -> ThreadSchema:
+    student_names = db.session.scalars(
+        select(Student.name).where(match_visible_students(guardian)).order_by(Student.name)
+    )
+    return ThreadSchema(
+        id=guardian.id,
+        guardian_name=guardian.name,
+        guardian_phone=guardian.phone,
+        invite_status=guardian.invite_status,
+        student_names=list(student_names),
+        channels=[
+            ThreadChannelSchema(
+                channel=channel, unavailable_reason=find_unavailable_reason(guardian, channel)
+            )
+            for channel in MessageChannel
+        ],
+        default_channel=find_default_channel(guardian),
+    )
+
+
+def list_recipients(center_id: UUID) -> list[MessageRecipientSchema]:
+    """Return the guardians of the center's students, by name."""
+    rows = db.session.execute(
+        select(Guardian.id, Guardian.name, func.array_agg(Student.name))
+        .select_from(Student)
+        .join(Student.guardians)
+        .where(Student.center_id == center_id, Student.deleted_at.is_(None))
+        .group_by(Guardian.id)
+        .order_by(Guardian.name, Guardian.id)
+    )
+    return [
+        MessageRecipientSchema(guardian_id=guardian_id, name=name, student_names=sorted(names))
+        for guardian_id, name, names in rows
+    ]
