@@ -1,10 +1,13 @@
 import { baseApi as api } from "./base-api";
 export const addTagTypes = [
+  "announcements",
   "health",
   "attendance",
   "profile",
   "auth",
   "centerCreation",
+  "messages",
+  "threads",
   "notifications",
   "guardianInvites",
   "students",
@@ -17,6 +20,75 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      listAnnouncements: build.query<
+        ListAnnouncementsApiResponse,
+        ListAnnouncementsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/announcements`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["announcements"],
+      }),
+      createAnnouncement: build.mutation<
+        CreateAnnouncementApiResponse,
+        CreateAnnouncementApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/announcements`,
+          method: "POST",
+          body: queryArg.announcementBody,
+        }),
+        invalidatesTags: ["announcements"],
+      }),
+      getAnnouncement: build.query<
+        GetAnnouncementApiResponse,
+        GetAnnouncementApiArg
+      >({
+        query: (queryArg) => ({ url: `/announcements/${queryArg.id}` }),
+        providesTags: ["announcements"],
+      }),
+      updateAnnouncement: build.mutation<
+        UpdateAnnouncementApiResponse,
+        UpdateAnnouncementApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/announcements/${queryArg.id}`,
+          method: "PUT",
+          body: queryArg.announcementBody,
+        }),
+        invalidatesTags: ["announcements"],
+      }),
+      deleteAnnouncement: build.mutation<
+        DeleteAnnouncementApiResponse,
+        DeleteAnnouncementApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/announcements/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["announcements"],
+      }),
+      markAnnouncementRead: build.mutation<
+        MarkAnnouncementReadApiResponse,
+        MarkAnnouncementReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/announcements/${queryArg.id}/read`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["announcements"],
+      }),
+      getUnreadAnnouncementCount: build.query<
+        GetUnreadAnnouncementCountApiResponse,
+        GetUnreadAnnouncementCountApiArg
+      >({
+        query: () => ({ url: `/unread-announcement-count` }),
+        providesTags: ["announcements"],
+      }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
@@ -183,6 +255,75 @@ const injectedRtkApi = api
           invalidatesTags: ["centerCreation"],
         },
       ),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: (queryArg) => ({
+          url: `/threads/${queryArg.id}/messages`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["messages"],
+      }),
+      sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
+        query: (queryArg) => ({
+          url: `/messages`,
+          method: "POST",
+          body: queryArg.messageBody,
+        }),
+        invalidatesTags: ["messages"],
+      }),
+      retryMessage: build.mutation<RetryMessageApiResponse, RetryMessageApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/messages/${queryArg.id}/retry`,
+            method: "POST",
+          }),
+          invalidatesTags: ["messages"],
+        },
+      ),
+      listThreads: build.query<ListThreadsApiResponse, ListThreadsApiArg>({
+        query: (queryArg) => ({
+          url: `/threads`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            search: queryArg.search,
+            channel: queryArg.channel,
+            isUnreadOnly: queryArg.isUnreadOnly,
+          },
+        }),
+        providesTags: ["threads"],
+      }),
+      getThread: build.query<GetThreadApiResponse, GetThreadApiArg>({
+        query: (queryArg) => ({ url: `/threads/${queryArg.id}` }),
+        providesTags: ["threads"],
+      }),
+      markThreadRead: build.mutation<
+        MarkThreadReadApiResponse,
+        MarkThreadReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/threads/${queryArg.id}/read`,
+          method: "PUT",
+          body: queryArg.threadReadBody,
+        }),
+        invalidatesTags: ["threads"],
+      }),
+      getUnreadMessageCount: build.query<
+        GetUnreadMessageCountApiResponse,
+        GetUnreadMessageCountApiArg
+      >({
+        query: () => ({ url: `/unread-message-count` }),
+        providesTags: ["threads"],
+      }),
+      listMessageRecipients: build.query<
+        ListMessageRecipientsApiResponse,
+        ListMessageRecipientsApiArg
+      >({
+        query: () => ({ url: `/message-recipients` }),
+        providesTags: ["threads"],
+      }),
       listUnacknowledgedNotifications: build.query<
         ListUnacknowledgedNotificationsApiResponse,
         ListUnacknowledgedNotificationsApiArg
@@ -432,6 +573,39 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type ListAnnouncementsApiResponse =
+  /** status 200 OK */ AnnouncementPageSchema;
+export type ListAnnouncementsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateAnnouncementApiResponse =
+  /** status 201 Created */ AnnouncementSchema;
+export type CreateAnnouncementApiArg = {
+  announcementBody: AnnouncementBody;
+};
+export type GetAnnouncementApiResponse =
+  /** status 200 OK */ AnnouncementSchema;
+export type GetAnnouncementApiArg = {
+  id: string;
+};
+export type UpdateAnnouncementApiResponse =
+  /** status 200 OK */ AnnouncementSchema;
+export type UpdateAnnouncementApiArg = {
+  id: string;
+  announcementBody: AnnouncementBody;
+};
+export type DeleteAnnouncementApiResponse = unknown;
+export type DeleteAnnouncementApiArg = {
+  id: string;
+};
+export type MarkAnnouncementReadApiResponse = unknown;
+export type MarkAnnouncementReadApiArg = {
+  id: string;
+};
+export type GetUnreadAnnouncementCountApiResponse =
+  /** status 200 OK */ UnreadAnnouncementCountSchema;
+export type GetUnreadAnnouncementCountApiArg = void;
 export type GetHealthApiResponse = /** status 200 OK */ HealthSchema;
 export type GetHealthApiArg = void;
 export type SyncAttendanceEventsApiResponse =
@@ -508,6 +682,43 @@ export type CreateCenterApiResponse = /** status 201 Created */ CenterSchema;
 export type CreateCenterApiArg = {
   centerCreationBody: CenterCreationBody;
 };
+export type ListMessagesApiResponse = /** status 200 OK */ MessagePageSchema;
+export type ListMessagesApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type SendMessageApiResponse = /** status 201 Created */ MessageSchema;
+export type SendMessageApiArg = {
+  messageBody: MessageBody;
+};
+export type RetryMessageApiResponse = /** status 200 OK */ MessageSchema;
+export type RetryMessageApiArg = {
+  id: string;
+};
+export type ListThreadsApiResponse = /** status 200 OK */ ThreadPageSchema;
+export type ListThreadsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  search?: string;
+  channel?: MessageChannel | null;
+  isUnreadOnly?: boolean;
+};
+export type GetThreadApiResponse = /** status 200 OK */ ThreadSchema;
+export type GetThreadApiArg = {
+  id: string;
+};
+export type MarkThreadReadApiResponse = unknown;
+export type MarkThreadReadApiArg = {
+  id: string;
+  threadReadBody: ThreadReadBody;
+};
+export type GetUnreadMessageCountApiResponse =
+  /** status 200 OK */ UnreadMessageCountSchema;
+export type GetUnreadMessageCountApiArg = void;
+export type ListMessageRecipientsApiResponse =
+  /** status 200 OK */ MessageRecipientListSchema;
+export type ListMessageRecipientsApiArg = void;
 export type ListUnacknowledgedNotificationsApiResponse =
   /** status 200 OK */ NotificationListSchema;
 export type ListUnacknowledgedNotificationsApiArg = void;
@@ -624,8 +835,23 @@ export type ReactivateStaffMemberApiArg = {
 };
 export type ConnectSocketApiResponse = unknown;
 export type ConnectSocketApiArg = void;
-export type HealthSchema = {
-  status: string;
+export type ReadershipSchema = {
+  readFamilyCount: number;
+  familyCount: number;
+};
+export type AnnouncementSchema = {
+  id: string;
+  title: string;
+  body: string;
+  authorName: string | null;
+  createdAt: string;
+  editedAt: string | null;
+  isUnread: boolean;
+  readership: ReadershipSchema | null;
+};
+export type AnnouncementPageSchema = {
+  items: AnnouncementSchema[];
+  nextCursor: string | null;
 };
 export type ErrorSchema = {
   code: string;
@@ -633,6 +859,16 @@ export type ErrorSchema = {
   details: {
     [key: string]: unknown;
   };
+};
+export type AnnouncementBody = {
+  title: string;
+  body: string;
+};
+export type UnreadAnnouncementCountSchema = {
+  count: number;
+};
+export type HealthSchema = {
+  status: string;
 };
 export type EventResultStatus =
   "applied" | "duplicate" | "ignored" | "rejected";
@@ -856,6 +1092,78 @@ export type CenterCreationBody = {
   phone?: string | null;
   smsEnabled?: boolean;
 };
+export type SenderType = "guardian" | "staff";
+export type MessageChannel = "app" | "email" | "sms";
+export type DeliveryStatus = "queued" | "sent" | "failed";
+export type MessageSchema = {
+  id: string;
+  threadId: string;
+  clientMessageId: string;
+  senderType: SenderType;
+  staffName: string | null;
+  channel: MessageChannel;
+  body: string;
+  sentAt: string;
+  deliveryStatus: DeliveryStatus;
+  droppedAttachmentNames: string[];
+  isTruncated: boolean;
+};
+export type MessagePageSchema = {
+  items: MessageSchema[];
+  nextCursor: string | null;
+};
+export type MessageBody = {
+  clientMessageId: string;
+  body: string;
+  guardianId?: string | null;
+  channel?: MessageChannel | null;
+};
+export type ThreadSummarySchema = {
+  id: string;
+  guardianId: string;
+  guardianName: string;
+  isUnread: boolean;
+  lastMessageAt: string;
+  preview: string;
+  channel: MessageChannel;
+  staffMemberId: string | null;
+  staffName: string | null;
+  deliveryStatus: DeliveryStatus;
+};
+export type ThreadPageSchema = {
+  items: ThreadSummarySchema[];
+  nextCursor: string | null;
+};
+export type InviteStatus = "pending" | "accepted" | "revoked";
+export type ChannelUnavailableReason =
+  "not_invited" | "no_email" | "sms_disabled" | "no_sms_opt_in";
+export type ThreadChannelSchema = {
+  channel: MessageChannel;
+  unavailableReason: ChannelUnavailableReason | null;
+};
+export type ThreadSchema = {
+  id: string;
+  guardianName: string;
+  guardianPhone: string;
+  inviteStatus: InviteStatus | null;
+  studentNames: string[];
+  channels: ThreadChannelSchema[];
+  defaultChannel: MessageChannel | null;
+};
+export type ThreadReadBody = {
+  lastMessageId: string;
+};
+export type UnreadMessageCountSchema = {
+  count: number;
+};
+export type MessageRecipientSchema = {
+  guardianId: string;
+  name: string;
+  studentNames: string[];
+};
+export type MessageRecipientListSchema = {
+  items: MessageRecipientSchema[];
+};
 export type NotificationCategory =
   "check_in" | "pickup" | "message" | "announcement" | "schedule";
 export type NotificationTarget =
@@ -883,9 +1191,7 @@ export type NotificationListSchema = {
 export type NotificationIdsBody = {
   ids: string[];
 };
-export type InviteStatus = "pending" | "accepted" | "revoked";
 export type OutboxChannel = "email" | "sms";
-export type DeliveryStatus = "queued" | "sent" | "failed";
 export type InviteDeliverySchema = {
   channel: OutboxChannel;
   status: DeliveryStatus;
@@ -1043,13 +1349,25 @@ export type CacheInvalidationSchema = {
   tags: string[];
 };
 export type SocketEvents = {
+  "announcement:new": AnnouncementSchema;
   "attendance:updated": AttendanceUpdateSchema;
   "auth:ended": AuthSessionEndedSchema;
   "cache:invalidated": CacheInvalidationSchema;
+  "message:new": MessageSchema;
   "notification:new": NotificationSchema;
   "signal:updated": AttendanceUpdateSchema;
 };
 export const {
+  useListAnnouncementsQuery,
+  useLazyListAnnouncementsQuery,
+  useCreateAnnouncementMutation,
+  useGetAnnouncementQuery,
+  useLazyGetAnnouncementQuery,
+  useUpdateAnnouncementMutation,
+  useDeleteAnnouncementMutation,
+  useMarkAnnouncementReadMutation,
+  useGetUnreadAnnouncementCountQuery,
+  useLazyGetUnreadAnnouncementCountQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useSyncAttendanceEventsMutation,
@@ -1074,6 +1392,19 @@ export const {
   useUnlockWithPinMutation,
   useSignOutMutation,
   useCreateCenterMutation,
+  useListMessagesQuery,
+  useLazyListMessagesQuery,
+  useSendMessageMutation,
+  useRetryMessageMutation,
+  useListThreadsQuery,
+  useLazyListThreadsQuery,
+  useGetThreadQuery,
+  useLazyGetThreadQuery,
+  useMarkThreadReadMutation,
+  useGetUnreadMessageCountQuery,
+  useLazyGetUnreadMessageCountQuery,
+  useListMessageRecipientsQuery,
+  useLazyListMessageRecipientsQuery,
   useListUnacknowledgedNotificationsQuery,
   useLazyListUnacknowledgedNotificationsQuery,
   useAcknowledgeNotificationsMutation,

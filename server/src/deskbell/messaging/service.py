@@ -77,7 +77,7 @@ def retry_message(staff_member: StaffMember, message_id: UUID) -> Message:
 
 def lock_thread(guardian: Guardian) -> None:
     """Serialize the writers of a thread on its guardian's row, which exists before the thread's."""
-    db.session.refresh(guardian, with_for_update={"key_share": True})
+    db.session.refresh(guardian, with_for_update={"key_share": True, "of": Guardian})
 
 
 def find_message(

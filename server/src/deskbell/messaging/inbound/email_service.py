@@ -5,6 +5,7 @@ from email.message import EmailMessage
 from deskbell.errors import UnprocessableError
 from deskbell.extensions import db
 from deskbell.messaging.inbound import mime
+from deskbell.messaging.inbound.quoted_text import remove_quoted_text
 from deskbell.messaging.inbound.storage import store_inbound_message
 from deskbell.messaging.reply_addresses import parse_reply_address
 from deskbell.models.memberships import Guardian
@@ -25,7 +26,7 @@ def receive_email(raw_email: bytes) -> None:
         guardian,
         MessageChannel.EMAIL,
         mime.get_message_id(email, raw_email),
-        mime.extract_reply_text(email),
+        remove_quoted_text(mime.extract_text(email), guardian.center.name),
         mime.list_attachment_names(email),
     )
 

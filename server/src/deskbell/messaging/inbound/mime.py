@@ -2,24 +2,27 @@
 
 import hashlib
 from email import message_from_bytes, policy
+from email.headerregistry import HeaderRegistry
 from email.message import EmailMessage, MIMEPart
 from email.utils import getaddresses
 
 from charset_normalizer import from_bytes
 
-from deskbell.messaging.inbound.quoted_text import extract_html_reply, extract_plain_reply
+from deskbell.messaging.inbound.quoted_text import convert_html_to_text
 
 AUTO_REPLY_HEADERS = ("X-Autoreply", "X-Autorespond")
 AUTOMATIC_PRECEDENCES = frozenset({"auto_reply", "bulk", "junk", "list"})
 MAX_ATTACHMENT_NAME_LENGTH = 100
+# Reads every header as plain text, because the structured parsers raise on some malformed ones.
+LENIENT_POLICY = policy.default.clone(header_factory=HeaderRegistry(use_default_map=False))
 
 
 def parse_email(raw_email: bytes) -> EmailMessage:
-    return message_from_bytes(raw_email, policy=policy.default)
+    return message_from_bytes(raw_email, policy=LENIENT_POLICY)
 
 
 def list_header_values(email: EmailMessage, *names: str) -> list[str]:
-    """Return unparsed values, because the email package raises on some malformed headers."""
+    """Return undecoded values, so that an encoded display name cannot pass for an address."""
     lowercase_names = {name.lower() for name in names}
     return [
         " ".join(value.split())
@@ -55,12 +58,10 @@ def is_automatic_email(email: EmailMessage) -> bool:
     )
 
 
-def extract_reply_text(email: EmailMessage) -> str:
+def extract_text(email: EmailMessage) -> str:
     # Apple Mail splits its text around an inline photo, so a body can have several parts.
     plain_text = join_body_parts(email, "text/plain")
-    if plain_text.strip():
-        return extract_plain_reply(plain_text)
-    return extract_html_reply(join_body_parts(email, "text/html"))
+    return plain_text.strip() or convert_html_to_text(join_body_parts(email, "text/html"))
 
 
 def list_attachment_names(email: EmailMessage) -> list[str]:
@@ -79,7 +80,7 @@ def list_leaf_parts(part: MIMEPart) -> list[MIMEPart]:
 
 
 def is_body_part(part: MIMEPart) -> bool:
-    is_file = part.is_attachment() or part.get_filename() is not None
+    is_file = part.get_content_disposition() == "attachment" or part.get_filename() is not None
     return part.get_content_type() in ("text/plain", "text/html") and not is_file
 
 

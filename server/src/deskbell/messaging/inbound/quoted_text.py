@@ -7,15 +7,24 @@ from inscriptis import get_annotated_text
 from inscriptis.css_profiles import CSS_PROFILES
 from inscriptis.model.config import ParserConfig
 
-HTML_CONFIG = ParserConfig(css=CSS_PROFILES["strict"], display_links=True, annotation_rules={"blockquote": ["quote"]})
+HTML_CONFIG = ParserConfig(
+    css=CSS_PROFILES["strict"], display_links=True, annotation_rules={"blockquote": ["quote"]}
+)
 BLANK_LINES_PATTERN = re.compile(r"\n{3,}")
 
 
-def extract_plain_reply(text: str) -> str:
+def remove_quoted_text(text: str, center_name: str) -> str:
     """Return what the sender wrote above, between and below the quoted lines of text."""
     text = normalize_lines(text)
     parts = quotequail.unwrap(text)
     if parts is None:
+        return text
+    # quotequail calls any lines that resemble headers a forward. Such text is a quote only if it
+    # is the center's own email, as Outlook includes it.
+    if (
+        parts["type"] == "forward"
+        and center_name not in f"{parts.get('subject')} {parts.get('text')}"
+    ):
         return text
     lines_below = [
         line for line in parts.get("text_bottom", "").splitlines() if not line.startswith(">")
@@ -23,10 +32,6 @@ def extract_plain_reply(text: str) -> str:
     reply = normalize_lines("\n".join([parts.get("text_top", ""), "", *lines_below]))
     # Where quoted lines have no marker, a reply below them looks like part of the quote.
     return reply or text
-
-
-def extract_html_reply(html: str) -> str:
-    return extract_plain_reply(convert_html_to_text(html))
 
 
 def convert_html_to_text(html: str) -> str:

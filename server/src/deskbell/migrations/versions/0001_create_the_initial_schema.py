@@ -308,6 +308,48 @@ def upgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NOT NULL"),
     )
     op.create_table(
+        "announcements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("notified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("char_length(body) <= 2000", name=op.f("ck_announcements_body_length")),
+        sa.CheckConstraint("char_length(title) <= 80", name=op.f("ck_announcements_title_length")),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_announcements_center_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"],
+            ["staff_members.id"],
+            name=op.f("fk_announcements_created_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_announcements")),
+    )
+    op.create_index(
+        op.f("ix_announcements_center_id_created_at_id"),
+        "announcements",
+        ["center_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_announcements_created_by_id"), "announcements", ["created_by_id"], unique=False
+    )
+    op.create_index(
+        "ix_announcements_unnotified",
+        "announcements",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("notified_at IS NULL"),
+    )
+    op.create_table(
         "attendance_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("center_id", sa.Uuid(), nullable=False),
@@ -890,6 +932,52 @@ def upgrade() -> None:
         op.f("ix_student_guardians_guardian_id"), "student_guardians", ["guardian_id"], unique=False
     )
     op.create_table(
+        "threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["center_id"], ["centers.id"], name=op.f("fk_threads_center_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["id"], ["guardians.id"], name=op.f("fk_threads_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+    )
+    op.create_index(
+        op.f("ix_threads_center_id_last_message_at_id"),
+        "threads",
+        ["center_id", "last_message_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "announcement_reads",
+        sa.Column("announcement_id", sa.Uuid(), nullable=False),
+        sa.Column("guardian_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["announcement_id"],
+            ["announcements.id"],
+            name=op.f("fk_announcement_reads_announcement_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["guardian_id"],
+            ["guardians.id"],
+            name=op.f("fk_announcement_reads_guardian_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "announcement_id", "guardian_id", name=op.f("pk_announcement_reads")
+        ),
+    )
+    op.create_index(
+        op.f("ix_announcement_reads_guardian_id"),
+        "announcement_reads",
+        ["guardian_id"],
+        unique=False,
+    )
+    op.create_table(
         "attendance_alerts",
         sa.Column("notification_id", sa.Uuid(), nullable=False),
         sa.Column("guardian_id", sa.Uuid(), nullable=False),
@@ -1029,6 +1117,67 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("client_message_id", sa.Text(), nullable=False),
+        sa.Column(
+            "sender_type",
+            sa.Enum("guardian", "staff", name="sendertype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("staff_member_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "channel",
+            sa.Enum("app", "email", "sms", name="messagechannel", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("outbox_message_id", sa.Uuid(), nullable=True),
+        sa.Column("dropped_attachment_names", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_truncated", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("char_length(body) <= 2000", name=op.f("ck_messages_body_length")),
+        sa.ForeignKeyConstraint(
+            ["outbox_message_id"],
+            ["outbox_messages.id"],
+            name=op.f("fk_messages_outbox_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_member_id"],
+            ["staff_members.id"],
+            name=op.f("fk_messages_staff_member_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "thread_id",
+            "sender_type",
+            "client_message_id",
+            name=op.f("uq_messages_thread_id_sender_type_client_message_id"),
+        ),
+        sa.UniqueConstraint("thread_id", "sent_at", name=op.f("uq_messages_thread_id_sent_at")),
+    )
+    op.create_index(
+        op.f("ix_messages_outbox_message_id"), "messages", ["outbox_message_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_messages_staff_member_id"), "messages", ["staff_member_id"], unique=False
+    )
+    op.create_index(
+        "ix_messages_unread",
+        "messages",
+        ["thread_id", "sender_type"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_table(
         "socket_connections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("auth_session_id", sa.Uuid(), nullable=False),
@@ -1086,6 +1235,12 @@ def downgrade() -> None:
     op.drop_table("staff_invites")
     op.drop_index(op.f("ix_socket_connections_auth_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
+    op.drop_index(
+        "ix_messages_unread", table_name="messages", postgresql_where=sa.text("read_at IS NULL")
+    )
+    op.drop_index(op.f("ix_messages_staff_member_id"), table_name="messages")
+    op.drop_index(op.f("ix_messages_outbox_message_id"), table_name="messages")
+    op.drop_table("messages")
     op.drop_index(op.f("ix_invite_deliveries_outbox_message_id"), table_name="invite_deliveries")
     op.drop_index(op.f("ix_invite_deliveries_guardian_id"), table_name="invite_deliveries")
     op.drop_table("invite_deliveries")
@@ -1100,6 +1255,10 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_attendance_alerts_attendance_id"), table_name="attendance_alerts")
     op.drop_table("attendance_alerts")
+    op.drop_index(op.f("ix_announcement_reads_guardian_id"), table_name="announcement_reads")
+    op.drop_table("announcement_reads")
+    op.drop_index(op.f("ix_threads_center_id_last_message_at_id"), table_name="threads")
+    op.drop_table("threads")
     op.drop_index(op.f("ix_student_guardians_guardian_id"), table_name="student_guardians")
     op.drop_table("student_guardians")
     op.drop_index(
@@ -1165,6 +1324,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_attendance_events_student_id_date"), table_name="attendance_events")
     op.drop_index(op.f("ix_attendance_events_recorded_by_id"), table_name="attendance_events")
     op.drop_table("attendance_events")
+    op.drop_index(
+        "ix_announcements_unnotified",
+        table_name="announcements",
+        postgresql_where=sa.text("notified_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_announcements_created_by_id"), table_name="announcements")
+    op.drop_index(op.f("ix_announcements_center_id_created_at_id"), table_name="announcements")
+    op.drop_table("announcements")
     op.drop_index(
         op.f("ix_students_deleted_at"),
         table_name="students",
