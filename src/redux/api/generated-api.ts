@@ -1,5 +1,10 @@
 import { baseApi as api } from "./base-api";
 export const addTagTypes = [
+  "accountDeletion",
+  "devices",
+  "accountSettings",
+  "unlockMethods",
+  "unlock",
   "announcements",
   "health",
   "attendance",
@@ -20,6 +25,187 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account/deletion`,
+          method: "POST",
+          body: queryArg.currentPinBody,
+        }),
+        invalidatesTags: ["accountDeletion"],
+      }),
+      listDevices: build.query<ListDevicesApiResponse, ListDevicesApiArg>({
+        query: () => ({ url: `/account/devices` }),
+        providesTags: ["devices"],
+      }),
+      signOutDevice: build.mutation<
+        SignOutDeviceApiResponse,
+        SignOutDeviceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account/devices/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["devices"],
+      }),
+      getAccountSettings: build.query<
+        GetAccountSettingsApiResponse,
+        GetAccountSettingsApiArg
+      >({
+        query: () => ({ url: `/account/settings` }),
+        providesTags: ["accountSettings"],
+      }),
+      setNotificationPreference: build.mutation<
+        SetNotificationPreferenceApiResponse,
+        SetNotificationPreferenceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account/notification-preferences/${queryArg.category}`,
+          method: "PUT",
+          body: queryArg.preferenceBody,
+        }),
+        invalidatesTags: ["accountSettings"],
+      }),
+      setSmsOptIn: build.mutation<SetSmsOptInApiResponse, SetSmsOptInApiArg>({
+        query: (queryArg) => ({
+          url: `/account/sms-opt-in`,
+          method: "PUT",
+          body: queryArg.preferenceBody,
+        }),
+        invalidatesTags: ["accountSettings"],
+      }),
+      setLocale: build.mutation<SetLocaleApiResponse, SetLocaleApiArg>({
+        query: (queryArg) => ({
+          url: `/account/locale`,
+          method: "PUT",
+          body: queryArg.localeBody,
+        }),
+        invalidatesTags: ["accountSettings"],
+      }),
+      requestContactEmailCode: build.mutation<
+        RequestContactEmailCodeApiResponse,
+        RequestContactEmailCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account/contact-email/code`,
+          method: "POST",
+          body: queryArg.contactEmailBody,
+        }),
+        invalidatesTags: ["accountSettings"],
+      }),
+      confirmContactEmail: build.mutation<
+        ConfirmContactEmailApiResponse,
+        ConfirmContactEmailApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account/contact-email`,
+          method: "PUT",
+          body: queryArg.contactEmailConfirmationBody,
+        }),
+        invalidatesTags: ["accountSettings"],
+      }),
+      removeContactEmail: build.mutation<
+        RemoveContactEmailApiResponse,
+        RemoveContactEmailApiArg
+      >({
+        query: () => ({ url: `/account/contact-email`, method: "DELETE" }),
+        invalidatesTags: ["accountSettings"],
+      }),
+      getUnlockMethods: build.query<
+        GetUnlockMethodsApiResponse,
+        GetUnlockMethodsApiArg
+      >({
+        query: () => ({ url: `/account/unlock-methods` }),
+        providesTags: ["unlockMethods"],
+      }),
+      registerBiometricKey: build.mutation<
+        RegisterBiometricKeyApiResponse,
+        RegisterBiometricKeyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account/biometric-key`,
+          method: "PUT",
+          body: queryArg.biometricKeyBody,
+        }),
+        invalidatesTags: ["unlockMethods"],
+      }),
+      removeBiometricKey: build.mutation<
+        RemoveBiometricKeyApiResponse,
+        RemoveBiometricKeyApiArg
+      >({
+        query: () => ({ url: `/account/biometric-key`, method: "DELETE" }),
+        invalidatesTags: ["unlockMethods"],
+      }),
+      startPasskeyRegistration: build.mutation<
+        StartPasskeyRegistrationApiResponse,
+        StartPasskeyRegistrationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account/passkey-options`,
+          method: "POST",
+          body: queryArg.currentPinBody,
+        }),
+        invalidatesTags: ["unlockMethods"],
+      }),
+      registerPasskey: build.mutation<
+        RegisterPasskeyApiResponse,
+        RegisterPasskeyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account/passkeys`,
+          method: "POST",
+          body: queryArg.passkeyAttestationBody,
+        }),
+        invalidatesTags: ["unlockMethods"],
+      }),
+      removePasskey: build.mutation<
+        RemovePasskeyApiResponse,
+        RemovePasskeyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account/passkeys/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["unlockMethods"],
+      }),
+      startBiometricUnlock: build.mutation<
+        StartBiometricUnlockApiResponse,
+        StartBiometricUnlockApiArg
+      >({
+        query: () => ({ url: `/auth/biometrics/challenge`, method: "POST" }),
+        invalidatesTags: ["unlock"],
+      }),
+      verifyBiometricSignature: build.mutation<
+        VerifyBiometricSignatureApiResponse,
+        VerifyBiometricSignatureApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/biometrics/unlock`,
+          method: "POST",
+          body: queryArg.biometricSignatureBody,
+        }),
+        invalidatesTags: ["unlock"],
+      }),
+      startPasskeyUnlock: build.mutation<
+        StartPasskeyUnlockApiResponse,
+        StartPasskeyUnlockApiArg
+      >({
+        query: () => ({ url: `/auth/passkey/challenge`, method: "POST" }),
+        invalidatesTags: ["unlock"],
+      }),
+      verifyPasskeyAssertion: build.mutation<
+        VerifyPasskeyAssertionApiResponse,
+        VerifyPasskeyAssertionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/passkey/unlock`,
+          method: "POST",
+          body: queryArg.passkeyAssertionBody,
+        }),
+        invalidatesTags: ["unlock"],
+      }),
       listAnnouncements: build.query<
         ListAnnouncementsApiResponse,
         ListAnnouncementsApiArg
@@ -573,6 +759,82 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = {
+  currentPinBody: CurrentPinBody;
+};
+export type ListDevicesApiResponse = /** status 200 OK */ DeviceListSchema;
+export type ListDevicesApiArg = void;
+export type SignOutDeviceApiResponse = unknown;
+export type SignOutDeviceApiArg = {
+  id: string;
+};
+export type GetAccountSettingsApiResponse =
+  /** status 200 OK */ AccountSettingsSchema;
+export type GetAccountSettingsApiArg = void;
+export type SetNotificationPreferenceApiResponse = unknown;
+export type SetNotificationPreferenceApiArg = {
+  category: NotificationCategory;
+  preferenceBody: PreferenceBody;
+};
+export type SetSmsOptInApiResponse = unknown;
+export type SetSmsOptInApiArg = {
+  preferenceBody: PreferenceBody;
+};
+export type SetLocaleApiResponse = unknown;
+export type SetLocaleApiArg = {
+  localeBody: LocaleBody;
+};
+export type RequestContactEmailCodeApiResponse =
+  /** status 202 Accepted */ CodeSentSchema;
+export type RequestContactEmailCodeApiArg = {
+  contactEmailBody: ContactEmailBody;
+};
+export type ConfirmContactEmailApiResponse = unknown;
+export type ConfirmContactEmailApiArg = {
+  contactEmailConfirmationBody: ContactEmailConfirmationBody;
+};
+export type RemoveContactEmailApiResponse = unknown;
+export type RemoveContactEmailApiArg = void;
+export type GetUnlockMethodsApiResponse =
+  /** status 200 OK */ UnlockMethodsSchema;
+export type GetUnlockMethodsApiArg = void;
+export type RegisterBiometricKeyApiResponse = unknown;
+export type RegisterBiometricKeyApiArg = {
+  biometricKeyBody: BiometricKeyBody;
+};
+export type RemoveBiometricKeyApiResponse = unknown;
+export type RemoveBiometricKeyApiArg = void;
+export type StartPasskeyRegistrationApiResponse =
+  /** status 200 OK */ PasskeyCreationOptionsSchema;
+export type StartPasskeyRegistrationApiArg = {
+  currentPinBody: CurrentPinBody;
+};
+export type RegisterPasskeyApiResponse =
+  /** status 201 Created */ PasskeySchema;
+export type RegisterPasskeyApiArg = {
+  passkeyAttestationBody: PasskeyAttestationBody;
+};
+export type RemovePasskeyApiResponse = unknown;
+export type RemovePasskeyApiArg = {
+  id: string;
+};
+export type StartBiometricUnlockApiResponse =
+  /** status 200 OK */ BiometricChallengeSchema;
+export type StartBiometricUnlockApiArg = void;
+export type VerifyBiometricSignatureApiResponse =
+  /** status 200 OK */ ProfileSchema;
+export type VerifyBiometricSignatureApiArg = {
+  biometricSignatureBody: BiometricSignatureBody;
+};
+export type StartPasskeyUnlockApiResponse =
+  /** status 200 OK */ PasskeyRequestOptionsSchema;
+export type StartPasskeyUnlockApiArg = void;
+export type VerifyPasskeyAssertionApiResponse =
+  /** status 200 OK */ ProfileSchema;
+export type VerifyPasskeyAssertionApiArg = {
+  passkeyAssertionBody: PasskeyAssertionBody;
+};
 export type ListAnnouncementsApiResponse =
   /** status 200 OK */ AnnouncementPageSchema;
 export type ListAnnouncementsApiArg = {
@@ -835,6 +1097,152 @@ export type ReactivateStaffMemberApiArg = {
 };
 export type ConnectSocketApiResponse = unknown;
 export type ConnectSocketApiArg = void;
+export type ErrorSchema = {
+  code: string;
+  message: string;
+  details: {
+    [key: string]: unknown;
+  };
+};
+export type CurrentPinBody = {
+  pin: string;
+};
+export type DeviceSchema = {
+  id: string;
+  name: string | null;
+  lastUsedAt: string;
+  isCurrent: boolean;
+};
+export type DeviceListSchema = {
+  items: DeviceSchema[];
+};
+export type NotificationCategory =
+  "check_in" | "pickup" | "message" | "announcement" | "schedule";
+export type AccountSettingsSchema = {
+  disabledCategories: NotificationCategory[];
+  smsOptIn: boolean;
+  contactEmail: string | null;
+  /** The address that the center has on file. */
+  suggestedEmail: string | null;
+};
+export type PreferenceBody = {
+  enabled: boolean;
+};
+export type Locale = "en" | "es";
+export type LocaleBody = {
+  locale: Locale;
+};
+export type CodeSentSchema = {
+  resendAfterSeconds: number;
+};
+export type ContactEmailBody = {
+  email: string;
+};
+export type ContactEmailConfirmationBody = {
+  email: string;
+  code: string;
+};
+export type PasskeySchema = {
+  id: string;
+  deviceName: string | null;
+  createdAt: string;
+  lastUsedAt: string | null;
+};
+export type UnlockMethodsSchema = {
+  hasBiometricKey: boolean;
+  passkeys: PasskeySchema[];
+};
+export type BiometricKeyBody = {
+  publicKey: string;
+  /** Optional in the first 10 minutes after sign-in. */
+  pin?: string | null;
+};
+export type RelyingPartySchema = {
+  id: string;
+  name: string;
+};
+export type PasskeyUserSchema = {
+  id: string;
+  name: string;
+  displayName: string;
+};
+export type PasskeyAlgorithmSchema = {
+  type: "public-key";
+  alg: number;
+};
+export type PasskeyDescriptorSchema = {
+  type: "public-key";
+  id: string;
+};
+export type AuthenticatorSelectionSchema = {
+  residentKey: "required";
+  requireResidentKey: boolean;
+  userVerification: "required";
+};
+export type PasskeyCreationOptionsSchema = {
+  challenge: string;
+  rp: RelyingPartySchema;
+  user: PasskeyUserSchema;
+  pubKeyCredParams: PasskeyAlgorithmSchema[];
+  excludeCredentials: PasskeyDescriptorSchema[];
+  authenticatorSelection: AuthenticatorSelectionSchema;
+  timeout: number;
+};
+export type PasskeyAttestationBody = {
+  credentialId: string;
+  clientDataJson: string;
+  attestationObject: string;
+};
+export type BiometricChallengeSchema = {
+  challenge: string;
+};
+export type UserSchema = {
+  id: string;
+  phone: string | null;
+  email: string | null;
+  locale: Locale;
+};
+export type Role = "admin" | "desk" | "tutor" | "guardian";
+export type SubscriptionStatus =
+  "trialing" | "active" | "past_due" | "canceled";
+export type CenterSchema = {
+  id: string;
+  name: string;
+  timezone: string;
+  countryCode: string;
+  phone: string | null;
+  smsEnabled: boolean;
+  subscriptionStatus: SubscriptionStatus;
+  trialEndsAt: string;
+  createdAt: string;
+};
+export type MembershipSchema = {
+  id: string;
+  name: string;
+  role: Role;
+  center: CenterSchema;
+};
+export type ProfileSchema = {
+  user: UserSchema;
+  membership: MembershipSchema | null;
+  serverTime: string;
+};
+export type BiometricSignatureBody = {
+  signature: string;
+};
+export type PasskeyRequestOptionsSchema = {
+  challenge: string;
+  rpId: string;
+  allowCredentials: PasskeyDescriptorSchema[];
+  userVerification: "required";
+  timeout: number;
+};
+export type PasskeyAssertionBody = {
+  credentialId: string;
+  clientDataJson: string;
+  authenticatorData: string;
+  signature: string;
+};
 export type ReadershipSchema = {
   readFamilyCount: number;
   familyCount: number;
@@ -852,13 +1260,6 @@ export type AnnouncementSchema = {
 export type AnnouncementPageSchema = {
   items: AnnouncementSchema[];
   nextCursor: string | null;
-};
-export type ErrorSchema = {
-  code: string;
-  message: string;
-  details: {
-    [key: string]: unknown;
-  };
 };
 export type AnnouncementBody = {
   title: string;
@@ -1003,38 +1404,6 @@ export type SignaledAttendanceSchema = {
 export type SignalBody = {
   signal: "late" | "arrived";
 };
-export type Locale = "en" | "es";
-export type UserSchema = {
-  id: string;
-  phone: string | null;
-  email: string | null;
-  locale: Locale;
-};
-export type Role = "admin" | "desk" | "tutor" | "guardian";
-export type SubscriptionStatus =
-  "trialing" | "active" | "past_due" | "canceled";
-export type CenterSchema = {
-  id: string;
-  name: string;
-  timezone: string;
-  countryCode: string;
-  phone: string | null;
-  smsEnabled: boolean;
-  subscriptionStatus: SubscriptionStatus;
-  trialEndsAt: string;
-  createdAt: string;
-};
-export type MembershipSchema = {
-  id: string;
-  name: string;
-  role: Role;
-  center: CenterSchema;
-};
-export type ProfileSchema = {
-  user: UserSchema;
-  membership: MembershipSchema | null;
-  serverTime: string;
-};
 export type CenterSwitchBody = {
   centerId: string;
 };
@@ -1047,9 +1416,6 @@ export type MembershipSummarySchema = {
 };
 export type MembershipListSchema = {
   items: MembershipSummarySchema[];
-};
-export type CodeSentSchema = {
-  resendAfterSeconds: number;
 };
 export type PhoneCodeBody = {
   phone: string;
@@ -1164,8 +1530,6 @@ export type MessageRecipientSchema = {
 export type MessageRecipientListSchema = {
   items: MessageRecipientSchema[];
 };
-export type NotificationCategory =
-  "check_in" | "pickup" | "message" | "announcement" | "schedule";
 export type NotificationTarget =
   | "student"
   | "thread"
@@ -1358,6 +1722,29 @@ export type SocketEvents = {
   "signal:updated": AttendanceUpdateSchema;
 };
 export const {
+  useDeleteAccountMutation,
+  useListDevicesQuery,
+  useLazyListDevicesQuery,
+  useSignOutDeviceMutation,
+  useGetAccountSettingsQuery,
+  useLazyGetAccountSettingsQuery,
+  useSetNotificationPreferenceMutation,
+  useSetSmsOptInMutation,
+  useSetLocaleMutation,
+  useRequestContactEmailCodeMutation,
+  useConfirmContactEmailMutation,
+  useRemoveContactEmailMutation,
+  useGetUnlockMethodsQuery,
+  useLazyGetUnlockMethodsQuery,
+  useRegisterBiometricKeyMutation,
+  useRemoveBiometricKeyMutation,
+  useStartPasskeyRegistrationMutation,
+  useRegisterPasskeyMutation,
+  useRemovePasskeyMutation,
+  useStartBiometricUnlockMutation,
+  useVerifyBiometricSignatureMutation,
+  useStartPasskeyUnlockMutation,
+  useVerifyPasskeyAssertionMutation,
   useListAnnouncementsQuery,
   useLazyListAnnouncementsQuery,
   useCreateAnnouncementMutation,

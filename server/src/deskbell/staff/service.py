@@ -10,7 +10,7 @@ from deskbell.extensions import db
 from deskbell.models.auth_sessions import TerminationReason
 from deskbell.models.centers import Center
 from deskbell.models.memberships import Role, StaffMember
-from deskbell.staff.events import emit_staff_members_changed
+from deskbell.staff.events import emit_staff_member_change
 from deskbell.staff.invites import send_invite
 
 
@@ -59,7 +59,7 @@ def invite_staff_member(inviter: StaffMember, name: str, email: str, role: Role)
     db.session.add(staff_member)
     db.session.flush()
     send_invite(staff_member, inviter)
-    emit_staff_members_changed(staff_member.center_id)
+    emit_staff_member_change(staff_member)
     return staff_member
 
 
@@ -71,16 +71,14 @@ def update_staff_member(staff_member: StaffMember, name: str | None, role: Role 
     staff_member.role = role or staff_member.role
     # On the disconnect the app refetches its profile, then reconnects into its new role's rooms.
     reset_sockets(match_membership(staff_member))
-    emit_staff_members_changed(staff_member.center_id)
+    emit_staff_member_change(staff_member)
 
 
-def deactivate_staff_member(
-    staff_member: StaffMember, reason: TerminationReason = TerminationReason.STAFF_DEACTIVATED
-) -> None:
+def deactivate_staff_member(staff_member: StaffMember) -> None:
     validate_other_admin_exists(staff_member)
     staff_member.active = False
-    end_membership_auth_sessions(staff_member, reason)
-    emit_staff_members_changed(staff_member.center_id)
+    end_membership_auth_sessions(staff_member, TerminationReason.STAFF_DEACTIVATED)
+    emit_staff_member_change(staff_member)
 
 
 def reactivate_staff_member(staff_member: StaffMember, inviter: StaffMember) -> None:
@@ -89,7 +87,7 @@ def reactivate_staff_member(staff_member: StaffMember, inviter: StaffMember) -> 
     staff_member.active = True
     if staff_member.user_id is None:
         send_invite(staff_member, inviter)
-    emit_staff_members_changed(staff_member.center_id)
+    emit_staff_member_change(staff_member)
 
 
 def validate_other_admin_exists(staff_member: StaffMember) -> None:
