@@ -1,0 +1,98 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
+import { PersonHeader } from '../../../components/headers/PersonHeader';
+import { FormSheet } from '../../../components/modals/FormSheet';
+import { Caption } from '../../../components/text/Caption';
+import type { StudentSchema } from '../../../redux/api/generated-api';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectIsOnline } from '../../../redux/slices/connection-slice';
+import { getFirstName } from '../../../utils/names';
+import { useAttendanceActions } from '../useAttendanceActions';
+import { useEntryTexts } from '../useEntryTexts';
+import { CheckInAgainButton } from './CheckInAgainButton';
+import { NoteField } from './NoteField';
+import { PickupFields } from './PickupFields';
+import { PickupFooter } from './PickupFooter';
+import { StudentNotices } from './StudentNotices';
+import type { EntrySheetProps } from './sheet-props';
+import { usePickupForm } from './usePickupForm';
+
+function getAlertOutcome(student: StudentSchema, isOnline: boolean) {
+  if (
+    !student.guardians.some(({ inviteStatus }) => inviteStatus === 'accepted')
+  ) {
+    return 'noRecipient';
+  }
+  return isOnline ? 'immediate' : 'deferred';
+}
+
+export function CheckOutSheet({ onClose, ...contentProps }: EntrySheetProps) {
+  const { entry, now, onDone } = contentProps;
+  const { student } = entry;
+  const { t } = useTranslation();
+  const { describeForSheet } = useEntryTexts();
+  const { checkOut, confirmPickup } = useAttendanceActions(onDone);
+  const isOnline = useAppSelector(selectIsOnline);
+  const pickupForm = usePickupForm(student);
+  const [note, setNote] = useState('');
+  const [isHandingOver, setIsHandingOver] = useState(false);
+  const name = getFirstName(student.name);
+  const title = t('desk.checkOut.title', { name });
+
+  return (
+    <FormSheet
+      isTitleHidden
+      title={title}
+      hasUnsavedChanges={note.trim() !== '' || pickupForm.otherName !== ''}
+      onClose={onClose}
+      footer={
+        <>
+          {isHandingOver ? (
+            <PickupFooter
+              form={pickupForm}
+              onConfirm={details => confirmPickup(entry, details, note)}
+            />
+          ) : (
+            <Button
+              icon={BellRing}
+              label={t('desk.checkOut.submit')}
+              onPress={() => checkOut(entry, note)}
+            />
+          )}
+          <Button
+            isCompact
+            variant="text"
+            label={t(
+              isHandingOver
+                ? 'desk.checkOut.cancelHandover'
+                : 'desk.checkOut.startHandover',
+            )}
+            onPress={() => setIsHandingOver(!isHandingOver)}
+          />
+        </>
+      }
+    >
+      <PersonHeader
+        name={student.name}
+        title={title}
+        subtitle={describeForSheet(entry, now)}
+      />
+      <StudentNotices entry={entry} />
+      <NoteField value={note} onChange={setNote} />
+      {isHandingOver ? (
+        <PickupFields form={pickupForm} />
+      ) : (
+        <Caption>
+          {t(`desk.checkOut.alert.${getAlertOutcome(student, isOnline)}`, {
+            name,
+          })}
+        </Caption>
+      )}
+      {!isHandingOver && note === '' && (
+        <CheckInAgainButton {...contentProps} />
+      )}
+    </FormSheet>
+  );
+}

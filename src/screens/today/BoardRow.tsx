@@ -1,0 +1,115 @@
+import CarFront from 'lucide-react-native/icons/car-front';
+import Clock from 'lucide-react-native/icons/clock';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, type BadgeProps } from '../../components/feedback/Badge';
+import { Avatar } from '../../components/images/Avatar';
+import { ListRow } from '../../components/lists/ListRow';
+import { MINUTE_MS } from '../../utils/dates';
+import { CallButton } from '../desk/CallButton';
+import { DetailLine } from '../desk/DetailLine';
+import { StatusLine } from '../desk/StatusLine';
+import {
+  getParentSignal,
+  isFamilyUnreached,
+  listContactableGuardians,
+  type DeskEntry,
+} from '../desk/desk-entries';
+import { useEntryTexts } from '../desk/useEntryTexts';
+
+const LONG_WAIT_MS = 15 * MINUTE_MS;
+
+interface BoardRowProps extends DeskEntry {
+  now: number;
+  onPress: (entry: DeskEntry) => void;
+}
+
+function isWaitLong({ status, attendance }: DeskEntry, now: number): boolean {
+  const readyAt = status === 'ready' && attendance?.checkOutAt;
+  return readyAt ? now - Date.parse(readyAt) > LONG_WAIT_MS : false;
+}
+
+/** Returns the most urgent badge. The student's sheet shows all of them. */
+function useBoardBadge(entry: DeskEntry, now: number): BadgeProps | undefined {
+  const { t } = useTranslation();
+  const { formatElapsedTime } = useEntryTexts();
+  const { student, attendance, status } = entry;
+  const signal = getParentSignal(entry);
+  if (signal === 'arrived') {
+    return {
+      tone: 'info',
+      icon: CarFront,
+      label: t('desk.signals.arrived.badge'),
+    };
+  }
+  if (signal === 'late') {
+    return { tone: 'danger', icon: Clock, label: t('desk.signals.late.badge') };
+  }
+  if (status === 'late' && attendance?.slot) {
+    const duration = formatElapsedTime(attendance.slot.startsAt, now);
+    return { tone: 'danger', label: t('desk.status.lateBy', { duration }) };
+  }
+  if ((status !== 'here' && status !== 'ready') || isFamilyUnreached(entry)) {
+    return undefined;
+  }
+  if (student.pickupRestriction) {
+    return {
+      tone: 'danger',
+      icon: ShieldAlert,
+      label: t('desk.safety.restrictionBadge'),
+    };
+  }
+  if (student.healthNote) {
+    return {
+      tone: 'danger',
+      icon: HeartPulse,
+      label: t('desk.safety.healthBadge'),
+    };
+  }
+  return undefined;
+}
+
+/** Memoized, because Today stays mounted and follows every check-in made on Desk. */
+export const BoardRow = memo(function BoardRowContent({
+  now,
+  onPress,
+  ...entry
+}: BoardRowProps) {
+  const { t } = useTranslation();
+  const { describeForBoard, describeIdentity } = useEntryTexts();
+  const badge = useBoardBadge(entry, now);
+  const { student, status, isPending } = entry;
+  const isUnreached = isFamilyUnreached(entry);
+  const needsCall = !badge && (isUnreached || status === 'unconfirmed');
+  const [guardian] = listContactableGuardians(student);
+
+  return (
+    <ListRow
+      title={student.name}
+      subtitle={
+        <>
+          {student.hasNamesake && (
+            <DetailLine text={describeIdentity(student)} />
+          )}
+          <StatusLine
+            text={describeForBoard(entry, now)}
+            isPending={isPending}
+            isFlagged={status === 'unconfirmed' || isWaitLong(entry, now)}
+          />
+          {isUnreached && (
+            <DetailLine tone="danger" text={t('desk.status.notReached')} />
+          )}
+        </>
+      }
+      leading={<Avatar name={student.name} size={40} />}
+      badge={badge && <Badge {...badge} />}
+      action={
+        needsCall &&
+        guardian && <CallButton name={guardian.name} phone={guardian.phone} />
+      }
+      onPress={() => onPress(entry)}
+    />
+  );
+});
