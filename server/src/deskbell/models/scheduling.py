@@ -74,9 +74,10 @@ class ScheduleRequest(Entity):
     __tablename__ = "schedule_requests"
     __table_args__ = (
         CheckConstraint("from_slot_id <> to_slot_id", name="distinct_slots"),
-        Index(None, "center_id", "decided_at"),
+        Index(None, "center_id", "created_at", "id"),
         Index(
             "uq_schedule_requests_pending",
+            "center_id",
             "student_id",
             unique=True,
             postgresql_where=text("decided_at IS NULL"),

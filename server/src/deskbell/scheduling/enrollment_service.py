@@ -7,21 +7,21 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.orm import contains_eager
 
-from deskbell.auth.student_scope import get_visible_student, match_visible_students
 from deskbell.clock import get_current_time, get_local_date
 from deskbell.errors import ConflictError, NotFoundError
 from deskbell.extensions import db
-from deskbell.models.memberships import Guardian, Membership
 from deskbell.models.roster import Student
-from deskbell.models.scheduling import Enrollment, ScheduleRequest, ScheduleRequestStatus, Slot
+from deskbell.models.scheduling import DeclineReason, Enrollment, ScheduleRequest, ScheduleRequestStatus
 from deskbell.scheduling.invalidation import invalidate_student_schedule
+from deskbell.scheduling.request_decisions import decline_pending_requests
 from deskbell.scheduling.seats import (
-    SeatConflictError,
-    count_occupied_seats,
+    WEEKLY_ORDER,
+    lock_slot,
     lock_slots,
     lock_student,
     match_active_students,
     match_unexpired_enrollments,
+    validate_free_seat,
 )
 
 
@@ -34,28 +34,14 @@ def list_enrollments(condition: ColumnElement[bool], from_date: date) -> list[En
             .join(Enrollment.student)
             .options(contains_eager(Enrollment.slot), contains_eager(Enrollment.student))
             .where(condition, match_unexpired_enrollments(from_date), match_active_students())
-            .order_by(Slot.weekday, Slot.start_time, Student.name, Enrollment.starts_on)
+            .order_by(*WEEKLY_ORDER, Student.name, Enrollment.starts_on)
         )
     )
 
 
-def list_student_enrollments(membership: Membership, student_id: UUID) -> list[Enrollment]:
-    student = get_visible_student(membership, student_id)
-    today = get_local_date(membership.center.timezone)
+def list_student_enrollments(student: Student) -> list[Enrollment]:
+    today = get_local_date(student.center.timezone)
     return list_enrollments(Enrollment.student_id == student.id, today)
-
-
-def list_family_enrollments(guardian: Guardian) -> dict[Student, list[Enrollment]]:
-    is_own_student = match_visible_students(guardian)
-    students = db.session.scalars(
-        select(Student).where(is_own_student, Student.active).order_by(Student.created_at)
-    )
-    enrollments_by_student: dict[Student, list[Enrollment]] = {student: [] for student in students}
-    student_ids = [student.id for student in enrollments_by_student]
-    today = get_local_date(guardian.center.timezone)
-    for enrollment in list_enrollments(Enrollment.student_id.in_(student_ids), today):
-        enrollments_by_student[enrollment.student].append(enrollment)
-    return enrollments_by_student
 
 
 def enroll_student(
@@ -76,7 +62,7 @@ def enroll_student(
     today = get_local_date(student.center.timezone)
     enrolled_slot_ids = {
         enrollment.slot_id
-        for enrollment in list_enrollments(Enrollment.student_id == student.id, today)
+        for enrollment in list_student_enrollments(student)
         if enrollment.starts_on <= today and enrollment.ends_on is None
     }
     for slot in slots:
@@ -84,18 +70,20 @@ def enroll_student(
             continue
         # The new enrollment replaces one that starts later or is about to end.
         end_student_enrollments(student.id, slot.id, today)
-        occupied_count = count_occupied_seats([slot.id], today)[slot.id]
-        if occupied_count >= slot.capacity and not allow_overfill:
-            raise SeatConflictError("slot_full", slot, occupied_count)
+        if not allow_overfill:
+            validate_free_seat(slot, today)
         db.session.add(Enrollment(student=student, slot=slot, starts_on=today))
     invalidate_student_schedule(student)
 
 
 def unenroll_student(student: Student, slot_id: UUID) -> None:
     lock_student(student)
-    if not lock_slots(student.center_id, [slot_id]):
-        raise NotFoundError("slot", slot_id)
+    lock_slot(student.center_id, slot_id)
     end_student_enrollments(student.id, slot_id, get_local_date(student.center.timezone))
+    decline_pending_requests(
+        (ScheduleRequest.student_id == student.id) & (ScheduleRequest.from_slot_id == slot_id),
+        DeclineReason.ENROLLMENT_CHANGED,
+    )
     invalidate_student_schedule(student)
 
 

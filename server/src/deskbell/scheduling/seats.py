@@ -11,10 +11,13 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, func, or_, select
 
-from deskbell.errors import ConflictError
+from deskbell.errors import ConflictError, NotFoundError
 from deskbell.extensions import db
 from deskbell.models.roster import Student
 from deskbell.models.scheduling import Enrollment, Slot
+
+# Weekday 0 is Sunday, and lists start on Monday.
+WEEKLY_ORDER = (Slot.weekday == 0, Slot.weekday, Slot.start_time)
 
 
 class SeatConflictError(ConflictError):
@@ -55,8 +58,17 @@ def lock_slots(center_id: UUID, slot_ids: Collection[UUID]) -> list[Slot]:
     )
 
 
-def count_occupied_seats(slot_ids: Collection[UUID], from_date: date) -> Counter[UUID]:
-    """Return each slot's highest number of occupied seats on from_date or any later date."""
+def lock_slot(center_id: UUID, slot_id: UUID) -> Slot:
+    slots = lock_slots(center_id, [slot_id])
+    if not slots:
+        raise NotFoundError("slot", slot_id)
+    return slots[0]
+
+
+def load_occupancy_deltas(
+    slot_ids: Collection[UUID], from_date: date
+) -> defaultdict[UUID, Counter[date]]:
+    """Return, per slot, by how much its number of occupied seats changes on each date."""
     first_date = func.greatest(Enrollment.starts_on, from_date).label("first_date")
     rows = db.session.execute(
         select(Enrollment.slot_id, first_date, Enrollment.ends_on, func.count())
@@ -68,20 +80,37 @@ def count_occupied_seats(slot_ids: Collection[UUID], from_date: date) -> Counter
         )
         .group_by(Enrollment.slot_id, "first_date", Enrollment.ends_on)
     )
-    deltas_by_slot_id: dict[UUID, Counter[date]] = defaultdict(Counter)
+    deltas_by_slot_id: defaultdict[UUID, Counter[date]] = defaultdict(Counter)
     for slot_id, starts_on, ends_on, enrollment_count in rows:
         deltas_by_slot_id[slot_id][starts_on] += enrollment_count
         if ends_on:
             deltas_by_slot_id[slot_id][ends_on + timedelta(days=1)] -= enrollment_count
+    return deltas_by_slot_id
+
+
+def compute_peak_occupancy(deltas: Counter[date], from_date: date) -> int:
+    """Return the highest number of occupied seats on from_date or any later date."""
+    initial_count = sum(delta for day, delta in deltas.items() if day <= from_date)
+    later_deltas = [delta for day, delta in sorted(deltas.items()) if day > from_date]
+    return max(accumulate(later_deltas, initial=initial_count))
+
+
+def count_occupied_seats(slot_ids: Collection[UUID], from_date: date) -> Counter[UUID]:
+    """Return each slot's peak occupancy from from_date on, so that future moves count."""
     return Counter(
         {
-            slot_id: max(accumulate(delta for _, delta in sorted(deltas.items())))
-            for slot_id, deltas in deltas_by_slot_id.items()
+            slot_id: compute_peak_occupancy(deltas, from_date)
+            for slot_id, deltas in load_occupancy_deltas(slot_ids, from_date).items()
         }
     )
 
 
-def count_available_seats(slots: Collection[Slot], from_date: date) -> dict[UUID, int]:
-    """Return each slot's number of seats that are free on from_date and on every later date."""
-    occupied_counts = count_occupied_seats([slot.id for slot in slots], from_date)
-    return {slot.id: max(0, slot.capacity - occupied_counts[slot.id]) for slot in slots}
+def count_slot_occupancy(slot: Slot, from_date: date) -> int:
+    return count_occupied_seats([slot.id], from_date)[slot.id]
+
+
+def validate_free_seat(slot: Slot, from_date: date) -> None:
+    """Raises slot_full unless a seat is free on from_date and on every later date."""
+    occupied_count = count_slot_occupancy(slot, from_date)
+    if occupied_count >= slot.capacity:
+        raise SeatConflictError("slot_full", slot, occupied_count)

@@ -1,12 +1,19 @@
 from deskbell.api.access import ADMIN, ADMIN_OR_DESK
 from deskbell.api.router import Router
+from deskbell.api.schemas import IdPath
 from deskbell.auth.caller import get_current_center
 from deskbell.clock import get_local_date
 from deskbell.scheduling import slot_service
+from deskbell.scheduling.seats import count_slot_occupancy
 from deskbell.scheduling.slot_schemas import (
+    CreateSlotBatchBody,
     CreateSlotBody,
+    DeleteSlotQuery,
+    SlotDetailSchema,
     SlotListSchema,
+    SlotSchema,
     SlotSeatsSchema,
+    UpdateSlotBody,
     serialize_slot,
     serialize_slots,
 )
@@ -21,7 +28,37 @@ def list_slots() -> SlotListSchema:
     return serialize_slots(slot_service.list_slot_occupancy(center.id, today))
 
 
+@router.get("/slots/<id>", access=ADMIN_OR_DESK)
+def get_slot(path: IdPath) -> SlotDetailSchema:
+    center = get_current_center()
+    today = get_local_date(center.timezone)
+    slot = slot_service.get_slot(center.id, path.id)
+    return SlotDetailSchema.model_validate(
+        {
+            "slot": serialize_slot(slot, count_slot_occupancy(slot, today)),
+            "enrollments": slot_service.list_slot_enrollments(slot, today),
+        }
+    )
+
+
 @router.post("/slots", access=ADMIN, status=201)
 def create_slot(body: CreateSlotBody) -> SlotSeatsSchema:
     [slot] = slot_service.create_slots(get_current_center().id, [body.weekday], body)
     return serialize_slot(slot, enrolled_count=0)
+
+
+@router.post("/slot-batches", access=ADMIN, status=201)
+def create_slot_batch(body: CreateSlotBatchBody) -> SlotListSchema:
+    slots = slot_service.create_slots(get_current_center().id, body.weekdays, body)
+    return serialize_slots(dict.fromkeys(slots, 0))
+
+
+@router.put("/slots/<id>", access=ADMIN)
+def update_slot(path: IdPath, body: UpdateSlotBody) -> SlotSchema:
+    return SlotSchema.model_validate(slot_service.update_slot(get_current_center(), path.id, body))
+
+
+@router.delete("/slots/<id>", access=ADMIN)
+def delete_slot(path: IdPath, query: DeleteSlotQuery) -> None:
+    center = get_current_center()
+    slot_service.delete_slot(center, path.id, unenroll_students=query.unenroll_students)

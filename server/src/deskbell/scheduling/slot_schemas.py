@@ -66,6 +66,7 @@ class SlotStudentSchema(ResponseSchema):
     id: UUID
     name: str
     grade: str | None
+    active: bool
 
 
 class SlotEnrollmentSchema(ResponseSchema):

@@ -1,0 +1,26 @@
+from deskbell.api.access import ADMIN, ANY_MEMBER
+from deskbell.api.router import Router
+from deskbell.api.schemas import IdPath
+from deskbell.auth.caller import get_current_center
+from deskbell.scheduling import closure_service
+from deskbell.scheduling.closure_schemas import ClosureListSchema, ClosureSchema, CreateClosureBody
+
+router = Router("closures")
+
+
+@router.get("/closures", access=ANY_MEMBER)
+def list_closures() -> ClosureListSchema:
+    closures = closure_service.list_closures(get_current_center())
+    return ClosureListSchema.model_validate({"items": closures})
+
+
+@router.post("/closures", access=ADMIN, status=201)
+def create_closure(body: CreateClosureBody) -> ClosureSchema:
+    center = get_current_center()
+    closure = closure_service.create_closure(center, body.starts_on, body.ends_on, body.reason)
+    return ClosureSchema.model_validate(closure)
+
+
+@router.delete("/closures/<id>", access=ADMIN)
+def delete_closure(path: IdPath) -> None:
+    closure_service.delete_closure(get_current_center(), path.id)
