@@ -1,3 +1,11 @@
+import { useListPendingScheduleRequestsQuery } from '../redux/api/generated-api';
+import { useMembership } from './useMembership';
+
+/** Returns how many schedule requests await an answer, or 0 for a role that cannot answer. */
 export function usePendingRequestCount(): number {
-  return 0;
+  const { role } = useMembership();
+  const { currentData } = useListPendingScheduleRequestsQuery(undefined, {
+    skip: role !== 'admin' && role !== 'desk',
+  });
+  return currentData?.items.length ?? 0;
 }

@@ -16,6 +16,10 @@ export const addTagTypes = [
   "notifications",
   "guardianInvites",
   "students",
+  "absences",
+  "closures",
+  "enrollments",
+  "scheduleRequests",
   "slots",
   "staffMembers",
 ] as const;
@@ -678,6 +682,163 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["students"],
       }),
+      reportAbsences: build.mutation<
+        ReportAbsencesApiResponse,
+        ReportAbsencesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/students/${queryArg.id}/reported-absences`,
+          method: "POST",
+          body: queryArg.reportAbsencesBody,
+        }),
+        invalidatesTags: ["absences"],
+      }),
+      deleteReportedAbsence: build.mutation<
+        DeleteReportedAbsenceApiResponse,
+        DeleteReportedAbsenceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reported-absences/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["absences"],
+      }),
+      listClosures: build.query<ListClosuresApiResponse, ListClosuresApiArg>({
+        query: () => ({ url: `/closures` }),
+        providesTags: ["closures"],
+      }),
+      createClosure: build.mutation<
+        CreateClosureApiResponse,
+        CreateClosureApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/closures`,
+          method: "POST",
+          body: queryArg.createClosureBody,
+        }),
+        invalidatesTags: ["closures"],
+      }),
+      deleteClosure: build.mutation<
+        DeleteClosureApiResponse,
+        DeleteClosureApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/closures/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["closures"],
+      }),
+      listStudentSchedules: build.query<
+        ListStudentSchedulesApiResponse,
+        ListStudentSchedulesApiArg
+      >({
+        query: () => ({ url: `/student-schedules` }),
+        providesTags: ["enrollments"],
+      }),
+      listStudentEnrollments: build.query<
+        ListStudentEnrollmentsApiResponse,
+        ListStudentEnrollmentsApiArg
+      >({
+        query: (queryArg) => ({ url: `/students/${queryArg.id}/enrollments` }),
+        providesTags: ["enrollments"],
+      }),
+      enrollStudent: build.mutation<
+        EnrollStudentApiResponse,
+        EnrollStudentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/students/${queryArg.id}/enrollments/${queryArg.slotId}`,
+          method: "PUT",
+          body: queryArg.enrollStudentBody,
+        }),
+        invalidatesTags: ["enrollments"],
+      }),
+      unenrollStudent: build.mutation<
+        UnenrollStudentApiResponse,
+        UnenrollStudentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/students/${queryArg.id}/enrollments/${queryArg.slotId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["enrollments"],
+      }),
+      listSwitchOptions: build.query<
+        ListSwitchOptionsApiResponse,
+        ListSwitchOptionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/students/${queryArg.id}/switch-options`,
+          params: {
+            fromSlotId: queryArg.fromSlotId,
+            startsOn: queryArg.startsOn,
+          },
+        }),
+        providesTags: ["scheduleRequests"],
+      }),
+      listScheduleRequests: build.query<
+        ListScheduleRequestsApiResponse,
+        ListScheduleRequestsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/schedule-requests`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            excludePending: queryArg.excludePending,
+          },
+        }),
+        providesTags: ["scheduleRequests"],
+      }),
+      createScheduleRequest: build.mutation<
+        CreateScheduleRequestApiResponse,
+        CreateScheduleRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/schedule-requests`,
+          method: "POST",
+          body: queryArg.createScheduleRequestBody,
+        }),
+        invalidatesTags: ["scheduleRequests"],
+      }),
+      listPendingScheduleRequests: build.query<
+        ListPendingScheduleRequestsApiResponse,
+        ListPendingScheduleRequestsApiArg
+      >({
+        query: () => ({ url: `/schedule-requests/pending` }),
+        providesTags: ["scheduleRequests"],
+      }),
+      approveScheduleRequest: build.mutation<
+        ApproveScheduleRequestApiResponse,
+        ApproveScheduleRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/schedule-requests/${queryArg.id}/approve`,
+          method: "POST",
+        }),
+        invalidatesTags: ["scheduleRequests"],
+      }),
+      declineScheduleRequest: build.mutation<
+        DeclineScheduleRequestApiResponse,
+        DeclineScheduleRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/schedule-requests/${queryArg.id}/decline`,
+          method: "POST",
+          body: queryArg.declineScheduleRequestBody,
+        }),
+        invalidatesTags: ["scheduleRequests"],
+      }),
+      withdrawScheduleRequest: build.mutation<
+        WithdrawScheduleRequestApiResponse,
+        WithdrawScheduleRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/schedule-requests/${queryArg.id}/withdraw`,
+          method: "POST",
+        }),
+        invalidatesTags: ["scheduleRequests"],
+      }),
       listSlots: build.query<ListSlotsApiResponse, ListSlotsApiArg>({
         query: () => ({ url: `/slots` }),
         providesTags: ["slots"],
@@ -687,6 +848,39 @@ const injectedRtkApi = api
           url: `/slots`,
           method: "POST",
           body: queryArg.createSlotBody,
+        }),
+        invalidatesTags: ["slots"],
+      }),
+      getSlot: build.query<GetSlotApiResponse, GetSlotApiArg>({
+        query: (queryArg) => ({ url: `/slots/${queryArg.id}` }),
+        providesTags: ["slots"],
+      }),
+      updateSlot: build.mutation<UpdateSlotApiResponse, UpdateSlotApiArg>({
+        query: (queryArg) => ({
+          url: `/slots/${queryArg.id}`,
+          method: "PUT",
+          body: queryArg.updateSlotBody,
+        }),
+        invalidatesTags: ["slots"],
+      }),
+      deleteSlot: build.mutation<DeleteSlotApiResponse, DeleteSlotApiArg>({
+        query: (queryArg) => ({
+          url: `/slots/${queryArg.id}`,
+          method: "DELETE",
+          params: {
+            unenrollStudents: queryArg.unenrollStudents,
+          },
+        }),
+        invalidatesTags: ["slots"],
+      }),
+      createSlotBatch: build.mutation<
+        CreateSlotBatchApiResponse,
+        CreateSlotBatchApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/slot-batches`,
+          method: "POST",
+          body: queryArg.createSlotBatchBody,
         }),
         invalidatesTags: ["slots"],
       }),
@@ -1060,11 +1254,106 @@ export type DeletePickupContactApiArg = {
   id: string;
   contactId: string;
 };
+export type ReportAbsencesApiResponse =
+  /** status 201 Created */ ReportedAbsenceListSchema;
+export type ReportAbsencesApiArg = {
+  id: string;
+  reportAbsencesBody: ReportAbsencesBody;
+};
+export type DeleteReportedAbsenceApiResponse = unknown;
+export type DeleteReportedAbsenceApiArg = {
+  id: string;
+};
+export type ListClosuresApiResponse = /** status 200 OK */ ClosureListSchema;
+export type ListClosuresApiArg = void;
+export type CreateClosureApiResponse = /** status 201 Created */ ClosureSchema;
+export type CreateClosureApiArg = {
+  createClosureBody: CreateClosureBody;
+};
+export type DeleteClosureApiResponse = unknown;
+export type DeleteClosureApiArg = {
+  id: string;
+};
+export type ListStudentSchedulesApiResponse =
+  /** status 200 OK */ StudentScheduleListSchema;
+export type ListStudentSchedulesApiArg = void;
+export type ListStudentEnrollmentsApiResponse =
+  /** status 200 OK */ StudentEnrollmentListSchema;
+export type ListStudentEnrollmentsApiArg = {
+  id: string;
+};
+export type EnrollStudentApiResponse = unknown;
+export type EnrollStudentApiArg = {
+  id: string;
+  slotId: string;
+  enrollStudentBody: EnrollStudentBody;
+};
+export type UnenrollStudentApiResponse = unknown;
+export type UnenrollStudentApiArg = {
+  id: string;
+  slotId: string;
+};
+export type ListSwitchOptionsApiResponse = /** status 200 OK */ SlotListSchema;
+export type ListSwitchOptionsApiArg = {
+  id: string;
+  fromSlotId: string;
+  startsOn?: string | null;
+};
+export type ListScheduleRequestsApiResponse =
+  /** status 200 OK */ ScheduleRequestPageSchema;
+export type ListScheduleRequestsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  excludePending?: boolean;
+};
+export type CreateScheduleRequestApiResponse =
+  /** status 201 Created */ ScheduleRequestSchema;
+export type CreateScheduleRequestApiArg = {
+  createScheduleRequestBody: CreateScheduleRequestBody;
+};
+export type ListPendingScheduleRequestsApiResponse =
+  /** status 200 OK */ PendingScheduleRequestListSchema;
+export type ListPendingScheduleRequestsApiArg = void;
+export type ApproveScheduleRequestApiResponse =
+  /** status 200 OK */ ScheduleRequestSchema;
+export type ApproveScheduleRequestApiArg = {
+  id: string;
+};
+export type DeclineScheduleRequestApiResponse =
+  /** status 200 OK */ ScheduleRequestSchema;
+export type DeclineScheduleRequestApiArg = {
+  id: string;
+  declineScheduleRequestBody: DeclineScheduleRequestBody;
+};
+export type WithdrawScheduleRequestApiResponse =
+  /** status 200 OK */ ScheduleRequestSchema;
+export type WithdrawScheduleRequestApiArg = {
+  id: string;
+};
 export type ListSlotsApiResponse = /** status 200 OK */ SlotListSchema;
 export type ListSlotsApiArg = void;
 export type CreateSlotApiResponse = /** status 201 Created */ SlotSeatsSchema;
 export type CreateSlotApiArg = {
   createSlotBody: CreateSlotBody;
+};
+export type GetSlotApiResponse = /** status 200 OK */ SlotDetailSchema;
+export type GetSlotApiArg = {
+  id: string;
+};
+export type UpdateSlotApiResponse = /** status 200 OK */ SlotSchema;
+export type UpdateSlotApiArg = {
+  id: string;
+  updateSlotBody: UpdateSlotBody;
+};
+export type DeleteSlotApiResponse = unknown;
+export type DeleteSlotApiArg = {
+  id: string;
+  unenrollStudents?: boolean;
+};
+export type CreateSlotBatchApiResponse =
+  /** status 201 Created */ SlotListSchema;
+export type CreateSlotBatchApiArg = {
+  createSlotBatchBody: CreateSlotBatchBody;
 };
 export type ListStaffMembersApiResponse =
   /** status 200 OK */ StaffMemberListSchema;
@@ -1640,6 +1929,81 @@ export type PickupContactBody = {
   relation?: string | null;
   phone?: string | null;
 };
+export type ReportedAbsenceSchema = {
+  id: string;
+  studentId: string;
+  date: string;
+  reason: string | null;
+};
+export type ReportedAbsenceListSchema = {
+  items: ReportedAbsenceSchema[];
+};
+export type ReportAbsencesBody = {
+  dates: string[];
+  reason?: string | null;
+};
+export type ClosureSchema = {
+  id: string;
+  startsOn: string;
+  endsOn: string;
+  reason: string | null;
+};
+export type ClosureListSchema = {
+  items: ClosureSchema[];
+};
+export type CreateClosureBody = {
+  startsOn: string;
+  endsOn: string;
+  reason?: string | null;
+};
+export type SlotStudentSchema = {
+  id: string;
+  name: string;
+  grade: string | null;
+  active: boolean;
+};
+export type EnrollmentSchema = {
+  id: string;
+  slot: SlotSchema;
+  startsOn: string;
+  endsOn: string | null;
+};
+export type ScheduleRequestStatus =
+  "pending" | "approved" | "declined" | "withdrawn";
+export type DeclineReason = "slot_full" | "slot_changed" | "enrollment_changed";
+export type ScheduleRequestSchema = {
+  id: string;
+  studentId: string;
+  fromSlotId: string;
+  toSlotId: string;
+  student: SlotStudentSchema;
+  fromSlot: SlotSchema;
+  toSlot: SlotSchema;
+  startsOn: string;
+  reason: string | null;
+  status: ScheduleRequestStatus;
+  declineReason: DeclineReason | null;
+  declineNote: string | null;
+  decidedBy: string | null;
+  decidedAt: string | null;
+  createdAt: string;
+};
+export type StudentScheduleSchema = {
+  student: SlotStudentSchema;
+  enrollments: EnrollmentSchema[];
+  absences: ReportedAbsenceSchema[];
+  pendingRequest: ScheduleRequestSchema | null;
+};
+export type StudentScheduleListSchema = {
+  items: StudentScheduleSchema[];
+};
+export type StudentEnrollmentListSchema = {
+  student: SlotStudentSchema;
+  items: EnrollmentSchema[];
+};
+export type EnrollStudentBody = {
+  allowOverfill?: boolean;
+};
 export type SlotSeatsSchema = {
   id: string;
   weekday: number;
@@ -1653,12 +2017,58 @@ export type SlotSeatsSchema = {
 export type SlotListSchema = {
   items: SlotSeatsSchema[];
 };
+export type ScheduleRequestPageSchema = {
+  items: ScheduleRequestSchema[];
+  nextCursor: string | null;
+};
+export type CreateScheduleRequestBody = {
+  studentId: string;
+  fromSlotId: string;
+  toSlotId: string;
+  startsOn?: string | null;
+  reason?: string | null;
+};
+export type PendingScheduleRequestSchema = {
+  request: ScheduleRequestSchema;
+  availableSeatCount: number;
+};
+export type PendingScheduleRequestListSchema = {
+  items: PendingScheduleRequestSchema[];
+};
+export type DeclineScheduleRequestBody = {
+  note?: string | null;
+};
 export type CreateSlotBody = {
   startTime: string;
   endTime: string;
   capacity: number;
   subject: string;
   weekday: number;
+};
+export type SlotEnrollmentSchema = {
+  id: string;
+  student: SlotStudentSchema;
+  startsOn: string;
+  endsOn: string | null;
+};
+export type SlotDetailSchema = {
+  slot: SlotSeatsSchema;
+  enrollments: SlotEnrollmentSchema[];
+};
+export type UpdateSlotBody = {
+  startTime: string;
+  endTime: string;
+  capacity: number;
+  subject: string;
+  weekday: number;
+  allowOverfill?: boolean;
+};
+export type CreateSlotBatchBody = {
+  startTime: string;
+  endTime: string;
+  capacity: number;
+  subject: string;
+  weekdays: number[];
 };
 export type StaffRole = "admin" | "desk" | "tutor";
 export type StaffInviteSchema = {
@@ -1719,6 +2129,7 @@ export type SocketEvents = {
   "cache:invalidated": CacheInvalidationSchema;
   "message:new": MessageSchema;
   "notification:new": NotificationSchema;
+  "request:decided": ScheduleRequestSchema;
   "signal:updated": AttendanceUpdateSchema;
 };
 export const {
@@ -1814,9 +2225,36 @@ export const {
   useAddPickupContactMutation,
   useUpdatePickupContactMutation,
   useDeletePickupContactMutation,
+  useReportAbsencesMutation,
+  useDeleteReportedAbsenceMutation,
+  useListClosuresQuery,
+  useLazyListClosuresQuery,
+  useCreateClosureMutation,
+  useDeleteClosureMutation,
+  useListStudentSchedulesQuery,
+  useLazyListStudentSchedulesQuery,
+  useListStudentEnrollmentsQuery,
+  useLazyListStudentEnrollmentsQuery,
+  useEnrollStudentMutation,
+  useUnenrollStudentMutation,
+  useListSwitchOptionsQuery,
+  useLazyListSwitchOptionsQuery,
+  useListScheduleRequestsQuery,
+  useLazyListScheduleRequestsQuery,
+  useCreateScheduleRequestMutation,
+  useListPendingScheduleRequestsQuery,
+  useLazyListPendingScheduleRequestsQuery,
+  useApproveScheduleRequestMutation,
+  useDeclineScheduleRequestMutation,
+  useWithdrawScheduleRequestMutation,
   useListSlotsQuery,
   useLazyListSlotsQuery,
   useCreateSlotMutation,
+  useGetSlotQuery,
+  useLazyGetSlotQuery,
+  useUpdateSlotMutation,
+  useDeleteSlotMutation,
+  useCreateSlotBatchMutation,
   useListStaffMembersQuery,
   useLazyListStaffMembersQuery,
   useCreateStaffMemberMutation,

@@ -7,7 +7,6 @@ from uuid import UUID
 from sqlalchemy import select
 
 from deskbell.auth.student_scope import get_visible_student, match_visible_students
-from deskbell.clock import get_local_date
 from deskbell.errors import NotFoundError
 from deskbell.extensions import db
 from deskbell.models.memberships import Guardian

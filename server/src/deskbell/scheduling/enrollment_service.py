@@ -11,7 +11,12 @@ from deskbell.clock import get_current_time, get_local_date
 from deskbell.errors import ConflictError, NotFoundError
 from deskbell.extensions import db
 from deskbell.models.roster import Student
-from deskbell.models.scheduling import DeclineReason, Enrollment, ScheduleRequest, ScheduleRequestStatus
+from deskbell.models.scheduling import (
+    DeclineReason,
+    Enrollment,
+    ScheduleRequest,
+    ScheduleRequestStatus,
+)
 from deskbell.scheduling.invalidation import invalidate_student_schedule
 from deskbell.scheduling.request_decisions import decline_pending_requests
 from deskbell.scheduling.seats import (

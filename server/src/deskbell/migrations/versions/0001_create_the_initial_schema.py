@@ -883,9 +883,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_schedule_requests")),
     )
     op.create_index(
-        op.f("ix_schedule_requests_center_id_decided_at"),
+        op.f("ix_schedule_requests_center_id_created_at_id"),
         "schedule_requests",
-        ["center_id", "decided_at"],
+        ["center_id", "created_at", "id"],
         unique=False,
     )
     op.create_index(
@@ -906,7 +906,7 @@ def upgrade() -> None:
     op.create_index(
         "uq_schedule_requests_pending",
         "schedule_requests",
-        ["student_id"],
+        ["center_id", "student_id"],
         unique=True,
         postgresql_where=sa.text("decided_at IS NULL"),
     )
@@ -1270,7 +1270,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_schedule_requests_student_id"), table_name="schedule_requests")
     op.drop_index(op.f("ix_schedule_requests_from_slot_id"), table_name="schedule_requests")
     op.drop_index(op.f("ix_schedule_requests_decided_by"), table_name="schedule_requests")
-    op.drop_index(op.f("ix_schedule_requests_center_id_decided_at"), table_name="schedule_requests")
+    op.drop_index(
+        op.f("ix_schedule_requests_center_id_created_at_id"), table_name="schedule_requests"
+    )
     op.drop_table("schedule_requests")
     op.drop_table("reported_absences")
     op.drop_index(op.f("ix_pickup_contacts_student_id"), table_name="pickup_contacts")

@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useTranslation } from 'react-i18next';
+import type { ButtonProps } from '../../components/buttons/Button';
+
+/** Returns the button of an empty state that only the center can resolve. */
+export function useMessageCenterAction(): ButtonProps {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return {
+    variant: 'secondary',
+    icon: MessageCircle,
+    label: t('schedule.family.messageCenter'),
+    onPress: () =>
+      navigation.navigate('ParentTabs', { screen: 'Messages' }, { pop: true }),
+  };
+}
