@@ -3,13 +3,19 @@ import {
   NavigationContainer,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StatusBar } from 'react-native';
 import { ToastHost } from '../components/feedback/ToastHost';
+import {
+  LockableWindow,
+  LockScreenContext,
+} from '../components/layout/LockableWindow';
 import { PrivacyCover } from '../components/layout/PrivacyCover';
 import { useServices } from '../hooks/useServices';
 import { useAppSelector } from '../redux/hooks';
+import { selectAuthStatus } from '../redux/slices/auth-slice';
 import { selectAppearance } from '../redux/slices/preferences-slice';
+import { LockScreen } from '../screens/auth/LockScreen';
 import { ThemeProvider, useTheme } from '../themes/ThemeProvider';
 import type { Theme } from '../themes/theme';
 import { RootNavigator } from './RootNavigator';
@@ -30,10 +36,24 @@ function buildNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
 }
 
 export function AppNavigation() {
+  const { device } = useServices();
+  const status = useAppSelector(selectAuthStatus);
+  const hasStarted = status !== 'starting';
+
+  useEffect(() => {
+    if (hasStarted) {
+      device.hideSplashScreen();
+    }
+  }, [hasStarted, device]);
+
   return (
     <ThemeProvider appearance={useAppSelector(selectAppearance)}>
-      <ThemedNavigation />
-      <ToastHost />
+      <LockScreenContext value={status === 'locked' ? <LockScreen /> : null}>
+        <LockableWindow>
+          <ThemedNavigation />
+          <ToastHost />
+        </LockableWindow>
+      </LockScreenContext>
       <PrivacyCover />
     </ThemeProvider>
   );
@@ -41,13 +61,11 @@ export function AppNavigation() {
 
 function ThemedNavigation() {
   const theme = useTheme();
-  const { device } = useServices();
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
   return (
     <NavigationContainer
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
-      onReady={device.hideSplashScreen}
     >
       <StatusBar
         barStyle={theme.scheme === 'dark' ? 'light-content' : 'dark-content'}

@@ -1,12 +1,39 @@
 import { useAppSelector } from '../redux/hooks';
-import { selectAuthStatus } from '../redux/slices/auth-slice';
+import {
+  selectAuthStatus,
+  selectEndReason,
+  selectHasBeenActive,
+  selectSignInIdentifier,
+} from '../redux/slices/auth-slice';
 import { selectMembership } from '../redux/slices/profile-slice';
+import { PinRecoveryScreen } from '../screens/auth/PinRecoveryScreen';
+import { SessionEndedScreen } from '../screens/auth/SessionEndedScreen';
+import { AuthNavigator } from './AuthNavigator';
 import { MemberNavigator } from './MemberNavigator';
+import { NoCenterNavigator } from './NoCenterNavigator';
 
 export function RootNavigator() {
   const status = useAppSelector(selectAuthStatus);
+  const hasBeenActive = useAppSelector(selectHasBeenActive);
+  const identifier = useAppSelector(selectSignInIdentifier);
+  const endReason = useAppSelector(selectEndReason);
   const membership = useAppSelector(selectMembership);
-  return status === 'active' && membership ? (
-    <MemberNavigator key={membership.id} />
-  ) : null;
+
+  if (hasBeenActive) {
+    return membership ? (
+      <MemberNavigator key={membership.id} />
+    ) : (
+      <NoCenterNavigator />
+    );
+  }
+  if (endReason) {
+    return <SessionEndedScreen reason={endReason} />;
+  }
+  if (status === 'lockedOut' && identifier) {
+    return <PinRecoveryScreen cause="locked" identifier={identifier} />;
+  }
+  if (status === 'signedOut' || status === 'pinRequired') {
+    return <AuthNavigator isPinRequired={status === 'pinRequired'} />;
+  }
+  return null;
 }

@@ -1,24 +1,114 @@
-import { appStarted, centerDataCleared, tokenRejected } from '../actions';
-import { api } from '../api/generated-api';
-import { sessionActivated, signedOut } from '../slices/auth-slice';
-import type { StartListening } from '../types';
+import { AppState, Linking } from 'react-native';
+import { recordServerContact } from '../../services/credentials/offline-pin';
+import { parseInviteLink } from '../../utils/invite-links';
+import { appStarted, tokenRejected } from '../actions';
+import {
+  END_REASONS,
+  appLocked,
+  inviteLinkOpened,
+  selectActiveToken,
+  type EndReason,
+} from '../slices/auth-slice';
+import { serverReachabilityChanged } from '../slices/connection-slice';
+import { selectMembership } from '../slices/profile-slice';
+import { createSocketAction } from '../socket-events';
+import {
+  clearCenterData,
+  clearSession,
+  lockOut,
+  restoreSession,
+} from '../thunks/session-thunks';
+import type { AppDispatch, RootState, StartListening } from '../types';
+
+const BACKGROUND_LOCK_DELAY_MS = 5 * 60 * 1000;
+
+/** Compares times on return, because timers do not run while the app is suspended. */
+function watchBackgroundDuration(dispatch: AppDispatch): void {
+  let backgroundedAt: number | null = null;
+  AppState.addEventListener('change', appState => {
+    if (appState === 'background') {
+      backgroundedAt ??= Date.now();
+    } else if (appState === 'active' && backgroundedAt !== null) {
+      const elapsedMs = Date.now() - backgroundedAt;
+      backgroundedAt = null;
+      // A negative duration means that the device's clock was set back.
+      if (elapsedMs < 0 || elapsedMs >= BACKGROUND_LOCK_DELAY_MS) {
+        dispatch(appLocked());
+      }
+    }
+  });
+}
+
+async function watchInviteLinks(dispatch: AppDispatch): Promise<void> {
+  function handleUrl(url?: string | null) {
+    const audience = url && parseInviteLink(url);
+    if (audience) {
+      dispatch(inviteLinkOpened(audience));
+    }
+  }
+  Linking.addEventListener('url', event => handleUrl(event.url));
+  handleUrl(await Linking.getInitialURL());
+}
+
+function parseEndReason(serverReason: unknown): EndReason | null {
+  if (serverReason === 'signed_out') {
+    return null;
+  }
+  return END_REASONS.find(reason => reason === serverReason) ?? 'expired';
+}
+
+function hasSwitchedMembership(
+  state: RootState,
+  previousState: RootState,
+): boolean {
+  const membership = selectMembership(state);
+  const previousMembership = selectMembership(previousState);
+  return (
+    membership !== null &&
+    previousMembership !== null &&
+    membership.id !== previousMembership.id
+  );
+}
 
 export function registerAuthListeners(startListening: StartListening): void {
   startListening({
     actionCreator: appStarted,
-    async effect(_action, { dispatch, extra: services }) {
-      const token = await services.credentials.getSecret('token');
-      dispatch(token ? sessionActivated({ token }) : signedOut());
+    async effect(_action, { dispatch }) {
+      watchBackgroundDuration(dispatch);
+      await dispatch(restoreSession());
+      await watchInviteLinks(dispatch);
     },
   });
 
   startListening({
     actionCreator: tokenRejected,
-    async effect(_action, { dispatch, extra: services }) {
-      dispatch(signedOut());
-      dispatch(centerDataCleared());
-      dispatch(api.util.resetApiState());
-      await services.credentials.removeSecret('token');
+    effect: ({ payload: error }, { dispatch }) =>
+      dispatch(
+        error.code === 'pin_locked'
+          ? lockOut()
+          : clearSession(parseEndReason(error.details.reason)),
+      ),
+  });
+
+  startListening({
+    actionCreator: createSocketAction('auth:ended'),
+    effect: ({ payload }, { dispatch }) =>
+      dispatch(clearSession(parseEndReason(payload.reason))),
+  });
+
+  // Follows the profile, so that it also covers a switch whose response was lost.
+  startListening({
+    predicate: (_action, state, previousState) =>
+      hasSwitchedMembership(state, previousState),
+    effect: (_action, { dispatch }) => dispatch(clearCenterData()),
+  });
+
+  startListening({
+    actionCreator: serverReachabilityChanged,
+    effect({ payload: isReachable }, { getState, extra: services }) {
+      if (isReachable && selectActiveToken(getState())) {
+        recordServerContact(services);
+      }
     },
   });
 }

@@ -1,34 +1,142 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { InviteAudience } from '../../utils/invite-links';
 
-export interface AuthState {
-  status: 'starting' | 'signedOut' | 'active';
-  token: string | null;
+/** The reasons for the end of an auth session that the app explains. */
+export const END_REASONS = [
+  'invite_revoked',
+  'phone_changed',
+  'staff_deactivated',
+  'pin_changed',
+  'signed_out_remotely',
+  'account_deleted',
+  'expired',
+] as const;
+
+export type EndReason = (typeof END_REASONS)[number];
+
+interface PinStep {
+  isNewPinRequired: boolean;
+  invitingCenterName: string | null;
 }
 
-const initialState: AuthState = { status: 'starting', token: null };
+export interface AuthState {
+  /**
+   * pinRequired follows a verified code. locked holds an active token until the user unlocks it.
+   * lockedOut follows the fifth wrong PIN, and only a new code leaves it.
+   */
+  status:
+    | 'starting'
+    | 'signedOut'
+    | 'pinRequired'
+    | 'active'
+    | 'locked'
+    | 'lockedOut';
+  token: string | null;
+  /** The phone or email address, while pinRequired or lockedOut. */
+  identifier: string | null;
+  pinStep: PinStep | null;
+  /** Stays true through a lock, so that the screens behind it keep their state. */
+  hasBeenActive: boolean;
+  endReason: EndReason | null;
+  inviteAudience: InviteAudience | null;
+}
+
+const initialState: AuthState = {
+  status: 'starting',
+  token: null,
+  identifier: null,
+  pinStep: null,
+  hasBeenActive: false,
+  endReason: null,
+  inviteAudience: null,
+};
 
 export const authSlice = createSlice({
   name: 'auth',
   initialState,
   reducers: {
-    sessionActivated(state, action: PayloadAction<{ token: string }>) {
-      state.status = 'active';
-      state.token = action.payload.token;
+    codeVerified: (
+      _state,
+      {
+        payload,
+      }: PayloadAction<{ token: string; identifier: string; pinStep: PinStep }>,
+    ): AuthState => ({ ...initialState, ...payload, status: 'pinRequired' }),
+    sessionActivated: (
+      _state,
+      { payload }: PayloadAction<{ token: string }>,
+    ): AuthState => ({
+      ...initialState,
+      ...payload,
+      status: 'active',
+      hasBeenActive: true,
+    }),
+    sessionRestored: (
+      _state,
+      { payload }: PayloadAction<{ token: string }>,
+    ): AuthState => ({
+      ...initialState,
+      ...payload,
+      status: 'locked',
+    }),
+    lockedOut: (
+      _state,
+      { payload }: PayloadAction<{ identifier: string }>,
+    ): AuthState => ({
+      ...initialState,
+      ...payload,
+      status: 'lockedOut',
+    }),
+    signedOut: (): AuthState => ({ ...initialState, status: 'signedOut' }),
+    appLocked(state) {
+      if (state.status === 'active') {
+        state.status = 'locked';
+      }
     },
-    signedOut(state) {
-      state.status = 'signedOut';
-      state.token = null;
+    endReasonChanged(state, action: PayloadAction<EndReason | null>) {
+      state.endReason = action.payload;
+    },
+    inviteLinkOpened(state, action: PayloadAction<InviteAudience>) {
+      if (state.status === 'signedOut') {
+        state.inviteAudience = action.payload;
+        state.endReason = null;
+      }
+    },
+    inviteLinkHandled(state) {
+      state.inviteAudience = null;
     },
   },
   selectors: {
     selectAuthStatus: state => state.status,
     selectToken: state => state.token,
-    /** The token, while the server accepts it for more than the PIN calls. */
+    /** The token, while the user has passed the PIN and the app is not locked. */
     selectActiveToken: state =>
       state.status === 'active' ? state.token : null,
+    selectSignInIdentifier: state => state.identifier,
+    selectPinStep: state => state.pinStep,
+    selectHasBeenActive: state => state.hasBeenActive,
+    selectEndReason: state => state.endReason,
+    selectInviteAudience: state => state.inviteAudience,
   },
 });
 
-export const { sessionActivated, signedOut } = authSlice.actions;
-export const { selectAuthStatus, selectToken, selectActiveToken } =
-  authSlice.selectors;
+export const {
+  codeVerified,
+  sessionActivated,
+  sessionRestored,
+  lockedOut,
+  signedOut,
+  appLocked,
+  endReasonChanged,
+  inviteLinkOpened,
+  inviteLinkHandled,
+} = authSlice.actions;
+export const {
+  selectAuthStatus,
+  selectToken,
+  selectActiveToken,
+  selectSignInIdentifier,
+  selectPinStep,
+  selectHasBeenActive,
+  selectEndReason,
+  selectInviteAudience,
+} = authSlice.selectors;

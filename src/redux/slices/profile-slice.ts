@@ -10,9 +10,14 @@ import { signedOut } from './auth-slice';
 interface ProfileState {
   user: UserSchema | null;
   membership: MembershipSchema | null;
+  dismissedInviteIds: string[];
 }
 
-const initialState: ProfileState = { user: null, membership: null };
+const initialState: ProfileState = {
+  user: null,
+  membership: null,
+  dismissedInviteIds: [],
+};
 
 function storeProfile(
   state: ProfileState,
@@ -26,7 +31,12 @@ function storeProfile(
 export const profileSlice = createSlice({
   name: 'profile',
   initialState,
-  reducers: { profileReceived: storeProfile },
+  reducers: {
+    profileReceived: storeProfile,
+    inviteDismissed(state, action: PayloadAction<string>) {
+      state.dismissedInviteIds.push(action.payload);
+    },
+  },
   extraReducers: builder =>
     builder
       .addCase(signedOut, () => initialState)
@@ -34,8 +44,15 @@ export const profileSlice = createSlice({
   selectors: {
     selectUser: state => state.user,
     selectMembership: state => state.membership,
+    selectUserIdentifier: ({ user }) => user?.phone ?? user?.email ?? null,
+    selectDismissedInviteIds: state => state.dismissedInviteIds,
   },
 });
 
-export const { profileReceived } = profileSlice.actions;
-export const { selectUser, selectMembership } = profileSlice.selectors;
+export const { profileReceived, inviteDismissed } = profileSlice.actions;
+export const {
+  selectUser,
+  selectMembership,
+  selectUserIdentifier,
+  selectDismissedInviteIds,
+} = profileSlice.selectors;

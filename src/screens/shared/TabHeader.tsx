@@ -7,11 +7,14 @@ import { Avatar } from '../../components/images/Avatar';
 import { AppText } from '../../components/text/AppText';
 import { Caption } from '../../components/text/Caption';
 import { useMembership } from '../../hooks/useMembership';
+import { useListMembershipsQuery } from '../../redux/api/generated-api';
 import { useTheme } from '../../themes/ThemeProvider';
+import { CenterSwitcher } from '../auth/CenterSwitcher';
+import { NewInviteNotice } from '../auth/NewInviteNotice';
 
 export interface TabHeaderProps {
   title: string;
-  /** The line above the title. Defaults to the center's name. */
+  /** The line above the title. Defaults to the center's name. The center switcher replaces it. */
   overline?: string;
   /** Replaces the avatar that opens Settings. */
   headerAction?: ReactNode;
@@ -22,28 +25,36 @@ export function TabHeader({ title, overline, headerAction }: TabHeaderProps) {
   const { tw } = useTheme();
   const navigation = useNavigation();
   const { name, center } = useMembership();
+  const memberships = useListMembershipsQuery().data?.items ?? [];
   return (
-    <View style={tw`flex-row items-center gap-3`}>
-      <View style={tw`flex-1`}>
-        <Caption numberOfLines={1}>{overline ?? center.name}</Caption>
-        <AppText
-          role="heading"
-          variant="title"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-        >
-          {title}
-        </AppText>
+    <>
+      <View style={tw`flex-row items-center gap-3`}>
+        <View style={tw`flex-1`}>
+          {memberships.length > 1 ? (
+            <CenterSwitcher memberships={memberships} />
+          ) : (
+            <Caption numberOfLines={1}>{overline ?? center.name}</Caption>
+          )}
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </AppText>
+        </View>
+        {headerAction ?? (
+          <AppPressable
+            aria-label={t('common.settings')}
+            onPress={() => navigation.navigate('Settings')}
+            style={tw`rounded-full`}
+          >
+            <Avatar name={name} />
+          </AppPressable>
+        )}
       </View>
-      {headerAction ?? (
-        <AppPressable
-          aria-label={t('common.settings')}
-          onPress={() => navigation.navigate('Settings')}
-          style={tw`rounded-full`}
-        >
-          <Avatar name={name} />
-        </AppPressable>
-      )}
-    </View>
+      <NewInviteNotice />
+    </>
   );
 }

@@ -1,4 +1,4 @@
-export type SecretName = 'token' | 'storageKey';
+export type SecretName = 'token' | 'storageKey' | 'offlinePin';
 
 /** Secrets in the keychain or keystore. They never leave this device, not even in a backup. */
 export interface CredentialsService {

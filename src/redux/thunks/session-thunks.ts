@@ -1,0 +1,118 @@
+import {
+  loadLockedOutIdentifier,
+  loadToken,
+  removeStoredSession,
+  saveLockedOutIdentifier,
+} from '../../services/credentials/stored-session';
+import { centerDataCleared } from '../actions';
+import { api } from '../api/generated-api';
+import { refetchProfile } from '../api/refetch';
+import { limitWaitTime } from '../api/request-timeout';
+import {
+  endReasonChanged,
+  lockedOut,
+  selectSignInIdentifier,
+  sessionRestored,
+  signedOut,
+  type EndReason,
+} from '../slices/auth-slice';
+import {
+  profileReceived,
+  selectMembership,
+  selectUserIdentifier,
+} from '../slices/profile-slice';
+import type { AppThunk } from '../types';
+
+/** Enters the state that this device has stored: locked, locked out or signed out. */
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, services) => {
+    const token = await loadToken(services);
+    const identifier = loadLockedOutIdentifier(services);
+    if (token) {
+      dispatch(sessionRestored({ token }));
+      // Reveals a revocation before anyone types a PIN.
+      dispatch(refetchProfile());
+    } else if (identifier) {
+      dispatch(lockedOut({ identifier }));
+    } else {
+      await dispatch(clearSession());
+    }
+  };
+}
+
+export function clearCenterData(): AppThunk {
+  return dispatch => {
+    dispatch(centerDataCleared());
+    dispatch(api.util.resetApiState());
+  };
+}
+
+/** Removes the user from this device without calling the server, and explains reason. */
+export function clearSession(
+  reason: EndReason | null = null,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, services) => {
+    dispatch(signedOut());
+    dispatch(endReasonChanged(reason));
+    dispatch(clearCenterData());
+    await removeStoredSession(services);
+  };
+}
+
+/** Signs out of this device, also when the server does not answer. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(requestSignOut());
+    await dispatch(clearSession());
+  };
+}
+
+/** Discards the token of a verified code and returns to the state before it. */
+export function cancelPinStep(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(requestSignOut());
+    await dispatch(restoreSession());
+  };
+}
+
+function requestSignOut(): AppThunk<Promise<unknown>> {
+  return dispatch =>
+    Promise.allSettled([
+      limitWaitTime(dispatch(api.endpoints.signOut.initiate())),
+    ]);
+}
+
+/** Discards the token after too many wrong PINs. Unsent work stays for the user's next code. */
+export function lockOut(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, services) => {
+    const identifier =
+      selectSignInIdentifier(getState()) ?? selectUserIdentifier(getState());
+    if (!identifier) {
+      return dispatch(clearSession('expired'));
+    }
+    dispatch(lockedOut({ identifier }));
+    await removeStoredSession(services);
+    saveLockedOutIdentifier(services, identifier);
+  };
+}
+
+/** Opens the user's membership at centerId. Rejects with the API's error. */
+export function switchCenter(centerId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const isCenterOpen = () =>
+      selectMembership(getState())?.center.id === centerId;
+    if (isCenterOpen()) {
+      return;
+    }
+    const { data: profile, error } = await dispatch(
+      api.endpoints.switchCenter.initiate({ centerSwitchBody: { centerId } }),
+    );
+    if (profile) {
+      dispatch(profileReceived(profile));
+    }
+    // The switch drops the socket, whose profile refetch can finish first and abort this request.
+    if (!isCenterOpen()) {
+      throw error;
+    }
+  };
+}

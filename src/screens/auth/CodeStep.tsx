@@ -1,0 +1,71 @@
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import MessageSquareLock from 'lucide-react-native/icons/message-square-lock';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { CodeEntry } from '../../components/inputs/CodeEntry';
+import { AppText } from '../../components/text/AppText';
+import { useServices } from '../../hooks/useServices';
+import { useAppDispatch } from '../../redux/hooks';
+import { requestCode, verifyCode } from '../../redux/thunks/code-thunks';
+import {
+  formatIdentifier,
+  getIdentifierKind,
+  maskIdentifier,
+} from '../../utils/identifiers';
+import { AuthScreen } from './AuthScreen';
+import { SignInHeader } from './SignInHeader';
+import { StepHeading } from './StepHeading';
+
+interface CodeStepProps {
+  identifier: string;
+  resendAfterSeconds: number;
+  /** Leads to a new PIN. It masks identifier, which the person at the device did not type. */
+  isPinReset?: boolean;
+  onBack: () => void;
+}
+
+export function CodeStep({
+  identifier,
+  resendAfterSeconds,
+  isPinReset,
+  onBack,
+}: CodeStepProps) {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const dispatch = useAppDispatch();
+  const kind = getIdentifierKind(identifier);
+  const formatRecipient = isPinReset ? maskIdentifier : formatIdentifier;
+
+  return (
+    <AuthScreen header={<SignInHeader stepNumber={2} onBack={onBack} />}>
+      <StepHeading
+        icon={kind === 'phone' ? MessageSquareLock : MailOpen}
+        title={t('auth.code.title')}
+        description={
+          <>
+            {t(`auth.${kind}.codeSentTo`)}{' '}
+            <AppText weight="bold">
+              {formatRecipient(identifier, device.getCountryCode())}
+            </AppText>
+            {`.\n${t('auth.code.lifetime')}`}
+          </>
+        }
+      />
+      <CodeEntry
+        resendAfterSeconds={resendAfterSeconds}
+        onSubmit={code =>
+          dispatch(verifyCode({ identifier, code, isPinReset }))
+        }
+        onResend={() => dispatch(requestCode(identifier))}
+      />
+      {!isPinReset && (
+        <Button
+          isCompact
+          variant="text"
+          label={t(`auth.${kind}.change`)}
+          onPress={onBack}
+        />
+      )}
+    </AuthScreen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { PhoneValue } from '../../components/inputs/PhoneField';
+import { useForm } from '../../hooks/useForm';
+import { useServices } from '../../hooks/useServices';
+import { useCreateCenterMutation } from '../../redux/api/generated-api';
+import { useAppDispatch } from '../../redux/hooks';
+import { switchCenter } from '../../redux/thunks/session-thunks';
+import { parsePhone, resolveCountryCode } from '../../utils/phones';
+
+export function useCreateCenterForm() {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const dispatch = useAppDispatch();
+  const [createCenter] = useCreateCenterMutation();
+  const deviceCountryCode: string = resolveCountryCode(device.getCountryCode());
+
+  return useForm({
+    initialValues: {
+      name: '',
+      adminName: '',
+      countryCode: deviceCountryCode,
+      timezone: device.getTimezone(),
+      phone: { countryCode: deviceCountryCode, text: '' },
+      smsEnabled: true,
+    },
+    schema: z.object({
+      name: z.string().trim().min(1, t('auth.createCenter.nameRequired')),
+      adminName: z
+        .string()
+        .trim()
+        .min(1, t('auth.createCenter.adminNameRequired')),
+      countryCode: z.string(),
+      timezone: z.string(),
+      phone: z
+        .custom<PhoneValue>()
+        .refine(
+          ({ text, countryCode }) =>
+            text === '' || parsePhone(text, countryCode),
+          t('auth.phone.invalid'),
+        )
+        .transform(({ text, countryCode }) => parsePhone(text, countryCode)),
+      smsEnabled: z.boolean(),
+    }),
+    async onSubmit(centerCreationBody) {
+      const center = await createCenter({ centerCreationBody }).unwrap();
+      await dispatch(switchCenter(center.id));
+    },
+  });
+}
