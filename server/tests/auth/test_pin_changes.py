@@ -1,5 +1,8 @@
 import pytest
+from sqlalchemy import select
 
+from deskbell.extensions import db
+from deskbell.models.unlock_credentials import Passkey
 from tests.auth.steps import (
     INVALID_PIN,
     NEW_PIN,
@@ -10,12 +13,19 @@ from tests.auth.steps import (
     submit_pin,
 )
 from tests.support.clients import create_client
-from tests.support.factories import VALID_PIN
+from tests.support.factories import VALID_PIN, save_row
 
 
 @pytest.fixture
 def verified_client(client, invited_guardian):
     return create_verified_client(client, invited_guardian.phone)
+
+
+@pytest.fixture
+def passkey(guardian):
+    return save_row(
+        Passkey(user_id=guardian.user_id, credential_id="AQID", public_key=b"key", sign_count=0)
+    )
 
 
 @pytest.mark.parametrize("pin", ["111111", "000000", "123456", "654321", "012345", "456789"])
@@ -83,3 +93,16 @@ def test_reset_ends_the_other_auth_sessions(client, guardian, guardian_client):
     set_pin(create_verified_client(client, guardian.phone), NEW_PIN)
 
     assert guardian_client.get("/profile").status_code == 401
+
+
+@pytest.mark.usefixtures("passkey")
+def test_reset_removes_passkeys(client, guardian):
+    set_pin(create_verified_client(client, guardian.phone), NEW_PIN)
+
+    assert db.session.scalars(select(Passkey)).all() == []
+
+
+def test_change_keeps_passkeys(guardian_client, passkey):
+    set_pin(guardian_client, NEW_PIN, currentPin=VALID_PIN)
+
+    assert db.session.scalars(select(Passkey)).all() == [passkey]

@@ -101,7 +101,7 @@ def link_membership(user: User, membership: Membership) -> None:
     membership.user = user
     if isinstance(membership, Guardian):
         membership.invite_status = InviteStatus.ACCEPTED
-    cache_tag = "students" if isinstance(membership, Guardian) else "staff"
+    cache_tag = "students" if isinstance(membership, Guardian) else "staffMembers"
     emit_cache_invalidation(get_admin_and_desk_rooms(membership.center_id), cache_tag)
     emit_cache_invalidation(get_user_rooms(user.id), "profile")
 

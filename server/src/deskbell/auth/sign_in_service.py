@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from enum import StrEnum
 
-from sqlalchemy import and_, select
+from sqlalchemy import and_, delete, select
 
 from deskbell.auth.code_delivery import send_email_code, send_sms_code
 from deskbell.auth.codes import verify_code
@@ -22,6 +22,7 @@ from deskbell.errors import ApiError, FieldValidationError, ForbiddenError
 from deskbell.extensions import db
 from deskbell.localization import Locale
 from deskbell.models.auth_sessions import AuthSession, AuthSessionState, TerminationReason
+from deskbell.models.unlock_credentials import Passkey
 from deskbell.models.users import User
 from deskbell.models.verification_codes import CodePurpose
 
@@ -103,6 +104,7 @@ def set_pin(auth_session: AuthSession, pin: str, current_pin: str | None) -> Api
             return error
     else:
         activate_auth_session(auth_session)
+        db.session.execute(delete(Passkey).where(Passkey.user_id == user.id))
     user.pin_hash = hash_pin(pin)
     user.failed_pin_attempt_count = 0
     end_auth_sessions(
