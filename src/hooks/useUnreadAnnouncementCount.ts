@@ -1,3 +1,10 @@
+import { useGetUnreadAnnouncementCountQuery } from '../redux/api/generated-api';
+import { useMembership } from './useMembership';
+
 export function useUnreadAnnouncementCount(): number {
-  return 0;
+  const { role } = useMembership();
+  const { currentData } = useGetUnreadAnnouncementCountQuery(undefined, {
+    skip: role !== 'guardian',
+  });
+  return currentData?.count ?? 0;
 }

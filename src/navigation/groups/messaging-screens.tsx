@@ -1,6 +1,18 @@
 import type { Role } from '../../redux/api/generated-api';
+import { NewMessageScreen } from '../../screens/inbox/NewMessageScreen';
+import { ThreadScreen } from '../../screens/inbox/ThreadScreen';
 import { Stack } from '../stack';
 
-export function renderMessagingScreens(_role: Role) {
-  return <Stack.Group>{null}</Stack.Group>;
+export function renderMessagingScreens(role: Role) {
+  return role === 'admin' || role === 'desk' ? (
+    <Stack.Group>
+      {/* getId opens another guardian's thread as a new screen, so a draft never moves to it. */}
+      <Stack.Screen
+        name="Thread"
+        component={ThreadScreen}
+        getId={({ params }) => params.guardianId}
+      />
+      <Stack.Screen name="NewMessage" component={NewMessageScreen} />
+    </Stack.Group>
+  ) : null;
 }

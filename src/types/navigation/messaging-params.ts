@@ -1,3 +1,4 @@
 export type MessagingParams = {
   Thread: { guardianId: string };
+  NewMessage: undefined;
 };

@@ -73,7 +73,7 @@ def set_sms_opt_in(guardians: Sequence[Guardian], *, is_opted_in: bool) -> None:
         guardian.sms_opt_in = is_opted_in
         staff_rooms = get_admin_and_desk_rooms(guardian.center_id)
         emit_cache_invalidation(staff_rooms, THREADS_TAG, "students")
-        emit_cache_invalidation(get_guardian_rooms([guardian]), "profile")
+        emit_cache_invalidation(get_guardian_rooms([guardian]), "accountSettings")
 
 
 def ask_to_use_app(accepted_guardians: Sequence[Guardian]) -> None:
