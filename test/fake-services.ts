@@ -25,6 +25,19 @@ export function createFakeServices(
         secrets.delete(name);
       },
     },
+    biometrics: {
+      getBiometryType: jest.fn(async () => null),
+      createKey: jest.fn(async () => 'public-key'),
+      deleteKey: jest.fn(),
+      signChallenge: jest.fn(async challenge => ({
+        signature: `signed:${challenge}`,
+      })),
+    },
+    passkeys: {
+      isSupported: () => true,
+      createPasskey: jest.fn(),
+      getAssertion: jest.fn(),
+    },
     device: {
       getLanguageCodes: () => ['en'],
       getCountryCode: () => 'US',

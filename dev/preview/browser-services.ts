@@ -2,7 +2,9 @@ import { createSocketRealtimeService } from '../../src/services/realtime/socket-
 import type { Services } from '../../src/services/services';
 import { createFakeBilling } from '../FakeBilling';
 import { FakePush } from '../FakePush';
+import { createBrowserBiometrics } from './browser-biometrics';
 import { browserDevice, browserNetwork } from './browser-device';
+import { browserPasskeys } from './browser-passkeys';
 import { browserDocumentPicker, browserPhotoPicker } from './browser-pickers';
 import { browserShare } from './browser-share';
 import { browserCredentials, browserStorage } from './browser-storage';
@@ -15,6 +17,8 @@ export function createBrowserServices(
     apiUrl,
     storage: browserStorage,
     credentials: browserCredentials,
+    biometrics: createBrowserBiometrics(options.get('biometrics')),
+    passkeys: browserPasskeys,
     device: browserDevice,
     network: browserNetwork,
     realtime: createSocketRealtimeService(apiUrl),

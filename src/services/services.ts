@@ -1,7 +1,9 @@
 import type { BillingService } from './billing/billing-service';
+import type { BiometricsService } from './biometrics/biometrics-service';
 import type { CredentialsService } from './credentials/credentials-service';
 import type { DeviceService } from './device/device-service';
 import type { NetworkService } from './network/network-service';
+import type { PasskeysService } from './passkeys/passkeys-service';
 import type {
   DocumentPickerService,
   PhotoPickerService,
@@ -16,6 +18,8 @@ export interface Services {
   apiUrl: string;
   storage: StorageService;
   credentials: CredentialsService;
+  biometrics: BiometricsService;
+  passkeys: PasskeysService;
   device: DeviceService;
   network: NetworkService;
   realtime: RealtimeService;

@@ -1,3 +1,7 @@
 export type SettingsParams = {
   Settings: undefined;
+  ChangePin: undefined;
+  PasskeysAndDevices: undefined;
+  LanguageAndAppearance: undefined;
+  DeleteAccount: undefined;
 };

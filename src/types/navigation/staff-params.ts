@@ -1,3 +1,5 @@
 export type StaffParams = {
   StaffMembers: undefined;
+  StaffMember: { staffMemberId: string };
+  InviteStaffMember: undefined;
 };

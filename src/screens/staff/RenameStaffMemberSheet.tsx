@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { SubmitButton } from '../../components/buttons/SubmitButton';
+import { showToast } from '../../components/feedback/toast';
+import { TextField } from '../../components/inputs/TextField';
+import { FormSheet } from '../../components/modals/FormSheet';
+import { useForm } from '../../hooks/useForm';
+import {
+  useUpdateStaffMemberMutation,
+  type StaffMemberSchema,
+} from '../../redux/api/generated-api';
+import { buildStaffMemberSchema, MAX_NAME_LENGTH } from './staff-member-schema';
+
+interface RenameStaffMemberSheetProps {
+  staffMember: StaffMemberSchema;
+  onClose: () => void;
+}
+
+export function RenameStaffMemberSheet({
+  staffMember,
+  onClose,
+}: RenameStaffMemberSheetProps) {
+  const { t } = useTranslation();
+  const [updateStaffMember] = useUpdateStaffMemberMutation();
+  const form = useForm({
+    initialValues: { name: staffMember.name },
+    schema: buildStaffMemberSchema(t).pick({ name: true }),
+    async onSubmit(updateStaffMemberBody) {
+      await updateStaffMember({
+        id: staffMember.id,
+        updateStaffMemberBody,
+      }).unwrap();
+      showToast(t('staff.rename.done'));
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      title={t('staff.rename.title')}
+      hasUnsavedChanges={form.hasUnsavedChanges}
+      footer={<SubmitButton form={form} label={t('common.save')} />}
+      onClose={onClose}
+    >
+      <TextField
+        {...form.bindField('name')}
+        label={t('staff.form.name')}
+        maxLength={MAX_NAME_LENGTH}
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={form.submit}
+      />
+    </FormSheet>
+  );
+}

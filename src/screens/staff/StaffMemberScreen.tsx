@@ -1,0 +1,109 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/buttons/IconButton';
+import { Banner } from '../../components/feedback/Banner';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ListSkeleton } from '../../components/feedback/ListSkeleton';
+import { QueryBoundary } from '../../components/feedback/QueryBoundary';
+import { PersonHeader } from '../../components/headers/PersonHeader';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
+import {
+  useListStaffMembersQuery,
+  type StaffMemberSchema,
+} from '../../redux/api/generated-api';
+import type { RootScreenProps } from '../../types/navigation/root-params';
+import { StackScreen } from '../shared/StackScreen';
+import { RenameStaffMemberSheet } from './RenameStaffMemberSheet';
+import { RoleSection } from './RoleSection';
+import { StaffAccessButton } from './StaffAccessButton';
+import { StaffInviteCard } from './StaffInviteCard';
+import { getStaffStatus, isOnlyAdmin } from './staff-status';
+
+export function StaffMemberScreen({ route }: RootScreenProps<'StaffMember'>) {
+  const { t } = useTranslation();
+  const query = useListStaffMembersQuery();
+
+  function renderContent({ items }: { items: StaffMemberSchema[] }) {
+    const staffMember = items.find(
+      ({ id }) => id === route.params.staffMemberId,
+    );
+    return staffMember ? (
+      <StaffMemberDetails
+        staffMember={staffMember}
+        isRequiredAdmin={isOnlyAdmin(staffMember, items)}
+      />
+    ) : (
+      <EmptyState
+        icon={UserX}
+        tone="neutral"
+        title={t('common.errors.not_found')}
+      />
+    );
+  }
+
+  return (
+    <StackScreen title={t('staff.memberTitle')} onRefresh={query.refetch}>
+      <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={4} />}>
+        {renderContent}
+      </QueryBoundary>
+    </StackScreen>
+  );
+}
+
+interface StaffMemberDetailsProps {
+  staffMember: StaffMemberSchema;
+  isRequiredAdmin: boolean;
+}
+
+function StaffMemberDetails({
+  staffMember,
+  isRequiredAdmin,
+}: StaffMemberDetailsProps) {
+  const { t } = useTranslation();
+  const isReadOnly = useIsReadOnly();
+  const [isRenaming, setIsRenaming] = useState(false);
+  const status = getStaffStatus(staffMember);
+  return (
+    <>
+      <PersonHeader
+        name={staffMember.name}
+        subtitle={staffMember.email ?? undefined}
+        trailing={
+          <IconButton
+            variant="tinted"
+            icon={Pencil}
+            label={t('staff.rename.title')}
+            isDisabled={isReadOnly}
+            onPress={() => setIsRenaming(true)}
+          />
+        }
+      />
+      {status === 'invited' && <StaffInviteCard staffMember={staffMember} />}
+      {status === 'deactivated' && (
+        <Banner
+          tone="neutral"
+          icon={UserX}
+          message={t('staff.deactivation.notice')}
+        />
+      )}
+      <RoleSection
+        staffMember={staffMember}
+        isDisabled={isReadOnly || isRequiredAdmin}
+      />
+      {isRequiredAdmin ? (
+        <Banner tone="info" icon={ShieldCheck} message={t('staff.onlyAdmin')} />
+      ) : (
+        <StaffAccessButton staffMember={staffMember} />
+      )}
+      {isRenaming && (
+        <RenameStaffMemberSheet
+          staffMember={staffMember}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
+    </>
+  );
+}
