@@ -1,6 +1,8 @@
 interface AttendanceState {
   status: 'expected' | 'checked_in' | 'ready' | 'picked_up' | 'absent';
   pickupMethod: 'staff' | 'automatic' | 'next_visit' | null;
+  pickedUpAt: string | null;
+  slot: { startsAt: string } | null;
 }
 
 export function isOpenVisit({ status }: AttendanceState): boolean {
@@ -12,7 +14,9 @@ export function isVisit(attendance: AttendanceState): boolean {
   return isOpenVisit(attendance) || attendance.status === 'picked_up';
 }
 
-export function isPickupUnconfirmed({ pickupMethod }: AttendanceState): boolean {
+export function isPickupUnconfirmed({
+  pickupMethod,
+}: AttendanceState): boolean {
   return pickupMethod === 'automatic';
 }
 
@@ -24,10 +28,19 @@ export function getCurrentAttendance<Attendance extends AttendanceState>(
   attendances: Attendance[],
 ): Attendance | undefined {
   const latestVisit = attendances.filter(isVisit).pop();
-  if (latestVisit && (isOpenVisit(latestVisit) || isPickupUnconfirmed(latestVisit))) {
+  if (
+    latestVisit &&
+    (isOpenVisit(latestVisit) || isPickupUnconfirmed(latestVisit))
+  ) {
     return latestVisit;
   }
-  const laterAttendances = attendances.slice(latestVisit ? attendances.indexOf(latestVisit) : 0);
-  const nextExpected = laterAttendances.find(({ status }) => status === 'expected');
-  return nextExpected ?? latestVisit ?? attendances[attendances.length - 1];
+  // A student can stay through several slots in one visit, and is not due for those again.
+  const leftAt = latestVisit?.pickedUpAt
+    ? Date.parse(latestVisit.pickedUpAt)
+    : 0;
+  const nextExpected = attendances.find(
+    ({ status, slot }) =>
+      status === 'expected' && slot && Date.parse(slot.startsAt) > leftAt,
+  );
+  return nextExpected ?? latestVisit ?? attendances.at(-1);
 }

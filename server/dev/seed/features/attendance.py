@@ -28,7 +28,7 @@ MINUTE = timedelta(minutes=1)
 HISTORY_DURATION = timedelta(weeks=5)
 ABSENCE_PROBABILITY = 0.1
 LATE_PICKUP_PROBABILITY = 0.1
-RANDOM_SEED = 7
+RANDOM_SEED = 4
 
 # Minutes from the start of today's slot. Noah is overdue, so he has no entry.
 ARRIVAL_OFFSET_BY_NAME = {
@@ -117,13 +117,14 @@ def add_past_visit(log: EventLog, slot: DatedSlot, random: Random) -> None:
     if random.random() < ABSENCE_PROBABILITY:
         log.add_event(AttendanceEventType.MARK_ABSENT, slot.starts_at + 15 * MINUTE)
         return
+    notes = NOTES_BY_SUBJECT[slot.subject]
     is_pickup_late = random.random() < LATE_PICKUP_PROBABILITY
     pickup_delay = (random.randint(18, 35) if is_pickup_late else random.randint(1, 6)) * MINUTE
     log.add_event(AttendanceEventType.CHECK_IN, slot.starts_at + random.randint(-6, 4) * MINUTE)
     log.add_event(
         AttendanceEventType.CHECK_OUT,
         slot.ends_at - random.randint(0, 3) * MINUTE,
-        note=random.choice(NOTES_BY_SUBJECT[slot.subject]),
+        note=notes[slot.starts_at.toordinal() % len(notes)],
     )
     log.add_event(
         AttendanceEventType.PICK_UP,
