@@ -62,7 +62,7 @@ export function useAddStudentForm(params: RosterParams['AddStudent']) {
         createStudentBody: {
           name,
           grade,
-          guardians: [...sharedGuardians, ...guardians],
+          guardians: [...guardians, ...sharedGuardians],
         },
       })
         .unwrap()
