@@ -49,19 +49,19 @@ test('empty student list', async ({ openDevice }) => {
   await captureScreen(page, 'roster/list-empty');
 });
 
-test('loading and failed student list', async ({ page }) => {
+test('loading student list', async ({ page }) => {
   const { admin } = await createDemoCenter();
-  const { promise: failureSignal, resolve: startFailure } =
-    Promise.withResolvers<void>();
-  await page.route(`${API_URL}/students`, async route => {
-    await failureSignal;
-    await route.abort();
-  });
+  await page.route(`${API_URL}/students`, () => {});
   await openSignedIn(page, '/?banners=off', admin);
   await openStudents(page);
   await captureScreen(page, 'roster/list-loading');
+});
 
-  startFailure();
+test('failed student list', async ({ page }) => {
+  const { admin } = await createDemoCenter();
+  await page.route(`${API_URL}/students`, route => route.abort());
+  await openSignedIn(page, '/?banners=off', admin);
+  await openStudents(page);
   await page.getByRole('button', { name: 'Try again' }).waitFor();
   await captureScreen(page, 'roster/list-error');
 });

@@ -81,6 +81,18 @@ def test_slot_ids_enroll_the_student(center, admin_client):
     assert [slot["id"] for slot in response.json["slots"]] == [slot_id]
 
 
+@pytest.mark.parametrize(("allow_overfill", "expected_status"), [(False, 409), (True, 201)])
+def test_full_slot_needs_a_confirmation(
+    center, admin_client, student, allow_overfill, expected_status
+):
+    slot = factories.create_slot(center, capacity=1)
+    factories.create_enrollment(student, slot)
+
+    response = post_student(admin_client, slotIds=[str(slot.id)], allowOverfill=allow_overfill)
+
+    assert response.status_code == expected_status
+
+
 def test_slot_of_another_center_is_not_found(admin_client):
     slot = factories.create_slot(factories.create_center())
 

@@ -8,11 +8,9 @@ import {
   SkeletonBlock,
   SkeletonRow,
 } from '../../components/feedback/Skeleton';
-import {
-  useListStudentsQuery,
-  type StudentSchema,
-} from '../../redux/api/generated-api';
+import type { StudentSchema } from '../../redux/api/generated-api';
 import { StackScreen } from '../shared/StackScreen';
+import { useStudentsQuery } from './useStudents';
 
 interface StudentBoundaryProps {
   studentId: string;
@@ -22,10 +20,8 @@ interface StudentBoundaryProps {
 /** Renders a student's screen, or a screen that says why the student is not available. */
 export function StudentBoundary({ studentId, children }: StudentBoundaryProps) {
   const { t } = useTranslation();
-  const studentsQuery = useListStudentsQuery();
-  const student = studentsQuery.currentData?.items.find(
-    ({ id }) => id === studentId,
-  );
+  const studentsQuery = useStudentsQuery();
+  const student = studentsQuery.currentData?.find(({ id }) => id === studentId);
   if (student) {
     return children(student);
   }

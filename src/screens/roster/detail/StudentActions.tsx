@@ -5,6 +5,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/feedback/toast';
+import { SectionHeader } from '../../../components/headers/SectionHeader';
 import { IconCircle } from '../../../components/images/IconCircle';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { ListRow } from '../../../components/lists/ListRow';
@@ -33,6 +34,7 @@ export function StudentActions({ student }: { student: StudentSchema }) {
 
   return (
     <>
+      <SectionHeader title={t('roster.detail.manage')} />
       <ListGroup>
         <ListRow
           leading={<IconCircle icon={UserPlus} tone="accent" />}

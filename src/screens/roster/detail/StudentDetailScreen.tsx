@@ -8,15 +8,14 @@ import { PersonHeader } from '../../../components/headers/PersonHeader';
 import { SectionHeader } from '../../../components/headers/SectionHeader';
 import { Card } from '../../../components/layout/Card';
 import { AppText } from '../../../components/text/AppText';
-import {
-  useListStudentsQuery,
-  type StudentSchema,
-} from '../../../redux/api/generated-api';
+import type { StudentSchema } from '../../../redux/api/generated-api';
 import type { RootScreenProps } from '../../../types/navigation/root-params';
 import { getFirstName } from '../../../utils/names';
 import { StackScreen } from '../../shared/StackScreen';
+import { StudentEnrollments } from '../../slots/StudentEnrollments';
 import { StudentBoundary } from '../StudentBoundary';
 import { useRosterAccess } from '../useRosterAccess';
+import { useStudentsQuery } from '../useStudents';
 import { GuardianCard } from './GuardianCard';
 import { InactiveNotice } from './InactiveNotice';
 import { PickupSummary } from './PickupSummary';
@@ -26,7 +25,7 @@ function StudentDetail({ student }: { student: StudentSchema }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isAdmin, isReadOnly } = useRosterAccess();
-  const { refetch } = useListStudentsQuery();
+  const { refetch } = useStudentsQuery();
   const studentId = student.id;
   const addGuardianAction = {
     label: t('common.add'),
@@ -88,6 +87,7 @@ function StudentDetail({ student }: { student: StudentSchema }) {
         />
       )}
 
+      {student.active && <StudentEnrollments studentId={studentId} />}
       <PickupSummary student={student} />
       {student.staffNotes ? (
         <>

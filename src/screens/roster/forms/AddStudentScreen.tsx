@@ -4,6 +4,7 @@ import { Button } from '../../../components/buttons/Button';
 import { SectionHeader } from '../../../components/headers/SectionHeader';
 import { Card } from '../../../components/layout/Card';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
+import { useTheme } from '../../../themes/ThemeProvider';
 import type { RootScreenProps } from '../../../types/navigation/root-params';
 import { FormScreen } from '../../shared/FormScreen';
 import { GuardianFields } from './GuardianFields';
@@ -15,6 +16,7 @@ import { useAddStudentForm } from './useAddStudentForm';
 
 export function AddStudentScreen({ route }: RootScreenProps<'AddStudent'>) {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   const isReadOnly = useIsReadOnly();
   const { form, linkConfirmation, selectSibling, addGuardian, removeGuardian } =
     useAddStudentForm(route.params);
@@ -38,7 +40,7 @@ export function AddStudentScreen({ route }: RootScreenProps<'AddStudent'>) {
       {guardians.map((guardian, index) => {
         const number = sharedGuardianIds.length + index + 1;
         return (
-          <Card key={index}>
+          <Card key={index} style={tw`bg-background`}>
             {guardianCount > 1 && (
               <SectionHeader
                 title={t('roster.guardian.numbered', { number })}

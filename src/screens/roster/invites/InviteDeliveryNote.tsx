@@ -20,7 +20,9 @@ export function InviteDeliveryNote({ guardian }: { guardian: GuardianSchema }) {
     const date = guardian.invitedAt ? getLocalDate(guardian.invitedAt) : today;
     const ageInDays = countDaysBetween(date, today);
     if (ageInDays > 1) {
-      return t('roster.invite.onDate', { date: formatDateFrom(date, today) });
+      return t('roster.invite.onDate', {
+        date: formatDateFrom(date, today, 'short'),
+      });
     }
     return t(
       ageInDays === 1 ? 'roster.invite.yesterday' : 'roster.invite.today',

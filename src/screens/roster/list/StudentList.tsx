@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import Send from 'lucide-react-native/icons/send';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../../components/feedback/Banner';
@@ -15,6 +15,7 @@ import { listGuardians } from '../families';
 import { InviteAllSheet } from '../invites/InviteAllSheet';
 import { StudentRow } from './StudentRow';
 import {
+  buildSearchIndex,
   filterStudents,
   searchStudents,
   STUDENT_FILTERS,
@@ -34,12 +35,9 @@ export function StudentList({ students, onRefresh }: StudentListProps) {
   const [filter, setFilter] = useState<StudentFilter>('all');
   const [isInvitingAll, setIsInvitingAll] = useState(false);
 
-  // Deferred and memoized, so that typing stays responsive with thousands of students.
-  const deferredQuery = useDeferredValue(query);
-  const matches = useMemo(
-    () => searchStudents(students, deferredQuery),
-    [students, deferredQuery],
-  );
+  // Memoized, so that a keystroke does not normalize thousands of names again.
+  const searchIndex = useMemo(() => buildSearchIndex(students), [students]);
+  const matches = searchStudents(searchIndex, query);
   const filterOptions = STUDENT_FILTERS.flatMap(value => {
     const count = filterStudents(matches, value).length;
     const isOffered = count > 0 || value === 'all' || value === filter;

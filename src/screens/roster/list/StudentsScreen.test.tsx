@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { mockApi } from '../../../../test/fake-api';
+import { mockApi, throwNetworkError } from '../../../../test/fake-api';
 import { createProfile } from '../../../../test/profiles';
-import { renderScreen } from '../../../../test/render';
+import { createTestStore, renderScreen } from '../../../../test/render';
 import { createGuardian, createStudent } from '../../../../test/roster';
+import { rosterReceived } from '../../../redux/slices/desk-cache-slice';
 import { StudentsScreen } from './StudentsScreen';
 
 it('lists only the students of the chosen invite status', async () => {
@@ -47,4 +48,14 @@ it('counts a failed email after inviting all', async () => {
   );
 
   expect(await screen.findByText('Email didn’t go through')).toBeOnTheScreen();
+});
+
+it('lists the stored roster when the server is unreachable', async () => {
+  mockApi({ 'GET /students': throwNetworkError });
+  const store = createTestStore({ profile: createProfile('desk') });
+  store.dispatch(rosterReceived([createStudent()]));
+
+  await renderScreen(StudentsScreen, { store });
+
+  expect(await screen.findByText('Isla McKay')).toBeOnTheScreen();
 });

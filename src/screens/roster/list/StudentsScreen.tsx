@@ -8,10 +8,10 @@ import { IconButton } from '../../../components/buttons/IconButton';
 import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { QueryBoundary } from '../../../components/feedback/QueryBoundary';
 import { IllustratedHeading } from '../../../components/headers/IllustratedHeading';
-import { useListStudentsQuery } from '../../../redux/api/generated-api';
 import { useTheme } from '../../../themes/ThemeProvider';
 import { StackScreen } from '../../shared/StackScreen';
 import { useRosterAccess } from '../useRosterAccess';
+import { useStudentsQuery } from '../useStudents';
 import { StudentList } from './StudentList';
 
 function EmptyRoster() {
@@ -49,8 +49,8 @@ export function StudentsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isReadOnly } = useRosterAccess();
-  const studentsQuery = useListStudentsQuery();
-  const isEmpty = studentsQuery.currentData?.items.length === 0;
+  const studentsQuery = useStudentsQuery();
+  const isEmpty = studentsQuery.currentData?.length === 0;
 
   return (
     <StackScreen
@@ -74,11 +74,14 @@ export function StudentsScreen() {
         query={studentsQuery}
         skeleton={<ListSkeleton rowCount={9} />}
       >
-        {({ items }) =>
+        {students =>
           isEmpty ? (
             <EmptyRoster />
           ) : (
-            <StudentList students={items} onRefresh={studentsQuery.refetch} />
+            <StudentList
+              students={students}
+              onRefresh={studentsQuery.refetch}
+            />
           )
         }
       </QueryBoundary>

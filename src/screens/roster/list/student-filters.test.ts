@@ -1,5 +1,6 @@
 import { createGuardian, createStudent } from '../../../../test/roster';
 import {
+  buildSearchIndex,
   filterStudents,
   getFamilyInviteState,
   searchStudents,
@@ -27,7 +28,9 @@ const inactiveStudent = createStudent({ active: false });
 it.each(['sofia', 'REYES sof', 'marisol', '020 7946-0958', '+44 20', '0958'])(
   'finds a student by "%s"',
   query => {
-    expect(searchStudents([isla, sofia], query)).toEqual([sofia]);
+    expect(searchStudents(buildSearchIndex([isla, sofia]), query)).toEqual([
+      sofia,
+    ]);
   },
 );
 

@@ -21,6 +21,11 @@ export const STUDENT_FILTERS = [
 
 export type StudentFilter = (typeof STUDENT_FILTERS)[number];
 
+interface SearchEntry {
+  student: StudentSchema;
+  text: string;
+}
+
 const PHONE_QUERY_PATTERN = /^[\d\s()+.-]+$/;
 const STATES_BY_URGENCY: InviteState[] = [
   'notInvited',
@@ -53,28 +58,32 @@ export function filterStudents(
   }
 }
 
-/** Matches query against each student's name and their guardians' names, emails and phones. */
+/** A student is found by their name and by their guardians' names, phones and emails. */
+export function buildSearchIndex(students: StudentSchema[]): SearchEntry[] {
+  return students.map(student => {
+    const guardianTexts = student.guardians.flatMap(
+      ({ name, phone, email }) => [name, phone, email],
+    );
+    return {
+      student,
+      text: normalizeSearchText([student.name, ...guardianTexts].join(' ')),
+    };
+  });
+}
+
 export function searchStudents(
-  students: StudentSchema[],
+  searchIndex: SearchEntry[],
   query: string,
 ): StudentSchema[] {
-  if (!query.trim()) {
-    return students;
-  }
   // An E.164 phone has no punctuation and no national prefix 0.
   const matchesQuery = createSearchMatcher(
     PHONE_QUERY_PATTERN.test(query)
       ? query.replace(/\D/g, '').replace(/^0/, '')
       : query,
   );
-  return students.filter(student => {
-    const guardianTexts = student.guardians.flatMap(
-      ({ name, phone, email }) => [name, phone, email],
-    );
-    return matchesQuery(
-      normalizeSearchText([student.name, ...guardianTexts].join(' ')),
-    );
-  });
+  return searchIndex
+    .filter(({ text }) => matchesQuery(text))
+    .map(({ student }) => student);
 }
 
 /** Returns the invite state among the student's guardians that most needs staff's attention. */

@@ -11,16 +11,14 @@ import { ListGroup } from '../../../components/lists/ListGroup';
 import { ListRow } from '../../../components/lists/ListRow';
 import { SwitchRow } from '../../../components/lists/SwitchRow';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import {
-  useListStudentsQuery,
-  type StudentSchema,
-} from '../../../redux/api/generated-api';
+import type { StudentSchema } from '../../../redux/api/generated-api';
 import { useUpdateStudentMutation } from '../../../redux/api/roster-api';
 import type { RootScreenProps } from '../../../types/navigation/root-params';
 import { getFirstName } from '../../../utils/names';
 import { StackScreen } from '../../shared/StackScreen';
 import { StudentBoundary } from '../StudentBoundary';
 import { useRosterAccess } from '../useRosterAccess';
+import { useStudentsQuery } from '../useStudents';
 import { PickupContactRow } from './PickupContactRow';
 import { PickupContactSheet } from './PickupContactSheet';
 import { SafetyNotes } from './SafetyNotes';
@@ -28,7 +26,7 @@ import { SafetyNotes } from './SafetyNotes';
 function PickupSafety({ student }: { student: StudentSchema }) {
   const { t } = useTranslation();
   const { isAdmin, isReadOnly } = useRosterAccess();
-  const { refetch } = useListStudentsQuery();
+  const { refetch } = useStudentsQuery();
   const [isAddingContact, setIsAddingContact] = useState(false);
   const [updateStudent] = useUpdateStudentMutation();
   const [saveMayLeaveAlone, isSaving] = useAsyncAction(
