@@ -1,0 +1,123 @@
+"""Phones and email addresses, alone in a cell or beside a name."""
+
+import re
+from dataclasses import dataclass
+from decimal import Decimal
+
+import phonenumbers
+
+from deskbell.imports.cells.text import build_word_set, fold_case, fold_text, split_words
+from deskbell.imports.cells.vocabulary import STAFF_WORDS
+from deskbell.phones import parse_phone
+
+PHONE_PATTERN = re.compile(r"[+(]{0,2}\d(?:[ ().\u2010-\u2015-]{0,3}\d){6,14}")
+NOT_PHONE_PATTERN = re.compile(
+    r"\b(?:19|20)\d\d[-.]\d\d?[-.]\d\d?\b|\b\d\d?[-.]\d\d?[-.](?:19|20)\d\d\b"  # dates
+    r"|\d\d?/\d\d?/\d+|\d\d?:\d\d"
+    r"|(?<![\d.])\d\d?\.\d\d ?[-–] ?\d\d?\.\d\d(?![\d.])"  # 16.00-17.00
+    r"|^\D*(?:[012]?\d[0-5][05] ?[-–] ?[012]?\d[0-5][05]|20\d\d ?[-–] ?20\d\d)\D*$"
+)
+PLAIN_PHONE_PATTERN = re.compile(r"[\d+(). -]{1,20}")
+EMAIL_PATTERN = re.compile(r"[\w.+'-]{1,64}@[\w-]+(?:\.[\w-]+)+")
+EXTENSION_PATTERN = re.compile(r"(?<=\d),? ?(?:x|ext\.?|#) ?\d{1,5}\b", re.IGNORECASE)
+FLOAT_PATTERN = re.compile(r"\d+\.0+|\d\.\d+[eE]\+?\d\d?")
+SEPARATOR_PATTERN = re.compile(r"[\n;/|,&]|\b(?:or|and|o|y)\b")
+PUNCTUATION_PATTERN = re.compile(r"[()\[\]<>:;/|=\"]|(?<!\w)[-–—]|[-–—](?!\w)")
+
+THIRD_PARTY_WORDS = build_word_set("""
+    emergency emerg ice doctor physician pediatrician dentist nanny babysitter sitter neighbor
+    neighbour driver friend authorized authorised referred counselor caseworker emergencia
+    emergencias urgencia urgencias medico pediatra ninera vecino vecina autorizado autorizada
+    autorizados autorizadas urgence notfall notfallkontakt
+""")
+MOBILE_WORDS = build_word_set("""
+    cell cellphone cellular mobile mob text sms whatsapp celular cel movil portable handy telemovel
+    cellulare
+""")
+LANDLINE_WORDS = build_word_set(
+    "home landline work office business evening daytime casa fijo trabajo oficina fixe festnetz"
+)
+LABEL_WORDS = (
+    MOBILE_WORDS
+    | LANDLINE_WORDS
+    | build_word_set("""
+        mom mum mother dad father mama papa madre padre phone tel ph email mailto call only first
+        please preferred primary main or and o y c h m w
+    """)
+)
+
+
+@dataclass(frozen=True, slots=True)
+class LabeledPhone:
+    phone: str
+    # The words beside the phone, such as a name or "cell".
+    label: str = ""
+
+    @property
+    def is_third_party(self) -> bool:
+        words = split_words(self.label)
+        return any(word in STAFF_WORDS or word in THIRD_PARTY_WORDS for word in words)
+
+    @property
+    def is_landline(self) -> bool:
+        return any(word in LANDLINE_WORDS or word in ("h", "w") for word in split_words(self.label))
+
+
+def has_phone(text: str) -> bool:
+    """Return whether text has digits in the shape of a phone, valid or not."""
+    if not PHONE_PATTERN.search(text):
+        return False
+    return PHONE_PATTERN.search(NOT_PHONE_PATTERN.sub("|", text)) is not None
+
+
+def find_emails(text: str) -> list[str]:
+    return EMAIL_PATTERN.findall(fold_case(text)) if "@" in text else []
+
+
+def restore_integer(text: str) -> str:
+    """Return "12.0" or "4.155550132E+09" as an integer, unless the export rounded digits away."""
+    if not FLOAT_PATTERN.fullmatch(text):
+        return text
+    number = Decimal(text)
+    # One missing digit is a trailing zero. Spreadsheets that round keep six digits.
+    missing_digit_count = number.adjusted() + 1 - len(number.as_tuple().digits)
+    is_exact = missing_digit_count <= 1 and number == number.to_integral_value()
+    return f"{number:.0f}" if is_exact else text
+
+
+def find_phones(text: str, country_code: str) -> list[LabeledPhone]:
+    """Return the valid phones in text as E.164, each with the words that belong to it."""
+    text = restore_integer(text)
+    if PLAIN_PHONE_PATTERN.fullmatch(text):
+        phone = parse_phone(text, country_code)
+        return [LabeledPhone(phone)] if phone else []
+
+    text = EXTENSION_PATTERN.sub("", EMAIL_PATTERN.sub(" ", text))
+    matches = list(phonenumbers.PhoneNumberMatcher(text, country_code, max_tries=20))
+    if not matches:
+        return []
+    phones = []
+    prefix = text[: matches[0].start]
+    for match, next_match in zip(matches, [*matches[1:], None], strict=True):
+        if next_match:
+            suffix, next_prefix = split_labels(text[match.end : next_match.start], bool(prefix))
+        else:
+            suffix, next_prefix = text[match.end :], ""
+        phone = phonenumbers.format_number(match.number, phonenumbers.PhoneNumberFormat.E164)
+        phones.append(LabeledPhone(phone, f"{prefix} {suffix}".strip()))
+        prefix = next_prefix.strip()
+    return phones
+
+
+def split_labels(gap: str, are_labels_first: bool) -> tuple[str, str]:
+    """Divide the text between two phones into the first one's label and the second one's."""
+    if separator := SEPARATOR_PATTERN.search(gap):
+        return gap[: separator.start()], gap[separator.end() :]
+    return ("", gap) if are_labels_first else (gap, "")
+
+
+def remove_contact_details(text: str) -> str:
+    """Return text without phones, email addresses and their labels."""
+    remainder = PUNCTUATION_PATTERN.sub(" ", PHONE_PATTERN.sub(" ", EMAIL_PATTERN.sub(" ", text)))
+    words = [word for word in remainder.split() if fold_text(word).strip(".,") not in LABEL_WORDS]
+    return " ".join(words).strip(", ")

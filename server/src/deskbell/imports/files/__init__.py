@@ -1,0 +1,1 @@
+"""File content to cell grids."""

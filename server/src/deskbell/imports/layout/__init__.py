@@ -1,0 +1,1 @@
+"""Cell grids to tables with a column mapping."""

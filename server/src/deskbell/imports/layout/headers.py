@@ -1,0 +1,245 @@
+"""What a header's wording says about its column."""
+
+import re
+from dataclasses import dataclass, replace
+from enum import Enum, auto
+
+from deskbell.clock import get_weekday
+from deskbell.imports.cells.contacts import LANDLINE_WORDS, MOBILE_WORDS, THIRD_PARTY_WORDS
+from deskbell.imports.cells.dates import DateOrder, parse_date
+from deskbell.imports.cells.schedules import Schedule, SlotPart, complete_parts, has_explicit_time, parse_schedule
+from deskbell.imports.cells.text import fold_text, is_placeholder, split_words
+from deskbell.imports.cells.vocabulary import TEACHER_WORDS
+from deskbell.imports.cells.weekdays import ENGLISH_NAMES, WEEKDAY_BY_FULL_NAME
+from deskbell.imports.layout import header_vocabulary as vocabulary
+
+MAX_LABEL_WORD_COUNT = 4
+CAMEL_CASE_PATTERN = re.compile(r"(?<=[a-z]{2})(?=[A-Z][a-z]|ID)")
+POSSESSIVE_PATTERN = re.compile(r"['’]s\b", re.IGNORECASE)
+OPTIONAL_PLURAL_PATTERN = re.compile(r"\((s|ren|es)\)", re.IGNORECASE)
+EXAMPLE_PATTERN = re.compile(r"\b(?:e\.g\.|ex:|example|ej\.|ejemplo).*", re.IGNORECASE | re.DOTALL)
+GUARDIAN_CODE_PATTERN = re.compile(r"^(?:p/?g|[pg](?=\d))(?![a-z])", re.IGNORECASE)
+WEEKDAY_INITIALS = ("mtwtfss", "lmmjvsd")
+
+
+class Owner(Enum):
+    STUDENT = auto()
+    GUARDIAN = auto()
+    # A teacher, the office, an emergency contact: anyone who must not get access to the student.
+    THIRD_PARTY = auto()
+
+
+class Topic(Enum):
+    NAME = auto()
+    FIRST_NAME = auto()
+    LAST_NAME = auto()
+    PHONE = auto()
+    EMAIL = auto()
+    ID = auto()
+    GRADE = auto()
+    STATUS = auto()
+    NOTES = auto()
+    DURATION = auto()
+    END = auto()
+    TIME = auto()
+    WEEKDAY = auto()
+    DATE = auto()
+    SUBJECT = auto()
+    SCHEDULE = auto()
+    IGNORED = auto()
+
+
+NAME_TOPICS = (Topic.NAME, Topic.FIRST_NAME, Topic.LAST_NAME)
+# The first entry that shares a word with the header applies.
+TOPIC_WORDS = (
+    (Topic.PHONE, vocabulary.PHONE_WORDS),
+    (Topic.EMAIL, vocabulary.EMAIL_WORDS),
+    (Topic.IGNORED, vocabulary.IGNORED_WORDS),
+    (Topic.NOTES, vocabulary.NOTES_WORDS),
+    (Topic.DATE, vocabulary.DATE_WORDS),
+    (Topic.DURATION, vocabulary.DURATION_WORDS),
+    (Topic.TIME, vocabulary.START_WORDS),
+    (Topic.END, vocabulary.END_WORDS),
+    (Topic.WEEKDAY, vocabulary.WEEKDAY_WORDS),
+    (Topic.TIME, vocabulary.TIME_WORDS),
+    (Topic.GRADE, vocabulary.GRADE_WORDS),
+    (Topic.SUBJECT, vocabulary.SUBJECT_HEADER_WORDS),
+    (Topic.STATUS, vocabulary.STATUS_WORDS),
+    (Topic.SCHEDULE, vocabulary.SCHEDULE_WORDS),
+)
+TOPIC_BY_PHRASE = {
+    "from": Topic.TIME,
+    "in": Topic.TIME,
+    "de": Topic.TIME,
+    "drop off": Topic.TIME,
+    "to": Topic.END,
+    "time to": Topic.END,
+    "a": Topic.END,
+    "family name": Topic.LAST_NAME,
+    "nom de famille": Topic.LAST_NAME,
+    "preferred name": Topic.IGNORED,
+    "segundo nombre": Topic.IGNORED,
+}
+
+
+@dataclass(frozen=True)
+class Header:
+    text: str = ""
+    topic: Topic | None = None
+    owner: Owner | None = None
+    # Which of several people the column is about: "mother", "father" or a number.
+    person_key: str | None = None
+    words: frozenset[str] = frozenset()
+    # The weekday, time or subject that the header states for every cell below it.
+    schedule: Schedule = Schedule()
+
+    @property
+    def is_slot(self) -> bool:
+        return self.schedule.has_weekday or self.schedule.has_time
+
+    @property
+    def is_recognized(self) -> bool:
+        return self.topic is not None or self.is_slot
+
+    @property
+    def phone_rank(self) -> int:
+        """0 for a mobile phone, which can receive a sign-in code, and 2 for a landline."""
+        if self.words & MOBILE_WORDS:
+            return 0
+        return 2 if self.words & LANDLINE_WORDS else 1
+
+
+def is_spanish_header_row(cells: list[str]) -> bool:
+    return not vocabulary.SPANISH_WORDS.isdisjoint(split_words(" ".join(cells))) or {"L", "J"} <= set(cells)
+
+
+def parse_headers(cells: list[str], group_cells: list[str] | None = None) -> list[Header]:
+    """Parse a header row. group_cells is the row of group names above it, if there is one."""
+    all_cells = cells + (group_cells or [])
+    is_spanish = is_spanish_header_row(all_cells)
+    # A Spanish "tutor" is the guardian, unless the parents have columns of their own.
+    is_tutor_guardian = is_spanish and not any(
+        words & vocabulary.GUARDIAN_WORDS and not words & vocabulary.SPANISH_GUARDIAN_WORDS
+        for words in (set(split_words(cell)) for cell in all_cells)
+    )
+    headers = [parse_header(cell, is_spanish, is_tutor_guardian) for cell in expand_weekday_initials(cells)]
+    if not group_cells:
+        return headers
+
+    headers += [Header()] * (len(group_cells) - len(headers))
+    group = Header()
+    for index, header in enumerate(headers):
+        if index < len(group_cells) and group_cells[index]:
+            group = parse_header(group_cells[index], is_spanish, is_tutor_guardian)
+        elif not header.text:
+            group = Header()
+        headers[index] = apply_group(header, group)
+    return headers
+
+
+def expand_weekday_initials(cells: list[str]) -> list[str]:
+    """Spell out a run such as M T W T F, in which only the position identifies a weekday."""
+    initials = "".join(fold_text(cell)[:1] or " " if len(cell) == 1 else " " for cell in cells)
+    for week in WEEKDAY_INITIALS:
+        for length in range(len(week), 3, -1):
+            if (start_index := initials.find(week[:length])) >= 0:
+                names = [ENGLISH_NAMES[(offset + 1) % 7].title() for offset in range(length)]
+                if initials[:start_index].endswith(week[-1]):
+                    return [*cells[: start_index - 1], "Sunday", *names, *cells[start_index + length :]]
+                return [*cells[:start_index], *names, *cells[start_index + length :]]
+    return cells
+
+
+def apply_group(header: Header, group: Header) -> Header:
+    if header.text in ("", group.text):
+        return group
+    is_owner_inherited = header.owner in (None, group.owner) or group.owner is Owner.THIRD_PARTY
+    parts = complete_parts(header.schedule.parts, group.schedule.parts) or group.schedule.parts
+    return replace(
+        header,
+        text=f"{group.text} {header.text}".strip(),
+        owner=group.owner if is_owner_inherited and header.owner is not Owner.STUDENT else header.owner,
+        person_key=header.person_key or group.person_key,
+        schedule=Schedule(parts),
+    )
+
+
+def parse_header(text: str, is_spanish: bool = False, is_tutor_guardian: bool = False) -> Header:
+    if is_placeholder(text):
+        return Header(text)
+    label = OPTIONAL_PLURAL_PATTERN.sub(r"\1", EXAMPLE_PATTERN.sub("", text))
+    label = GUARDIAN_CODE_PATTERN.sub("parent ", POSSESSIVE_PATTERN.sub("", label))
+    word_list = split_words(CAMEL_CASE_PATTERN.sub(" ", label.replace("WhatsApp", "whatsapp")))
+    words = frozenset(word_list)
+    phrase = " ".join(word for word in word_list if not word.isdigit())
+    if phrase in TOPIC_BY_PHRASE:
+        return Header(text, TOPIC_BY_PHRASE[phrase], words=words)
+    owner = detect_owner(words, is_tutor_guardian)
+    topic = detect_topic(words, owner)
+    schedule = parse_header_schedule(label, topic, is_spanish)
+    return Header(text, topic, owner, detect_person_key(word_list), words, schedule)
+
+
+def detect_owner(words: frozenset[str], is_tutor_guardian: bool) -> Owner | None:
+    is_label = len(words) <= MAX_LABEL_WORD_COUNT
+    is_collector = bool({"pick", "picks", "pickup", "recoge"} & words) and not words & {"alerts", "you"}
+    if words & THIRD_PARTY_WORDS:
+        return Owner.THIRD_PARTY
+    if words & vocabulary.SPANISH_GUARDIAN_WORDS and (
+        is_tutor_guardian or "legal" in words or words & vocabulary.GUARDIAN_WORDS
+    ):
+        return Owner.GUARDIAN
+    # "Principal" is the head of a school in English, and "main" in Spanish.
+    if (words - {"principal"} if words & vocabulary.SPANISH_WORDS or "contacto" in words else words) & TEACHER_WORDS:
+        return Owner.THIRD_PARTY
+    if words & vocabulary.GUARDIAN_WORDS:
+        return Owner.GUARDIAN
+    if is_collector or (words & vocabulary.PLACE_WORDS and is_label):
+        return Owner.THIRD_PARTY
+    if words & vocabulary.STUDENT_WORDS and not ("you" in words and words & vocabulary.PHONE_WORDS):
+        return Owner.STUDENT
+    return Owner.GUARDIAN if words & vocabulary.WEAK_GUARDIAN_WORDS else None
+
+
+def detect_topic(words: frozenset[str], owner: Owner | None) -> Topic | None:
+    has_name_word = bool(words & vocabulary.NAME_WORDS)
+    # "Name of the student attending the class" is a name, and "Class name" is not.
+    is_person_name = has_name_word and owner is not None and "middle" not in words
+    for topic, topic_words in TOPIC_WORDS:
+        if words & topic_words and (not is_person_name or topic in (Topic.PHONE, Topic.EMAIL)):
+            return topic
+    if words & vocabulary.ID_WORDS and not words & {"name", "nombre"}:
+        return Topic.ID
+    is_last_name = bool(words & vocabulary.LAST_NAME_WORDS) or {"family", "name"} <= words
+    is_first_name = bool(words & vocabulary.FIRST_NAME_WORDS)
+    if is_last_name:
+        return Topic.NAME if is_first_name or words & {"nombre", "nombres"} else Topic.LAST_NAME
+    if is_first_name:
+        return Topic.NAME if "nom" in words else Topic.FIRST_NAME
+    is_person_label = owner is not None and len(words) <= MAX_LABEL_WORD_COUNT + 1
+    return Topic.NAME if has_name_word or is_person_label else None
+
+
+def detect_person_key(words: list[str]) -> str | None:
+    is_mother = not vocabulary.MOTHER_WORDS.isdisjoint(words)
+    is_father = not vocabulary.FATHER_WORDS.isdisjoint(words)
+    if is_mother != is_father and vocabulary.SPANISH_GUARDIAN_WORDS.isdisjoint(words):
+        return "mother" if is_mother else "father"
+    numbers = [vocabulary.NUMBER_BY_WORD[word] for word in words if word in vocabulary.NUMBER_BY_WORD]
+    return str(numbers[0]) if numbers else None
+
+
+def parse_header_schedule(label: str, topic: Topic | None, is_spanish: bool) -> Schedule:
+    # "Sex" and "Segunda clase" are not the Portuguese Friday and Monday.
+    if topic is Topic.IGNORED or (topic and fold_text(label).startswith("segunda")):
+        return Schedule()
+    schedule = parse_schedule(label, is_spanish)
+    if not schedule.has_weekday and label[:4].isdigit() and (date := parse_date(label, DateOrder.MONTH_FIRST)):
+        return Schedule((SlotPart(get_weekday(date)),))
+    has_time = has_explicit_time(label) or any(part.time_range and part.time_range.end for part in schedule.parts)
+    has_full_name = not WEEKDAY_BY_FULL_NAME.keys().isdisjoint(split_words(label))
+    is_schedule_label = topic in (Topic.TIME, Topic.END, Topic.SUBJECT, Topic.DURATION) and schedule.has_weekday
+    if schedule.unknown_text and not (has_full_name or is_schedule_label or (has_time and schedule.has_weekday)):
+        return Schedule()
+    parts = (part if has_time else replace(part, time_range=None) for part in schedule.parts)
+    return Schedule(tuple(part for part in parts if part != SlotPart()))

@@ -1,0 +1,171 @@
+"""Finds the tables of a sheet, and their header rows."""
+
+from dataclasses import dataclass, field
+from itertools import pairwise
+
+from deskbell.imports.cells.contacts import find_emails, has_phone
+from deskbell.imports.cells.text import fold_text, is_placeholder
+from deskbell.imports.files.grid import Row, Sheet, build_row
+from deskbell.imports.layout.contents import Content, classify_value
+from deskbell.imports.layout.headers import EXAMPLE_PATTERN, NAME_TOPICS, Header, Owner, Topic, parse_headers
+
+MAX_TITLE_ROW_COUNT = 30
+VALUE_CONTENTS = (Content.WEEKDAY, Content.TIME, Content.SCHEDULE, Content.NUMBER, Content.GRADE, Content.DATE)
+
+
+@dataclass
+class Table:
+    sheet: Sheet
+    # The sheet's index of the table's first column, where tables are side by side.
+    column_offset: int = 0
+    title_rows: list[Row] = field(default_factory=list)
+    header_rows: list[Row] = field(default_factory=list)
+    headers: list[Header] = field(default_factory=list)
+    body_rows: list[Row] = field(default_factory=list)
+
+
+def find_tables(sheet: Sheet) -> list[Table]:
+    """Return tables that together hold every row of sheet."""
+    tables = split_vertically(sheet, sheet.rows, 0)
+    offsets = find_repeated_block_offsets(tables[0].headers, tables[0].header_rows)
+    if not offsets:
+        return tables
+    return [
+        table
+        for start_index, end_index in zip(offsets, [*offsets[1:], None], strict=True)
+        for table in split_vertically(sheet, slice_rows(sheet.rows, start_index, end_index), start_index)
+    ]
+
+
+def split_vertically(sheet: Sheet, rows: list[Row], column_offset: int) -> list[Table]:
+    tables = [Table(sheet, column_offset)]
+    header_cells: list[str] = []
+    for row_index, row in enumerate(rows):
+        table = tables[-1]
+        if row.cells == header_cells:
+            table.header_rows.append(row)
+        elif can_start_table(table, rows, row_index) and is_header_row(row, is_first=not table.body_rows or not table.headers):
+            tables.append(start_table(table, row))
+            header_cells = row.cells
+        else:
+            table.body_rows.append(row)
+    if tables[0].body_rows:
+        extract_unrecognized_header(tables[0])
+    return [table for table in tables if table.header_rows or table.body_rows]
+
+
+def can_start_table(table: Table, rows: list[Row], row_index: int) -> bool:
+    """A header is near the top of the sheet, or follows a blank row, a heading or a header."""
+    if not table.body_rows or (not table.headers and row_index < MAX_TITLE_ROW_COUNT):
+        return True
+    previous_row = rows[row_index - 1]
+    return rows[row_index].number > previous_row.number + 1 or len(previous_row.list_texts()) == 1
+
+
+def has_contact_details(row: Row) -> bool:
+    return any(has_phone(text) or find_emails(text) for text in (EXAMPLE_PATTERN.sub("", cell) for cell in row.cells))
+
+
+def is_header_row(row: Row, *, is_first: bool) -> bool:
+    if len(row.list_texts()) < 2 or has_contact_details(row):
+        return False
+    headers = [header for header in parse_headers(row.cells) if header.text]
+    labels = [header for header in headers if header.topic and not header.is_slot]
+    slot_headers = [header for header in headers if header.is_slot]
+    unknown_count = sum(not header.is_recognized and not header.schedule.parts for header in headers)
+    # A row of values has a weekday here and a time there. A header has a series of one kind.
+    slot_kinds = {(header.schedule.has_weekday, header.schedule.has_time) for header in slot_headers}
+    if len(slot_kinds) == 1 and len(slot_headers) >= 2:
+        is_time_pair = len(slot_headers) == 2 and slot_kinds == {(False, True)}
+        if labels or (unknown_count == 0 and not is_time_pair) or (unknown_count == 1 and len(slot_headers) >= 4):
+            return True
+    topics = {header.topic for header in labels}
+    if slot_headers and Topic.PHONE not in topics:
+        return False
+    if len({(header.topic, header.owner) for header in labels}) < 2:
+        return False
+    if Topic.PHONE in topics:
+        return len(labels) >= unknown_count or is_first
+    # "Student 2, Parent 2" is a row of values without a phone.
+    has_unnumbered_name = any(header.topic in NAME_TOPICS and not header.text[-1].isdigit() for header in labels)
+    is_grid = headers[0].topic is Topic.TIME
+    return (has_unnumbered_name or is_grid) and len(labels) > unknown_count * (1 if is_first else 2)
+
+
+def start_table(previous_table: Table, header_row: Row) -> Table:
+    """Return the table of header_row, with its titles and group names taken from previous_table."""
+    table = Table(previous_table.sheet, previous_table.column_offset, header_rows=[header_row])
+    rows_above = previous_table.body_rows
+    if not rows_above:
+        rows_above += previous_table.title_rows + previous_table.header_rows
+        previous_table.title_rows, previous_table.header_rows, previous_table.headers = [], [], []
+
+    group_cells = None
+    if rows_above and is_group_row(rows_above[-1], header_row):
+        table.header_rows.append(rows_above.pop())
+        group_cells = table.header_rows[-1].cells
+    table.headers = parse_headers(header_row.cells, group_cells)
+
+    are_all_titles = not previous_table.headers and sum(map(is_data_row, rows_above)) < 3
+    while rows_above and (are_all_titles or len(rows_above[-1].list_texts()) == 1):
+        table.title_rows.append(rows_above.pop())
+    table.title_rows.reverse()
+    return table
+
+
+def is_data_row(row: Row) -> bool:
+    return len(row.list_texts()) > 1 and has_contact_details(row)
+
+
+def is_group_row(row: Row, header_row: Row) -> bool:
+    texts = row.list_texts()
+    if row.number != header_row.number - 1 or has_contact_details(row):
+        return False
+    groups = [header for header in parse_headers(texts) if header.is_recognized]
+    if len(texts) == 1:
+        return not row.cells[0] and any(group.owner in (Owner.GUARDIAN, Owner.THIRD_PARTY) and len(group.words) <= 2 for group in groups)
+    # "Teacher:, Ms. Lee" and "Monday, 4:00 PM" describe the whole table.
+    is_caption = any(text.endswith(":") for text in texts) or row.cells == texts != header_row.cells[: len(texts)] and all(header_row.cells[: len(texts)])
+    return len(groups) >= 2 and not is_caption
+
+
+def extract_unrecognized_header(table: Table) -> None:
+    """Take as the header a row of plain words that has a word above the column of phones."""
+    top_rows = table.body_rows[:MAX_TITLE_ROW_COUNT]
+    for row_index, (row, next_row) in enumerate(pairwise(top_rows)):
+        texts = row.list_texts()
+        if len(texts) < max(2, len(next_row.list_texts()) - 1):
+            continue
+        phone_indexes = {index for other_row in top_rows for index, cell in enumerate(other_row.cells) if has_phone(cell)}
+        has_phone_label = any(not is_placeholder(row.get_cell(index)) for index in phone_indexes)
+        has_values = has_contact_details(row) or any(classify_value(text) in VALUE_CONTENTS for text in texts)
+        if has_phone_label and not has_values:
+            table.title_rows = table.body_rows[:row_index]
+            table.header_rows = [row]
+            table.headers = parse_headers(row.cells)
+            table.body_rows = table.body_rows[row_index + 1 :]
+        return
+
+
+def find_repeated_block_offsets(headers: list[Header], header_rows: list[Row]) -> list[int]:
+    """Return where each block starts, if the header row is several copies of one header."""
+    if not any(header.topic is Topic.PHONE for header in headers):
+        return []
+    labels = [(index, fold_text(cell)) for index, cell in enumerate(header_rows[0].cells) if cell]
+    offsets = [index for index, label in labels if label == labels[0][1]]
+    texts = [label for _, label in labels]
+    is_repeated = len(offsets) > 1 and texts == texts[: len(texts) // len(offsets)] * len(offsets)
+    has_one_owner = len({headers[offset].owner for offset in offsets}) == 1
+    return [0, *offsets[1:]] if is_repeated and has_one_owner else []
+
+
+def slice_rows(rows: list[Row], start_index: int, end_index: int | None) -> list[Row]:
+    sliced_rows = (
+        build_row(
+            row.number,
+            row.cells[start_index:end_index],
+            tuple(index - start_index for index in row.struck_column_indexes),
+        )
+        for row in rows
+    )
+    return [row for row in sliced_rows if row]

@@ -1,0 +1,1 @@
+"""Mapped tables to student records."""
