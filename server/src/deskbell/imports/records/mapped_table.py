@@ -1,0 +1,45 @@
+"""A table with its column mapping and the readers for its cells."""
+
+from dataclasses import dataclass, replace
+from functools import cached_property
+
+from deskbell.imports.files.grid import Row
+from deskbell.imports.layout.columns import Column, ImportField, filter_columns
+from deskbell.imports.layout.tables import Table
+from deskbell.imports.records.guardians import PhoneFinder
+from deskbell.imports.records.record import ImportSkipReason, Record
+from deskbell.imports.records.sections import Section, apply_heading
+from deskbell.imports.records.slots import SlotReader
+
+MAX_SOURCE_TEXT_LENGTH = 300
+
+
+@dataclass
+class MappedTable:
+    table: Table
+    sheet_index: int
+    columns: list[Column]
+    is_spanish: bool
+    slot_reader: SlotReader
+    find_phones: PhoneFinder
+
+    @cached_property
+    def initial_section(self) -> Section:
+        """What the sheet's name and the table's titles state."""
+        section = Section()
+        for text in (self.table.sheet.name, *(" ".join(row.list_texts()) for row in self.table.title_rows)):
+            next_section = apply_heading(section, text, self.is_spanish)
+            section = replace(next_section, skip_reason=section.skip_reason or next_section.skip_reason)
+        return replace(section, unclear_heading="")
+
+    def has_field(self, *fields: ImportField) -> bool:
+        return bool(filter_columns(self.columns, *fields))
+
+    def create_record(self, row: Row, skip_reason: ImportSkipReason | None = None, index_in_row: int = 0) -> Record:
+        return Record(
+            key=f"{self.sheet_index}-{row.number}-{self.table.column_offset}-{index_in_row}",
+            sheet_name=self.table.sheet.name,
+            row_number=row.number,
+            source_text=" · ".join(row.list_texts()).replace("\n", ", ")[:MAX_SOURCE_TEXT_LENGTH],
+            skip_reason=skip_reason,
+        )
