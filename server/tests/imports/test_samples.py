@@ -1,14 +1,11 @@
 """Imports each file in samples/ through HTTP. The files are synthetic, with model-labelled results."""
 
-import csv
-import io
 import json
 from pathlib import Path
 
 import pytest
 
-from deskbell.imports.files.csv_reader import decode_text, detect_delimiter
-from tests.imports.factories import import_file, list_students, preview_file
+from tests.imports.factories import import_file, list_students
 
 SAMPLE_DIRECTORY = Path(__file__).parent / "samples"
 CSV_PATHS = sorted(SAMPLE_DIRECTORY.glob("*.csv"))
@@ -28,10 +25,15 @@ def test_sample_imports_as_expected(admin_client, path):
 
     assert summary["blockedRowCount"] == expected["blockedRowCount"]
     assert sorted(
-        describe_student(student["name"], [guardian["phone"] for guardian in student["guardians"]], student["slots"])
+        describe_student(
+            student["name"],
+            [guardian["phone"] for guardian in student["guardians"]],
+            student["slots"],
+        )
         for student in list_students(admin_client)
     ) == sorted(
-        describe_student(student["name"], student["guardianPhones"], student["slots"]) for student in expected["students"]
+        describe_student(student["name"], student["guardianPhones"], student["slots"])
+        for student in expected["students"]
     )
 
 
@@ -42,5 +44,9 @@ def test_second_import_changes_nothing(admin_client, path):
 
     summary = import_file(admin_client, path.read_bytes())
 
-    assert (summary["newStudentCount"], summary["updatedStudentCount"], summary["newSlotCount"]) == (0, 0, 0)
+    assert (
+        summary["newStudentCount"],
+        summary["updatedStudentCount"],
+        summary["newSlotCount"],
+    ) == (0, 0, 0)
     assert list_students(admin_client) == students

@@ -14,7 +14,13 @@ from deskbell.imports.records import linking
 from deskbell.imports.records.appointments import mark_one_time_appointments
 from deskbell.imports.records.list_reader import ListReader
 from deskbell.imports.records.mapped_table import MappedTable
-from deskbell.imports.records.record import Assumptions, ImportIssueCode, ImportSkipReason, ParseSettings, Record
+from deskbell.imports.records.record import (
+    Assumptions,
+    ImportIssueCode,
+    ImportSkipReason,
+    ParseSettings,
+    Record,
+)
 from deskbell.imports.records.slots import SlotReader
 from deskbell.imports.records.timetable_reader import TimetableReader
 
@@ -32,7 +38,9 @@ def build_column_key(table_index: int, column: Column) -> str:
 
 
 def parse_file(
-    content: bytes, settings: ParseSettings, field_by_column_key: Mapping[str, ImportField] | None = None
+    content: bytes,
+    settings: ParseSettings,
+    field_by_column_key: Mapping[str, ImportField] | None = None,
 ) -> ParsedFile:
     """Parse content, with field_by_column_key over the detected mapping. Raises ImportFileError."""
     assumptions = Assumptions()
@@ -41,15 +49,22 @@ def parse_file(
         raise ImportFileError("import_no_rows", "file has a header and no other row")
     records = read_records(tables)
     for table in tables:
-        records += [table.create_record(row, ImportSkipReason.TITLE) for row in table.table.title_rows]
-        records += [table.create_record(row, ImportSkipReason.HEADER) for row in table.table.header_rows[1:]]
+        records += [
+            table.create_record(row, ImportSkipReason.TITLE) for row in table.table.title_rows
+        ]
+        records += [
+            table.create_record(row, ImportSkipReason.HEADER) for row in table.table.header_rows[1:]
+        ]
     remove_office_phones(records, settings.country_code)
     records.sort(key=lambda record: tuple(map(int, record.key.split("-"))))
     return ParsedFile(tables, records, assumptions)
 
 
 def map_tables(
-    sheets: list[Sheet], settings: ParseSettings, field_by_column_key: Mapping[str, ImportField], assumptions: Assumptions
+    sheets: list[Sheet],
+    settings: ParseSettings,
+    field_by_column_key: Mapping[str, ImportField],
+    assumptions: Assumptions,
 ) -> list[MappedTable]:
     find_cached_phones = cache(partial(find_phones, country_code=settings.country_code))
     mapped_tables: list[MappedTable] = []
@@ -61,7 +76,11 @@ def map_tables(
                 if field := field_by_column_key.get(build_column_key(len(mapped_tables), column)):
                     column.field, column.is_uncertain = field, False
             slot_reader = SlotReader(columns, table.body_rows, is_spanish, settings, assumptions)
-            mapped_tables.append(MappedTable(table, sheet_index, columns, is_spanish, slot_reader, find_cached_phones))
+            mapped_tables.append(
+                MappedTable(
+                    table, sheet_index, columns, is_spanish, slot_reader, find_cached_phones
+                )
+            )
     return mapped_tables
 
 
@@ -71,14 +90,18 @@ def read_records(tables: list[MappedTable]) -> list[Record]:
     timetables = []
     for table in tables:
         if skip_reason := detect_table_skip_reason(table):
-            schedule_records += [table.create_record(row, skip_reason) for row in table.table.body_rows]
+            schedule_records += [
+                table.create_record(row, skip_reason) for row in table.table.body_rows
+            ]
         elif table.has_field(ImportField.STUDENT_LIST):
             timetables.append(table)
         else:
             records = ListReader(table).read_records()
             if table.has_field(ImportField.DATE):
                 mark_one_time_appointments(records)
-            (contact_records if table.has_field(ImportField.GUARDIAN_PHONE) else schedule_records).extend(records)
+            (
+                contact_records if table.has_field(ImportField.GUARDIAN_PHONE) else schedule_records
+            ).extend(records)
 
     linking.copy_omitted_guardians(contact_records)
     linking.share_guardians_by_student_id(contact_records)
@@ -92,9 +115,17 @@ def read_records(tables: list[MappedTable]) -> list[Record]:
 def detect_table_skip_reason(table: MappedTable) -> ImportSkipReason | None:
     if table.table.sheet.is_hidden:
         return ImportSkipReason.HIDDEN_SHEET
-    has_labeled_students = any(column.field in STUDENT_FIELDS and not column.is_uncertain for column in table.columns)
-    has_scheduled_students = table.has_field(*STUDENT_FIELDS) and table.has_field(*DAY_FIELDS, ImportField.TIME)
-    if has_labeled_students or has_scheduled_students or table.has_field(ImportField.STUDENT_LIST, ImportField.GUARDIAN_PHONE):
+    has_labeled_students = any(
+        column.field in STUDENT_FIELDS and not column.is_uncertain for column in table.columns
+    )
+    has_scheduled_students = table.has_field(*STUDENT_FIELDS) and table.has_field(
+        *DAY_FIELDS, ImportField.TIME
+    )
+    if (
+        has_labeled_students
+        or has_scheduled_students
+        or table.has_field(ImportField.STUDENT_LIST, ImportField.GUARDIAN_PHONE)
+    ):
         return None
     return table.initial_section.skip_reason or ImportSkipReason.NO_STUDENT
 
@@ -104,10 +135,13 @@ def remove_office_phones(records: list[Record], country_code: str) -> None:
     office_phones = {
         phone.phone
         for record in records
-        if record.skip_reason in (ImportSkipReason.TITLE, ImportSkipReason.STAFF) and has_phone(record.source_text)
+        if record.skip_reason in (ImportSkipReason.TITLE, ImportSkipReason.STAFF)
+        and has_phone(record.source_text)
         for phone in find_phones(record.source_text, country_code)
     }
     for record in records:
         for phone in office_phones.intersection(record.list_phones()):
             record.add_issue(ImportIssueCode.THIRD_PARTY_PHONE, phone)
-            record.guardians = tuple(guardian for guardian in record.guardians if guardian.phone != phone)
+            record.guardians = tuple(
+                guardian for guardian in record.guardians if guardian.phone != phone
+            )

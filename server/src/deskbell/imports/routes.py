@@ -29,7 +29,9 @@ def list_imports(query: PageQuery) -> ImportListSchema:
 
 @router.post("/imports", access=ADMIN, status=HTTPStatus.CREATED)
 def create_import(form: CreateImportForm) -> ImportJobSchema | ApiError:
-    result = service.create_job(get_current_center(), get_current_user().locale, form.file.filename or "", form.file.read())
+    result = service.create_job(
+        get_current_center(), get_current_user().locale, form.file.filename or "", form.file.read()
+    )
     return result if isinstance(result, ApiError) else serialize_job(*result)
 
 

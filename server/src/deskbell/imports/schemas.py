@@ -31,7 +31,9 @@ class ImportColumnBody(Schema):
 class UpdateImportBody(Schema):
     """An omitted option keeps its value."""
 
-    session_minutes: Annotated[int, Field(ge=MIN_SESSION_MINUTES, le=MAX_SESSION_MINUTES)] | None = None
+    session_minutes: (
+        Annotated[int, Field(ge=MIN_SESSION_MINUTES, le=MAX_SESSION_MINUTES)] | None
+    ) = None
     slot_capacity: Annotated[int, Field(ge=1, le=MAX_CAPACITY)] | None = None
     date_order: DateOrder | None = None
     keeps_notes: bool | None = None
@@ -67,7 +69,9 @@ class UpdateImportRowBody(Schema):
 
     student_name: OptionalName | None = None
     grade: Grade | None = None
-    guardians: Annotated[list[ImportGuardianBody], Field(max_length=MAX_GUARDIAN_COUNT)] | None = None
+    guardians: Annotated[list[ImportGuardianBody], Field(max_length=MAX_GUARDIAN_COUNT)] | None = (
+        None
+    )
     slots: Annotated[list[ImportSlotBody], Field(max_length=MAX_SLOT_COUNT)] | None = None
     is_skipped: bool = False
 

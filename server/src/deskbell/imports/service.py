@@ -16,8 +16,18 @@ from deskbell.imports.parser import parse_file
 from deskbell.imports.planning.plan import ImportRowStatus, Plan, PlannedRow, PlanSettings
 from deskbell.imports.planning.planner import build_plan
 from deskbell.imports.records.record import ImportIssueCode, ImportSkipReason, ParseSettings, Record
-from deskbell.imports.schemas import ImportOptionsSchema, ImportSummarySchema, UpdateImportBody, UpdateImportRowBody
-from deskbell.imports.serialization import decode_rows, encode_rows, serialize_layout, summarize_plan
+from deskbell.imports.schemas import (
+    ImportOptionsSchema,
+    ImportSummarySchema,
+    UpdateImportBody,
+    UpdateImportRowBody,
+)
+from deskbell.imports.serialization import (
+    decode_rows,
+    encode_rows,
+    serialize_layout,
+    summarize_plan,
+)
 from deskbell.imports.snapshot import load_snapshot
 from deskbell.localization import Locale
 from deskbell.models.centers import Center
@@ -26,11 +36,17 @@ from deskbell.scheduling.invalidation import invalidate_center_schedule
 
 MAX_FILE_NAME_LENGTH = 200
 # The admin must have seen each of these before it takes effect.
-CONSENT_CODES = {ImportIssueCode.PHONE_ALREADY_INVITED, ImportIssueCode.PICKUP_RESTRICTED, ImportIssueCode.SLOT_OVERFILLED}
+CONSENT_CODES = {
+    ImportIssueCode.PHONE_ALREADY_INVITED,
+    ImportIssueCode.PICKUP_RESTRICTED,
+    ImportIssueCode.SLOT_OVERFILLED,
+}
 
 
 def list_jobs(center: Center, query: PageQuery) -> Page[ImportJob]:
-    return fetch_page(select(ImportJob).where(ImportJob.center_id == center.id), ImportJob.created_at, query)
+    return fetch_page(
+        select(ImportJob).where(ImportJob.center_id == center.id), ImportJob.created_at, query
+    )
 
 
 def get_job(center: Center, job_id: UUID, *, for_update: bool = False) -> ImportJob:
@@ -46,11 +62,17 @@ def validate_preview_status(job: ImportJob) -> None:
         raise ConflictError("import_not_in_preview", f"import job {job.id} is {job.status}")
 
 
-def create_job(center: Center, locale: Locale, file_name: str, content: bytes) -> tuple[ImportJob, list[PlannedRow]] | ImportFileError:
+def create_job(
+    center: Center, locale: Locale, file_name: str, content: bytes
+) -> tuple[ImportJob, list[PlannedRow]] | ImportFileError:
     """Return the job in preview and its rows. A refusal is returned, so that its failed job commits."""
     if len(content) > MAX_FILE_BYTES:
-        raise PayloadTooLargeError("payload_too_large", f"file has {len(content)} bytes, limit is {MAX_FILE_BYTES}")
-    job = ImportJob(center=center, locale=locale, file_name=clean_cell(file_name)[:MAX_FILE_NAME_LENGTH])
+        raise PayloadTooLargeError(
+            "payload_too_large", f"file has {len(content)} bytes, limit is {MAX_FILE_BYTES}"
+        )
+    job = ImportJob(
+        center=center, locale=locale, file_name=clean_cell(file_name)[:MAX_FILE_NAME_LENGTH]
+    )
     db.session.add(job)
     db.session.flush()
     try:
@@ -101,7 +123,9 @@ def store_plan(job: ImportJob, plan: Plan) -> None:
 
 def update_options(job: ImportJob, changes: UpdateImportBody) -> list[PlannedRow]:
     validate_preview_status(job)
-    options = ImportOptionsSchema.model_validate(job.options | changes.model_dump(exclude_none=True))
+    options = ImportOptionsSchema.model_validate(
+        job.options | changes.model_dump(exclude_none=True)
+    )
     options.field_by_column_key |= {column.key: column.field for column in changes.columns}
     job.options = options.model_dump(mode="json")
     return parse_job(job, job.file_content or b"")
@@ -114,13 +138,21 @@ def update_row(job: ImportJob, row_key: str, edit: UpdateImportRowBody) -> list[
     if not any(row.record.key == row_key for row in previous_rows):
         raise NotFoundError("import row", repr(row_key))
     records = [
-        apply_edit(row.record, edit, job.center.country_code) if row.record.key == row_key else row.record
+        apply_edit(row.record, edit, job.center.country_code)
+        if row.record.key == row_key
+        else row.record
         for row in previous_rows
     ]
     plan = plan_job(job, records)
-    job.edits = job.edits | {row_key: job.edits.get(row_key, {}) | edit.model_dump(mode="json", exclude_none=True)}
+    job.edits = job.edits | {
+        row_key: job.edits.get(row_key, {}) | edit.model_dump(mode="json", exclude_none=True)
+    }
     store_plan(job, plan)
-    return [row for row, previous_row in zip(plan.rows, previous_rows, strict=True) if row != previous_row]
+    return [
+        row
+        for row, previous_row in zip(plan.rows, previous_rows, strict=True)
+        if row != previous_row
+    ]
 
 
 def confirm_job(job: ImportJob) -> ConflictError | None:
@@ -138,9 +170,14 @@ def confirm_job(job: ImportJob) -> ConflictError | None:
     plan = plan_job(job, [row.record for row in previewed_rows])
     if plan.rows != previewed_rows or summarize_plan(plan) != previewed_summary:
         store_plan(job, plan)
-        ends_more_enrollments = len(plan.ended_enrollments) > previewed_summary.ended_enrollment_count
+        ends_more_enrollments = (
+            len(plan.ended_enrollments) > previewed_summary.ended_enrollment_count
+        )
         if ends_more_enrollments or any(map(needs_review, plan.rows, previewed_rows)):
-            return ConflictError("import_preview_outdated", f"roster changed since the preview of import job {job.id}")
+            return ConflictError(
+                "import_preview_outdated",
+                f"roster changed since the preview of import job {job.id}",
+            )
 
     writer.write_plan(plan, job.center)
     writer.verify_plan(plan, job.center)
@@ -153,12 +190,17 @@ def confirm_job(job: ImportJob) -> ConflictError | None:
 
 
 def needs_review(row: PlannedRow, previewed_row: PlannedRow) -> bool:
-    has_new_warning = any(issue.code in CONSENT_CODES and issue not in previewed_row.issues for issue in row.issues)
+    has_new_warning = any(
+        issue.code in CONSENT_CODES and issue not in previewed_row.issues for issue in row.issues
+    )
     return has_new_warning or is_left_out(row) != is_left_out(previewed_row)
 
 
 def is_left_out(row: PlannedRow) -> bool:
-    return row.status is ImportRowStatus.BLOCKED or row.skip_reason is ImportSkipReason.INACTIVE_STUDENT
+    return (
+        row.status is ImportRowStatus.BLOCKED
+        or row.skip_reason is ImportSkipReason.INACTIVE_STUDENT
+    )
 
 
 def delete_job(job: ImportJob) -> None:

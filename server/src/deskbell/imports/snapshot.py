@@ -1,10 +1,10 @@
 """The center's roster as plain values, which the pure stages compare records with."""
 
 from collections import Counter
+from collections.abc import Iterable
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from collections.abc import Iterable
 from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, select
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -81,13 +81,19 @@ def load_snapshot(center: Center) -> RosterSnapshot:
             student_by_id[student_id].guardians.append(guardian)
     for student_id, slot_id in db.session.execute(
         select(Enrollment.student_id, Enrollment.slot_id)
-        .where(match_ids(Enrollment.slot_id, slot_by_id), match_unexpired_enrollments(get_local_date(center.timezone)))
+        .where(
+            match_ids(Enrollment.slot_id, slot_by_id),
+            match_unexpired_enrollments(get_local_date(center.timezone)),
+        )
         .distinct()
     ).all():
         if student := student_by_id.get(student_id):
             student.slots.append(slot_by_id[slot_id])
     return RosterSnapshot(
-        list(student_by_id.values()), list(guardian_by_id.values()), list(slot_by_id.values()), load_staff(center)
+        list(student_by_id.values()),
+        list(guardian_by_id.values()),
+        list(slot_by_id.values()),
+        load_staff(center),
     )
 
 
@@ -98,7 +104,14 @@ def match_ids(column: InstrumentedAttribute[UUID], ids: Iterable[UUID]) -> Colum
 
 def load_students(center: Center) -> dict[UUID, StudentState]:
     rows = db.session.execute(
-        select(Student.id, Student.name, Student.grade, Student.staff_notes, Student.active, Student.pickup_restriction)
+        select(
+            Student.id,
+            Student.name,
+            Student.grade,
+            Student.staff_notes,
+            Student.active,
+            Student.pickup_restriction,
+        )
         .where(Student.center_id == center.id, Student.deleted_at.is_(None))
         .order_by(Student.created_at, Student.id)
     ).all()
@@ -107,9 +120,9 @@ def load_students(center: Center) -> dict[UUID, StudentState]:
 
 def load_guardians(center: Center) -> dict[UUID, GuardianState]:
     rows = db.session.execute(
-        select(Guardian.id, Guardian.phone, Guardian.name, Guardian.email, Guardian.invite_status).where(
-            Guardian.center_id == center.id
-        )
+        select(
+            Guardian.id, Guardian.phone, Guardian.name, Guardian.email, Guardian.invite_status
+        ).where(Guardian.center_id == center.id)
     ).all()
     return {row[0]: GuardianState(*row) for row in rows}
 
@@ -121,13 +134,17 @@ def load_slots(center: Center) -> dict[UUID, SlotState]:
         .order_by(Slot.created_at, Slot.id)
     )
     return {
-        row.id: SlotState(row.id, SlotValue(row.weekday, row.start_time, row.end_time, row.subject), row.capacity)
+        row.id: SlotState(
+            row.id, SlotValue(row.weekday, row.start_time, row.end_time, row.subject), row.capacity
+        )
         for row in rows
     }
 
 
 def load_staff(center: Center) -> StaffDirectory:
-    rows = db.session.execute(select(StaffMember.name, StaffMember.phone).where(StaffMember.center_id == center.id)).all()
+    rows = db.session.execute(
+        select(StaffMember.name, StaffMember.phone).where(StaffMember.center_id == center.id)
+    ).all()
     return StaffDirectory(
         center.phone,
         {build_name_key(name) for name, _ in rows},

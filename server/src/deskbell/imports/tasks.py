@@ -14,8 +14,14 @@ RETENTION_PERIOD = timedelta(days=30)
 def purge_expired_imports() -> None:
     """Remove the names and phones that old jobs hold. A confirmed job keeps its counts."""
     is_expired = ImportJob.created_at < get_current_time() - RETENTION_PERIOD
-    db.session.execute(delete(ImportJob).where(is_expired, ImportJob.status != ImportStatus.CONFIRMED))
-    db.session.execute(update(ImportJob).where(is_expired, ImportJob.rows.is_not(None)).values(rows=None, layout={}))
+    db.session.execute(
+        delete(ImportJob).where(is_expired, ImportJob.status != ImportStatus.CONFIRMED)
+    )
+    db.session.execute(
+        update(ImportJob)
+        .where(is_expired, ImportJob.rows.is_not(None))
+        .values(rows=None, layout={})
+    )
 
 
 PERIODIC_TASKS = {purge_expired_imports: timedelta(hours=1)}

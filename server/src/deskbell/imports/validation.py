@@ -9,7 +9,12 @@ from deskbell.imports.records.record import GuardianValue, ImportIssueCode, Issu
 from deskbell.imports.snapshot import StaffDirectory
 
 BLOCKING_CODES = frozenset(
-    {ImportIssueCode.MISSING_NAME, ImportIssueCode.INVALID_NAME, ImportIssueCode.STAFF_NAME, ImportIssueCode.AMBIGUOUS_STUDENT}
+    {
+        ImportIssueCode.MISSING_NAME,
+        ImportIssueCode.INVALID_NAME,
+        ImportIssueCode.STAFF_NAME,
+        ImportIssueCode.AMBIGUOUS_STUDENT,
+    }
 )
 
 
@@ -20,7 +25,9 @@ class Validation:
 
     @property
     def is_blocked(self) -> bool:
-        return not self.guardian_by_phone or any(issue.code in BLOCKING_CODES for issue in self.issues)
+        return not self.guardian_by_phone or any(
+            issue.code in BLOCKING_CODES for issue in self.issues
+        )
 
 
 def validate_record(record: Record, staff: StaffDirectory) -> Validation:
@@ -41,8 +48,13 @@ def validate_record(record: Record, staff: StaffDirectory) -> Validation:
             guardian_by_phone.setdefault(guardian.phone, guardian)
 
     if guardian_by_phone:
-        issues += [Issue(ImportIssueCode.GUARDIAN_WITHOUT_PHONE, name) for name in names_without_phone]
-    elif not any(issue.code in (ImportIssueCode.INVALID_PHONE, ImportIssueCode.THIRD_PARTY_PHONE) for issue in issues):
+        issues += [
+            Issue(ImportIssueCode.GUARDIAN_WITHOUT_PHONE, name) for name in names_without_phone
+        ]
+    elif not any(
+        issue.code in (ImportIssueCode.INVALID_PHONE, ImportIssueCode.THIRD_PARTY_PHONE)
+        for issue in issues
+    ):
         issues.append(Issue(ImportIssueCode.MISSING_PHONE))
     return Validation(guardian_by_phone, issues)
 

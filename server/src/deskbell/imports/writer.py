@@ -6,7 +6,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import uuid4
 
-from sqlalchemy import ARRAY, func, insert, literal, select, tuple_, update
+from sqlalchemy import ARRAY, func, insert, literal, select, update
 
 from deskbell.clock import get_current_time, get_local_date
 from deskbell.errors import ConflictError
@@ -28,11 +28,19 @@ def lock_center_records(center: Center) -> None:
     lock_roster(center.id)
     for model in (Student, Slot):
         db.session.execute(
-            select(model.id).where(model.center_id == center.id).order_by(model.id).with_for_update(key_share=True)
+            select(model.id)
+            .where(model.center_id == center.id)
+            .order_by(model.id)
+            .with_for_update(key_share=True)
         )
 
 
-def insert_rows(model: type[Base], column_names: Sequence[str], rows: Sequence[tuple[Any, ...]], **constants: object) -> None:
+def insert_rows(
+    model: type[Base],
+    column_names: Sequence[str],
+    rows: Sequence[tuple[Any, ...]],
+    **constants: object,
+) -> None:
     """Insert rows in one statement, with an array parameter for each column."""
     if not rows:
         return
@@ -42,7 +50,9 @@ def insert_rows(model: type[Base], column_names: Sequence[str], rows: Sequence[t
         for name, values in zip(column_names, zip(*rows, strict=True), strict=True)
     ]
     literals = [literal(value, columns[name].type) for name, value in constants.items()]
-    db.session.execute(insert(model).from_select([*column_names, *constants], select(*arrays, *literals)))
+    db.session.execute(
+        insert(model).from_select([*column_names, *constants], select(*arrays, *literals))
+    )
 
 
 def write_plan(plan: Plan, center: Center) -> None:
@@ -55,12 +65,18 @@ def write_students(plan: Plan, center: Center) -> None:
     insert_rows(
         Student,
         ("id", "name", "grade", "staff_notes"),
-        [(student.id, student.name, student.grade, student.staff_notes) for student in plan.new_students],
+        [
+            (student.id, student.name, student.grade, student.staff_notes)
+            for student in plan.new_students
+        ],
         center_id=center.id,
     )
     db.session.execute(
         update(Student),
-        [{"id": student.id, "grade": student.grade, "staff_notes": student.staff_notes} for student in plan.updated_students],
+        [
+            {"id": student.id, "grade": student.grade, "staff_notes": student.staff_notes}
+            for student in plan.updated_students
+        ],
     )
 
 
@@ -71,16 +87,29 @@ def write_guardians(plan: Plan, center: Center) -> None:
         Guardian,
         ("id", "phone", "name", "email", "created_at"),
         [
-            (guardian.id, guardian.phone, guardian.name, guardian.email, now + timedelta(microseconds=index))
+            (
+                guardian.id,
+                guardian.phone,
+                guardian.name,
+                guardian.email,
+                now + timedelta(microseconds=index),
+            )
             for index, guardian in enumerate(plan.new_guardians)
         ],
         center_id=center.id,
     )
     db.session.execute(
         update(Guardian),
-        [{"id": guardian.id, "name": guardian.name, "email": guardian.email} for guardian in plan.updated_guardians],
+        [
+            {"id": guardian.id, "name": guardian.name, "email": guardian.email}
+            for guardian in plan.updated_guardians
+        ],
     )
-    insert_rows(StudentGuardian, ("student_id", "guardian_id"), [(student.id, guardian.id) for student, guardian in plan.new_links])
+    insert_rows(
+        StudentGuardian,
+        ("student_id", "guardian_id"),
+        [(student.id, guardian.id) for student, guardian in plan.new_links],
+    )
 
 
 def write_enrollments(plan: Plan, center: Center) -> None:
@@ -92,10 +121,15 @@ def write_enrollments(plan: Plan, center: Center) -> None:
         center_id=center.id,
     )
     for slot in {slot for _, slot in plan.ended_enrollments}:
-        student_ids = [student.id for student, ended_slot in plan.ended_enrollments if ended_slot is slot]
-        end_enrollments((Enrollment.slot_id == slot.id) & match_ids(Enrollment.student_id, student_ids), today)
+        student_ids = [
+            student.id for student, ended_slot in plan.ended_enrollments if ended_slot is slot
+        ]
+        end_enrollments(
+            (Enrollment.slot_id == slot.id) & match_ids(Enrollment.student_id, student_ids), today
+        )
         decline_pending_requests(
-            (ScheduleRequest.from_slot_id == slot.id) & match_ids(ScheduleRequest.student_id, student_ids),
+            (ScheduleRequest.from_slot_id == slot.id)
+            & match_ids(ScheduleRequest.student_id, student_ids),
             DeclineReason.ENROLLMENT_CHANGED,
         )
     insert_rows(
@@ -112,7 +146,9 @@ def verify_plan(plan: Plan, center: Center) -> None:
     for student in plan.students:
         stored_student = stored_student_by_id.get(student.id)
         if stored_student is None or describe_student(stored_student) != describe_student(student):
-            raise ConflictError("import_verification_failed", f"stored student {student.id} differs from the plan")
+            raise ConflictError(
+                "import_verification_failed", f"stored student {student.id} differs from the plan"
+            )
 
 
 def describe_student(student: StudentState) -> tuple[object, ...]:

@@ -23,7 +23,9 @@ class ImportJob(Entity):
     __tablename__ = "import_jobs"
     __table_args__ = (
         Index(None, "center_id", "created_at"),
-        CheckConstraint("(status = 'confirmed') = (confirmed_at IS NOT NULL)", name="confirmation_time"),
+        CheckConstraint(
+            "(status = 'confirmed') = (confirmed_at IS NOT NULL)", name="confirmation_time"
+        ),
     )
 
     center_id: Mapped[UUID] = map_foreign_key("centers", index=False)

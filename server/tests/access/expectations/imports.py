@@ -5,7 +5,10 @@ CONTENT = b"Student,Phone\nMaya Okafor,415-555-0132\n"
 
 
 def request_job(suffix="", **arguments):
-    return lambda scenario: {"path": f"/imports/{create_import_job(scenario.center, CONTENT).id}{suffix}", **arguments}
+    return lambda scenario: {
+        "path": f"/imports/{create_import_job(scenario.center, CONTENT).id}{suffix}",
+        **arguments,
+    }
 
 
 EXPECTATIONS = [
@@ -17,7 +20,11 @@ EXPECTATIONS = [
     ),
     Expectation("GET /imports/<id>", ADMIN, request_job()),
     Expectation("PATCH /imports/<id>", ADMIN, request_job(json={"slotCapacity": 6})),
-    Expectation("PATCH /imports/<id>/rows/<rowKey>", ADMIN, request_job("/rows/0-2-0-0", json={"grade": "3"})),
+    Expectation(
+        "PATCH /imports/<id>/rows/<rowKey>",
+        ADMIN,
+        request_job("/rows/0-2-0-0", json={"grade": "3"}),
+    ),
     Expectation("POST /imports/<id>/confirm", ADMIN, request_job("/confirm")),
     Expectation("DELETE /imports/<id>", ADMIN, request_job()),
 ]

@@ -86,4 +86,6 @@ def detect_date_order(texts: Iterable[str], country_code: str) -> tuple[DateOrde
     if local_dates == foreign_dates or len(local_dates) != len(foreign_dates):
         return max(orders, key=lambda order: len(dates_by_order[order])), False
     # Appointments cover a few weeks. The wrong order spreads them over months.
-    return min(orders, key=lambda order: max(dates_by_order[order]) - min(dates_by_order[order])), True
+    return min(
+        orders, key=lambda order: max(dates_by_order[order]) - min(dates_by_order[order])
+    ), True

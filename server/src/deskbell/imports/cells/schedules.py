@@ -96,13 +96,17 @@ def parse_schedule(text: str, is_spanish: bool = False) -> Schedule:
         is_prose = tokens[0].kind is TokenKind.WORD or len(unknown_words) > 2
         if is_prose:
             return Schedule(unknown_text=text)
-    return Schedule(tuple(dict.fromkeys(parts)), restore_spelling(unknown_words, text), is_ambiguous)
+    return Schedule(
+        tuple(dict.fromkeys(parts)), restore_spelling(unknown_words, text), is_ambiguous
+    )
 
 
 def is_conditional(tokens: list[Token]) -> bool:
     words = Clause(tokens).words
     text = " ".join(words)
-    return not CONDITION_WORDS.isdisjoint(words) or is_inactive_label(text) or is_one_time_label(text)
+    return (
+        not CONDITION_WORDS.isdisjoint(words) or is_inactive_label(text) or is_one_time_label(text)
+    )
 
 
 def restore_spelling(folded_words: list[str], text: str) -> str:
@@ -122,7 +126,10 @@ def split_clauses(tokens: list[Token]) -> list[Clause]:
             is_complete = len({bool(value.weekdays) for value in values}) == 2
             if is_complete and bool(token.weekdays) == bool(values[0].weekdays):
                 end_index = find_clause_end(current_tokens)
-                clauses[-1:] = [Clause(current_tokens[:end_index]), Clause(current_tokens[end_index:])]
+                clauses[-1:] = [
+                    Clause(current_tokens[:end_index]),
+                    Clause(current_tokens[end_index:]),
+                ]
         clauses[-1].tokens.append(token)
     return clauses
 
@@ -161,17 +168,23 @@ def list_weekdays(tokens: list[Token]) -> tuple[list[int], bool]:
     return distinct_weekdays, is_ambiguous or distinct_weekdays != weekdays
 
 
-def combine_clause(weekdays: list[int], time_ranges: list[TimeRange], subject: str) -> list[SlotPart]:
+def combine_clause(
+    weekdays: list[int], time_ranges: list[TimeRange], subject: str
+) -> list[SlotPart]:
     if not weekdays and not time_ranges:
         return [SlotPart(subject=subject)] if subject else []
     if not time_ranges:
         return [SlotPart(weekday, None, subject) for weekday in weekdays]
     if not weekdays:
         return [SlotPart(None, time_range, subject) for time_range in time_ranges]
-    return [SlotPart(weekday, time_range, subject) for weekday in weekdays for time_range in time_ranges]
+    return [
+        SlotPart(weekday, time_range, subject) for weekday in weekdays for time_range in time_ranges
+    ]
 
 
-def complete_parts(parts: tuple[SlotPart, ...], defaults: tuple[SlotPart, ...]) -> tuple[SlotPart, ...]:
+def complete_parts(
+    parts: tuple[SlotPart, ...], defaults: tuple[SlotPart, ...]
+) -> tuple[SlotPart, ...]:
     """Return parts with what they lack taken from each default that has no other weekday."""
     completed_parts = []
     for part in parts:

@@ -40,7 +40,9 @@ def read_csv(content: bytes) -> Sheet:
 def decode_text(content: bytes) -> str:
     match = from_bytes(content, cp_isolation=["utf_8", "utf_16", "cp1252"]).best()
     if match is None:
-        raise ImportFileError("import_unreadable_file", "file is not UTF-8, UTF-16 or Windows-1252 text")
+        raise ImportFileError(
+            "import_unreadable_file", "file is not UTF-8, UTF-16 or Windows-1252 text"
+        )
     return str(match)
 
 

@@ -43,11 +43,15 @@ class ImportFileError(UnprocessableError):
 def validate_row_count(row_count: int) -> None:
     if row_count > MAX_ROW_COUNT + HEADER_ROW_ALLOWANCE:
         raise ImportFileError(
-            "import_too_many_rows", f"file has more than {MAX_ROW_COUNT} rows", {"limit": MAX_ROW_COUNT}
+            "import_too_many_rows",
+            f"file has more than {MAX_ROW_COUNT} rows",
+            {"limit": MAX_ROW_COUNT},
         )
 
 
-def build_row(number: int, cells: list[str], struck_column_indexes: tuple[int, ...] = ()) -> Row | None:
+def build_row(
+    number: int, cells: list[str], struck_column_indexes: tuple[int, ...] = ()
+) -> Row | None:
     """Return the row without trailing empty cells, or None if it is empty."""
     while cells and not cells[-1]:
         cells.pop()

@@ -50,12 +50,17 @@ def read_workbook(content: bytes) -> list[Sheet]:
     reader = ExcelReader(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
     with reader.archive as archive:
         if not any(name.startswith("xl/") and name.endswith(".xml") for name in archive.namelist()):
-            raise ImportFileError("import_unsupported_format", "zip archive is not an XLSX workbook")
-        validate_size(sum(entry.file_size for entry in archive.infolist()), MAX_UNZIPPED_BYTES, "bytes")
+            raise ImportFileError(
+                "import_unsupported_format", "zip archive is not an XLSX workbook"
+            )
+        validate_size(
+            sum(entry.file_size for entry in archive.infolist()), MAX_UNZIPPED_BYTES, "bytes"
+        )
         reader.read_manifest()
         reader.read_workbook()
         xml_by_sheet_name = {
-            sheet.name: archive.read(relation.target) for sheet, relation in reader.parser.find_sheets()
+            sheet.name: archive.read(relation.target)
+            for sheet, relation in reader.parser.find_sheets()
         }
         row_counts = {name: count_filled_rows(xml) for name, xml in xml_by_sheet_name.items()}
         validate_row_count(sum(row_counts.values()))
@@ -68,7 +73,9 @@ def read_workbook(content: bytes) -> list[Sheet]:
             cell_rows = worksheet.iter_rows(max_row=EXCEL_MAX_ROW_NUMBER)
             rows = read_rows(cell_rows, row_counts[worksheet.title])
             fill_merged_ranges(rows, xml_by_sheet_name[worksheet.title])
-            sheets.append(Sheet(clean_cell(worksheet.title), rows, worksheet.sheet_state != "visible"))
+            sheets.append(
+                Sheet(clean_cell(worksheet.title), rows, worksheet.sheet_state != "visible")
+            )
         return sheets
 
 
@@ -91,7 +98,9 @@ def read_rows(cell_rows: Iterable[Sequence[Any]], filled_row_count: int) -> list
         cell_count += len(cells)
         validate_size(cell_count, MAX_CELL_COUNT, "cells")
         texts = [format_cell(cell) for cell in cells]
-        struck_indexes = tuple(index for index, text in enumerate(texts) if text and is_struck(cells[index]))
+        struck_indexes = tuple(
+            index for index, text in enumerate(texts) if text and is_struck(cells[index])
+        )
         if row := build_row(row_number, texts, struck_indexes):
             rows.append(row)
     return rows

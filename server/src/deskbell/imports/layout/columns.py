@@ -45,7 +45,13 @@ GUARDIAN_FIELDS = (
     ImportField.GUARDIAN_EMAIL,
 )
 DAY_FIELDS = (ImportField.SCHEDULE, ImportField.WEEKDAY, ImportField.DATE)
-SLOT_FIELDS = (*DAY_FIELDS, ImportField.TIME, ImportField.END_TIME, ImportField.DURATION, ImportField.SUBJECT)
+SLOT_FIELDS = (
+    *DAY_FIELDS,
+    ImportField.TIME,
+    ImportField.END_TIME,
+    ImportField.DURATION,
+    ImportField.SUBJECT,
+)
 
 
 @dataclass(eq=False)

@@ -10,7 +10,9 @@ from deskbell.imports.layout.header_vocabulary import GUARDIAN_WORDS
 from deskbell.imports.layout.headers import NAME_TOPICS, Owner, Topic
 
 NOT_CONTACT_CONTENTS = (Content.CHECKBOX, Content.TIME, Content.DATE, Content.WEEKDAY)
-NOT_CONTACT_WORDS = frozenset({"id", "type", "label", "carrier", "account", "tipo", "dni", "matricula"})
+NOT_CONTACT_WORDS = frozenset(
+    {"id", "type", "label", "carrier", "account", "tipo", "dni", "matricula"}
+)
 
 
 def map_contact_columns(columns: list[Column], rows: list[Row]) -> None:
@@ -19,7 +21,9 @@ def map_contact_columns(columns: list[Column], rows: list[Row]) -> None:
         (ImportField.GUARDIAN_EMAIL, Topic.EMAIL, Content.EMAIL),
     ):
         candidates = [column for column in columns if is_candidate(column, topic, content)]
-        labeled_columns = [column for column in candidates if is_labeled_as_guardian(column, columns)]
+        labeled_columns = [
+            column for column in candidates if is_labeled_as_guardian(column, columns)
+        ]
         for column in labeled_columns:
             column.field = field
         if not labeled_columns:
@@ -32,7 +36,9 @@ def is_candidate(column: Column, topic: Topic, content: Content) -> bool:
     header = column.header
     if column.field is not ImportField.UNUSED or header.owner is Owner.THIRD_PARTY:
         return False
-    if header.words & NOT_CONTACT_WORDS and not (header.topic is topic and column.content is content):
+    if header.words & NOT_CONTACT_WORDS and not (
+        header.topic is topic and column.content is content
+    ):
         return False
     if column.content in (Content.PHONE, Content.EMAIL):
         return column.content is content and header.topic is not Topic.IGNORED
@@ -59,8 +65,12 @@ def is_labeled_as_guardian(column: Column, columns: list[Column]) -> bool:
     return names_guardian or (is_labeled and find_third_party_column(column, columns) is None)
 
 
-def guess_guardian_columns(candidates: list[Column], columns: list[Column], rows: list[Row]) -> list[Column]:
-    family_columns = [column for column in candidates if not is_repeated_with_third_party(column, columns, rows)]
+def guess_guardian_columns(
+    candidates: list[Column], columns: list[Column], rows: list[Row]
+) -> list[Column]:
+    family_columns = [
+        column for column in candidates if not is_repeated_with_third_party(column, columns, rows)
+    ]
     if not family_columns:
         return []
     best_column = max(family_columns, key=lambda column: count_distinct_values(rows, column))

@@ -8,7 +8,13 @@ from deskbell.imports.cells.contacts import find_emails, has_phone, restore_inte
 from deskbell.imports.cells.dates import has_date
 from deskbell.imports.cells.names import is_name_like
 from deskbell.imports.cells.schedules import has_explicit_time, parse_schedule
-from deskbell.imports.cells.text import build_word_set, fold_text, is_checked, is_placeholder, is_unchecked
+from deskbell.imports.cells.text import (
+    build_word_set,
+    fold_text,
+    is_checked,
+    is_placeholder,
+    is_unchecked,
+)
 from deskbell.imports.cells.vocabulary import ACTIVE_PATTERN, INACTIVE_PATTERN, is_subject
 from deskbell.imports.files.grid import Row
 
@@ -76,7 +82,11 @@ def classify_value(text: str, is_spanish: bool = False) -> Content:
         return schedule_content
     if is_subject(text):
         return Content.SUBJECT
-    is_name = len(text) > 1 and folded_text not in RELATION_WORDS and is_name_like(LIST_SEPARATOR_PATTERN.split(text)[0])
+    is_name = (
+        len(text) > 1
+        and folded_text not in RELATION_WORDS
+        and is_name_like(LIST_SEPARATOR_PATTERN.split(text)[0])
+    )
     return Content.NAME if is_name else Content.TEXT
 
 
@@ -86,6 +96,8 @@ def classify_schedule(text: str, is_spanish: bool) -> Content | None:
         return Content.SCHEDULE
     if schedule.has_weekday and not schedule.unknown_text:
         return Content.WEEKDAY
-    if schedule.has_time and (has_explicit_time(text) or not (schedule.unknown_text or is_subject(text))):
+    if schedule.has_time and (
+        has_explicit_time(text) or not (schedule.unknown_text or is_subject(text))
+    ):
         return Content.TIME
     return None

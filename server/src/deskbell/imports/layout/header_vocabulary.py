@@ -112,6 +112,12 @@ SCHEDULE_WORDS = build_word_set("""
 """)
 # A header of only these words names a person, and not something about that person.
 PERSON_LABEL_WORDS = (
-    STUDENT_WORDS | GUARDIAN_WORDS | WEAK_GUARDIAN_WORDS | SPANISH_GUARDIAN_WORDS | FIRST_NAME_WORDS | LAST_NAME_WORDS
-    | frozenset(NUMBER_BY_WORD) | build_word_set("or and o y a b in de del la el st nd rd up legal holder party")
+    STUDENT_WORDS
+    | GUARDIAN_WORDS
+    | WEAK_GUARDIAN_WORDS
+    | SPANISH_GUARDIAN_WORDS
+    | FIRST_NAME_WORDS
+    | LAST_NAME_WORDS
+    | frozenset(NUMBER_BY_WORD)
+    | build_word_set("or and o y a b in de del la el st nd rd up legal holder party")
 )

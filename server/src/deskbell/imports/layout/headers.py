@@ -7,7 +7,13 @@ from enum import Enum, auto
 from deskbell.clock import get_weekday
 from deskbell.imports.cells.contacts import LANDLINE_WORDS, MOBILE_WORDS, THIRD_PARTY_WORDS
 from deskbell.imports.cells.dates import DateOrder, parse_date
-from deskbell.imports.cells.schedules import Schedule, SlotPart, complete_parts, has_explicit_time, parse_schedule
+from deskbell.imports.cells.schedules import (
+    Schedule,
+    SlotPart,
+    complete_parts,
+    has_explicit_time,
+    parse_schedule,
+)
 from deskbell.imports.cells.text import fold_text, is_placeholder, split_words
 from deskbell.imports.cells.vocabulary import TEACHER_WORDS
 from deskbell.imports.cells.weekdays import ENGLISH_NAMES, WEEKDAY_BY_FULL_NAME
@@ -110,7 +116,10 @@ class Header:
 
 
 def is_spanish_header_row(cells: list[str]) -> bool:
-    return not vocabulary.SPANISH_WORDS.isdisjoint(split_words(" ".join(cells))) or {"L", "J"} <= set(cells)
+    return not vocabulary.SPANISH_WORDS.isdisjoint(split_words(" ".join(cells))) or {
+        "L",
+        "J",
+    } <= set(cells)
 
 
 def parse_headers(cells: list[str], group_cells: list[str] | None = None) -> list[Header]:
@@ -122,7 +131,9 @@ def parse_headers(cells: list[str], group_cells: list[str] | None = None) -> lis
         words & vocabulary.GUARDIAN_WORDS and not words & vocabulary.SPANISH_GUARDIAN_WORDS
         for words in (set(split_words(cell)) for cell in all_cells)
     )
-    headers = [parse_header(cell, is_spanish, is_tutor_guardian) for cell in expand_weekday_initials(cells)]
+    headers = [
+        parse_header(cell, is_spanish, is_tutor_guardian) for cell in expand_weekday_initials(cells)
+    ]
     if not group_cells:
         return headers
 
@@ -145,7 +156,12 @@ def expand_weekday_initials(cells: list[str]) -> list[str]:
             if (start_index := initials.find(week[:length])) >= 0:
                 names = [ENGLISH_NAMES[(offset + 1) % 7].title() for offset in range(length)]
                 if initials[:start_index].endswith(week[-1]):
-                    return [*cells[: start_index - 1], "Sunday", *names, *cells[start_index + length :]]
+                    return [
+                        *cells[: start_index - 1],
+                        "Sunday",
+                        *names,
+                        *cells[start_index + length :],
+                    ]
                 return [*cells[:start_index], *names, *cells[start_index + length :]]
     return cells
 
@@ -158,7 +174,9 @@ def apply_group(header: Header, group: Header) -> Header:
     return replace(
         header,
         text=f"{group.text} {header.text}".strip(),
-        owner=group.owner if is_owner_inherited and header.owner is not Owner.STUDENT else header.owner,
+        owner=group.owner
+        if is_owner_inherited and header.owner is not Owner.STUDENT
+        else header.owner,
         person_key=header.person_key or group.person_key,
         schedule=Schedule(parts),
     )
@@ -182,7 +200,10 @@ def parse_header(text: str, is_spanish: bool = False, is_tutor_guardian: bool = 
 
 def detect_owner(words: frozenset[str], is_tutor_guardian: bool) -> Owner | None:
     is_label = len(words) <= MAX_LABEL_WORD_COUNT
-    is_collector = bool({"pick", "picks", "pickup", "recoge"} & words) and not words & {"alerts", "you"}
+    is_collector = bool({"pick", "picks", "pickup", "recoge"} & words) and not words & {
+        "alerts",
+        "you",
+    }
     if words & THIRD_PARTY_WORDS:
         return Owner.THIRD_PARTY
     if words & vocabulary.SPANISH_GUARDIAN_WORDS and (
@@ -190,7 +211,9 @@ def detect_owner(words: frozenset[str], is_tutor_guardian: bool) -> Owner | None
     ):
         return Owner.GUARDIAN
     # "Principal" is the head of a school in English, and "main" in Spanish.
-    if (words - {"principal"} if words & vocabulary.SPANISH_WORDS or "contacto" in words else words) & TEACHER_WORDS:
+    if (
+        words - {"principal"} if words & vocabulary.SPANISH_WORDS or "contacto" in words else words
+    ) & TEACHER_WORDS:
         return Owner.THIRD_PARTY
     if words & vocabulary.GUARDIAN_WORDS:
         return Owner.GUARDIAN
@@ -225,7 +248,9 @@ def detect_person_key(words: list[str]) -> str | None:
     is_father = not vocabulary.FATHER_WORDS.isdisjoint(words)
     if is_mother != is_father and vocabulary.SPANISH_GUARDIAN_WORDS.isdisjoint(words):
         return "mother" if is_mother else "father"
-    numbers = [vocabulary.NUMBER_BY_WORD[word] for word in words if word in vocabulary.NUMBER_BY_WORD]
+    numbers = [
+        vocabulary.NUMBER_BY_WORD[word] for word in words if word in vocabulary.NUMBER_BY_WORD
+    ]
     return str(numbers[0]) if numbers else None
 
 
@@ -234,12 +259,22 @@ def parse_header_schedule(label: str, topic: Topic | None, is_spanish: bool) -> 
     if topic is Topic.IGNORED or (topic and fold_text(label).startswith("segunda")):
         return Schedule()
     schedule = parse_schedule(label, is_spanish)
-    if not schedule.has_weekday and label[:4].isdigit() and (date := parse_date(label, DateOrder.MONTH_FIRST)):
+    if (
+        not schedule.has_weekday
+        and label[:4].isdigit()
+        and (date := parse_date(label, DateOrder.MONTH_FIRST))
+    ):
         return Schedule((SlotPart(get_weekday(date)),))
-    has_time = has_explicit_time(label) or any(part.time_range and part.time_range.end for part in schedule.parts)
+    has_time = has_explicit_time(label) or any(
+        part.time_range and part.time_range.end for part in schedule.parts
+    )
     has_full_name = not WEEKDAY_BY_FULL_NAME.keys().isdisjoint(split_words(label))
-    is_schedule_label = topic in (Topic.TIME, Topic.END, Topic.SUBJECT, Topic.DURATION) and schedule.has_weekday
-    if schedule.unknown_text and not (has_full_name or is_schedule_label or (has_time and schedule.has_weekday)):
+    is_schedule_label = (
+        topic in (Topic.TIME, Topic.END, Topic.SUBJECT, Topic.DURATION) and schedule.has_weekday
+    )
+    if schedule.unknown_text and not (
+        has_full_name or is_schedule_label or (has_time and schedule.has_weekday)
+    ):
         return Schedule()
     parts = (part if has_time else replace(part, time_range=None) for part in schedule.parts)
     return Schedule(tuple(part for part in parts if part != SlotPart()))

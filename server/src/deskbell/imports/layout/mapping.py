@@ -1,10 +1,11 @@
 """Maps each column of a table to a field, from its header and its content."""
 
-from deskbell.imports.cells.dates import SERIAL_DATE_PATTERN, remove_date
 from itertools import pairwise
-from deskbell.imports.cells.times import DURATION_PATTERN, list_possible_minutes
+
+from deskbell.imports.cells.dates import SERIAL_DATE_PATTERN, remove_date
 from deskbell.imports.cells.schedules import has_explicit_time, parse_schedule
 from deskbell.imports.cells.text import fold_text
+from deskbell.imports.cells.times import DURATION_PATTERN, list_possible_minutes
 from deskbell.imports.cells.vocabulary import INACTIVE_PATTERN, ONE_TIME_PATTERN, TEACHER_WORDS
 from deskbell.imports.cells.weekdays import has_spanish_weekday_code
 from deskbell.imports.layout import header_vocabulary as vocabulary
@@ -53,13 +54,19 @@ GENDER_CODES = frozenset({"m", "f", "h"})
 
 def is_spanish_table(table: Table) -> bool:
     """Return whether the table's weekday letters are Spanish."""
-    if any(header.topic for header in table.headers) and is_spanish_header_row([header.text for header in table.headers]):
+    if any(header.topic for header in table.headers) and is_spanish_header_row(
+        [header.text for header in table.headers]
+    ):
         return True
     return any(
         has_spanish_weekday_code(cell)
         for row in table.body_rows[:SAMPLE_SIZE]
         for index, cell in enumerate(row.cells)
-        if (table.headers[index].topic is Topic.WEEKDAY if index < len(table.headers) else cell.isupper())
+        if (
+            table.headers[index].topic is Topic.WEEKDAY
+            if index < len(table.headers)
+            else cell.isupper()
+        )
     )
 
 
@@ -97,16 +104,26 @@ def detect_field(column: Column) -> ImportField:
         return ImportField.UNUSED
     if header.is_slot and header.topic in (None, Topic.TIME, Topic.WEEKDAY, Topic.SCHEDULE):
         return ImportField.SCHEDULE
-    if header.is_slot and content in (Content.CHECKBOX, Content.TIME) and header.topic not in (Topic.END, Topic.DURATION):
+    if (
+        header.is_slot
+        and content in (Content.CHECKBOX, Content.TIME)
+        and header.topic not in (Topic.END, Topic.DURATION)
+    ):
         return ImportField.SCHEDULE
     if header.topic in NAME_TOPICS:
         is_time = content is Content.TIME and any(map(has_explicit_time, values))
         return ImportField.TIME if is_time else ImportField.UNUSED
-    if content is Content.NUMBER and (header.words & PERIOD_WORDS or header.topic is Topic.SCHEDULE) and header.topic is not Topic.WEEKDAY:
+    if (
+        content is Content.NUMBER
+        and (header.words & PERIOD_WORDS or header.topic is Topic.SCHEDULE)
+        and header.topic is not Topic.WEEKDAY
+    ):
         return ImportField.UNUSED
     if content is Content.NUMBER and header.words & HOUR_COUNT_WORDS:
         return ImportField.DURATION
-    if header.topic in (Topic.END, Topic.DURATION) or (header.topic is Topic.GRADE and content is not Content.SUBJECT):
+    if header.topic in (Topic.END, Topic.DURATION) or (
+        header.topic is Topic.GRADE and content is not Content.SUBJECT
+    ):
         return FIELD_BY_TOPIC[header.topic]
     if header.topic is None:
         return detect_unlabeled_field(column, values)
@@ -122,10 +139,15 @@ def detect_id_field(column: Column) -> ImportField:
 
 
 def detect_unlabeled_field(column: Column, folded_values: set[str]) -> ImportField:
-    if any(
-        value in TEACHER_WORDS or ONE_TIME_PATTERN.match(value) or INACTIVE_PATTERN.fullmatch(value)
-        for value in folded_values - {"left", "lead"}
-    ) and column.header.text:
+    if (
+        any(
+            value in TEACHER_WORDS
+            or ONE_TIME_PATTERN.match(value)
+            or INACTIVE_PATTERN.fullmatch(value)
+            for value in folded_values - {"left", "lead"}
+        )
+        and column.header.text
+    ):
         return ImportField.STATUS
     if folded_values <= GENDER_CODES:
         return ImportField.UNUSED
@@ -145,9 +167,14 @@ def map_date_columns(columns: list[Column]) -> None:
         column
         for column in columns
         if column.content is Content.DATE
-        or (column.header.topic is Topic.DATE and any(map(SERIAL_DATE_PATTERN.fullmatch, column.sample_values)))
+        or (
+            column.header.topic is Topic.DATE
+            and any(map(SERIAL_DATE_PATTERN.fullmatch, column.sample_values))
+        )
     ]
-    candidates = [column for column in date_columns if column.header.words <= APPOINTMENT_DATE_WORDS]
+    candidates = [
+        column for column in date_columns if column.header.words <= APPOINTMENT_DATE_WORDS
+    ]
     if not candidates or filter_columns(columns, ImportField.SCHEDULE):
         return
     date_column = candidates[0]
@@ -178,7 +205,9 @@ def map_end_time_columns(columns: list[Column]) -> None:
     for column, next_column in pairwise(columns):
         if column.field is next_column.field is ImportField.TIME:
             minutes, next_minutes = get_first_minutes(column), get_first_minutes(next_column)
-            is_start = next_column.header.person_key or next_column.header.words & vocabulary.START_WORDS
+            is_start = (
+                next_column.header.person_key or next_column.header.words & vocabulary.START_WORDS
+            )
             if minutes and next_minutes and not is_start:
                 end_column = next_column if next_minutes > minutes else column
                 end_column.field = ImportField.END_TIME
@@ -199,7 +228,9 @@ def unmap_redundant_columns(columns: list[Column]) -> None:
         ((ImportField.SCHEDULE, ImportField.WEEKDAY), (Content.SCHEDULE, Content.WEEKDAY)),
         ((ImportField.SUBJECT,), (Content.SUBJECT,)),
     ):
-        rivals = [column for column in filter_columns(columns, *fields) if not column.header.is_slot]
+        rivals = [
+            column for column in filter_columns(columns, *fields) if not column.header.is_slot
+        ]
         if any(column.content in contents for column in rivals):
             for column in rivals:
                 is_confirmed = column.content in (*contents, Content.EMPTY)

@@ -13,10 +13,23 @@ from deskbell.imports.layout.columns import (
     filter_columns,
 )
 from deskbell.imports.layout.contents import SAMPLE_SIZE, Content
-from deskbell.imports.layout.header_vocabulary import GUARDIAN_WORDS, NAME_WORDS, PERSON_LABEL_WORDS, PLURAL_STUDENT_WORDS
+from deskbell.imports.layout.header_vocabulary import (
+    GUARDIAN_WORDS,
+    NAME_WORDS,
+    PERSON_LABEL_WORDS,
+    PLURAL_STUDENT_WORDS,
+)
 from deskbell.imports.layout.headers import NAME_TOPICS, Owner, Topic, parse_header
 
-NOT_NAME_CONTENTS = (Content.NUMBER, Content.CHECKBOX, Content.DATE, Content.PHONE, Content.EMAIL, Content.STATUS, Content.GRADE)
+NOT_NAME_CONTENTS = (
+    Content.NUMBER,
+    Content.CHECKBOX,
+    Content.DATE,
+    Content.PHONE,
+    Content.EMAIL,
+    Content.STATUS,
+    Content.GRADE,
+)
 FIELD_BY_OWNER_AND_TOPIC: dict[tuple[Owner | None, Topic | None], ImportField] = {
     (Owner.STUDENT, Topic.NAME): ImportField.STUDENT_NAME,
     (Owner.STUDENT, Topic.FIRST_NAME): ImportField.STUDENT_FIRST_NAME,
@@ -49,18 +62,27 @@ def find_student_list_columns(columns: list[Column]) -> list[Column]:
         if column.header.topic in NAME_TOPICS and column.header.owner in (None, Owner.STUDENT)
     ]
     if student_columns:
-        are_lists = all(column.header.words & PLURAL_STUDENT_WORDS or column.header.person_key for column in student_columns)
+        are_lists = all(
+            column.header.words & PLURAL_STUDENT_WORDS or column.header.person_key
+            for column in student_columns
+        )
         return student_columns if has_slot_labels and are_lists else []
 
     slot_columns = [
         column
         for column in columns
-        if column.header.is_slot and column.header.topic not in (Topic.TIME, Topic.END, Topic.SUBJECT, Topic.GRADE, Topic.PHONE)
+        if column.header.is_slot
+        and column.header.topic
+        not in (Topic.TIME, Topic.END, Topic.SUBJECT, Topic.GRADE, Topic.PHONE)
         and not is_role_label(column)
     ]
     if slot_columns:
-        has_names = any(column.content in (Content.NAME, Content.TEXT, Content.PHONE) for column in slot_columns)
-        has_row_names = any(column.content is Content.NAME and not column.header.topic for column in label_columns)
+        has_names = any(
+            column.content in (Content.NAME, Content.TEXT, Content.PHONE) for column in slot_columns
+        )
+        has_row_names = any(
+            column.content is Content.NAME and not column.header.topic for column in label_columns
+        )
         return slot_columns if has_names or not has_row_names else []
     if not has_slot_labels or any(column.header.owner is Owner.GUARDIAN for column in columns):
         return []
@@ -84,9 +106,15 @@ def map_labeled_names(columns: list[Column], sheet_name: str) -> None:
         for column in filter_columns(columns, ImportField.UNUSED)
         if column.header.topic in NAME_TOPICS and column.content not in NOT_NAME_CONTENTS
     ]
-    name_columns = [column for column in name_columns if not is_other_attribute(column, name_columns)]
-    owners = {column.header.owner for column in name_columns if column.header.topic is not Topic.LAST_NAME}
-    is_guardian_sheet = parse_header(sheet_name).words & GUARDIAN_WORDS and Owner.GUARDIAN not in owners
+    name_columns = [
+        column for column in name_columns if not is_other_attribute(column, name_columns)
+    ]
+    owners = {
+        column.header.owner for column in name_columns if column.header.topic is not Topic.LAST_NAME
+    }
+    is_guardian_sheet = (
+        parse_header(sheet_name).words & GUARDIAN_WORDS and Owner.GUARDIAN not in owners
+    )
     default_owners = [owner for owner in (Owner.STUDENT, Owner.GUARDIAN) if owner not in owners]
     if is_guardian_sheet:
         default_owners = [Owner.GUARDIAN]
@@ -98,7 +126,9 @@ def map_labeled_names(columns: list[Column], sheet_name: str) -> None:
         if is_family_name(column, name_columns):
             owner, topic = Owner.STUDENT, Topic.LAST_NAME
         elif owner is None:
-            owner = choose_owner(topic, owner_by_index.get(column.index - 1), default_owners, columns)
+            owner = choose_owner(
+                topic, owner_by_index.get(column.index - 1), default_owners, columns
+            )
         if topic is not Topic.LAST_NAME or "apellido" in column.header.words:
             owner_by_index[column.index] = owner
         column.field = FIELD_BY_OWNER_AND_TOPIC.get((owner, topic), ImportField.UNUSED)
@@ -107,7 +137,11 @@ def map_labeled_names(columns: list[Column], sheet_name: str) -> None:
 def is_other_attribute(column: Column, name_columns: list[Column]) -> bool:
     """Return whether a header such as "Student level" has a rival that is plainly the name."""
     return not is_plain_name_label(column) and any(
-        other.header.owner in (column.header.owner, None if column.header.owner is Owner.STUDENT else column.header.owner)
+        other.header.owner
+        in (
+            column.header.owner,
+            None if column.header.owner is Owner.STUDENT else column.header.owner,
+        )
         and is_plain_name_label(other)
         for other in name_columns
     )
@@ -120,7 +154,9 @@ def is_plain_name_label(column: Column) -> bool:
 
 def detect_name_topic(column: Column, name_columns: list[Column]) -> Topic | None:
     """Beside a first name with no last name, "Nom" or "Name" is the last name."""
-    topics = {other.header.topic for other in name_columns if other.header.owner is column.header.owner}
+    topics = {
+        other.header.topic for other in name_columns if other.header.owner is column.header.owner
+    }
     is_last_name = (
         column.header.topic is Topic.NAME
         and topics == {Topic.NAME, Topic.FIRST_NAME}
@@ -140,7 +176,10 @@ def is_family_name(column: Column, name_columns: list[Column]) -> bool:
 
 
 def choose_owner(
-    topic: Topic | None, previous_owner: Owner | None, default_owners: list[Owner], columns: list[Column]
+    topic: Topic | None,
+    previous_owner: Owner | None,
+    default_owners: list[Owner],
+    columns: list[Column],
 ) -> Owner | None:
     """Return whose name a column holds when its header does not say."""
     if topic is Topic.LAST_NAME:
@@ -158,14 +197,18 @@ def choose_owner(
 def has_single_words(column: Column) -> bool:
     """Return whether most values are one word in a script that puts spaces between names."""
     values = column.sample_values
-    return sum(" " not in value and fold_text(value).isascii() for value in values) * 2 > len(values)
+    return sum(" " not in value and fold_text(value).isascii() for value in values) * 2 > len(
+        values
+    )
 
 
 def map_unlabeled_names(columns: list[Column], rows: list[Row]) -> None:
     candidates = [
         column
         for column in filter_columns(columns, ImportField.UNUSED)
-        if column.content is Content.NAME and column.header.topic is None and column.header.owner is not Owner.THIRD_PARTY
+        if column.content is Content.NAME
+        and column.header.topic is None
+        and column.header.owner is not Owner.THIRD_PARTY
     ]
     people = pair_name_columns(candidates, rows)
     if not filter_columns(columns, *STUDENT_FIELDS):
@@ -186,7 +229,8 @@ def map_unlabeled_names(columns: list[Column], rows: list[Row]) -> None:
         adults = [
             person
             for person in people
-            if count_distinct_values(rows, *person) >= MIN_NAMES_PER_PHONE * count_distinct_values(rows, *person, phone_column)
+            if count_distinct_values(rows, *person)
+            >= MIN_NAMES_PER_PHONE * count_distinct_values(rows, *person, phone_column)
         ]
         if adults:
             guardian = min(adults, key=lambda person: measure_distance(person, [phone_column]))
@@ -217,7 +261,9 @@ def measure_distance(person: list[Column], columns: list[Column]) -> int:
     return min((abs(part.index - column.index) for part in person for column in columns), default=0)
 
 
-def score_as_student(person: list[Column], columns: list[Column], rows: list[Row]) -> tuple[bool, int, bool, bool]:
+def score_as_student(
+    person: list[Column], columns: list[Column], rows: list[Row]
+) -> tuple[bool, int, bool, bool]:
     """Rank by evidence: not in the email address, varied among siblings, by a grade, not by a phone."""
     sample_rows = rows[:SAMPLE_SIZE]
     email_match_count = sum(
@@ -228,7 +274,19 @@ def score_as_student(person: list[Column], columns: list[Column], rows: list[Row
     )
     return (
         email_match_count * 2 <= len(sample_rows),
-        count_distinct_values([row for row in rows if all(row.get_cell(column.index) for column in columns if column.content is Content.NAME)] or rows, *person),
+        count_distinct_values(
+            [
+                row
+                for row in rows
+                if all(
+                    row.get_cell(column.index)
+                    for column in columns
+                    if column.content is Content.NAME
+                )
+            ]
+            or rows,
+            *person,
+        ),
         measure_distance(person, filter_columns(columns, ImportField.GRADE)) == 1,
         measure_distance(person, filter_columns(columns, ImportField.GUARDIAN_PHONE)) > 1,
     )

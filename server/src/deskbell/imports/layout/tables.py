@@ -7,10 +7,24 @@ from deskbell.imports.cells.contacts import find_emails, has_phone
 from deskbell.imports.cells.text import fold_text, is_placeholder
 from deskbell.imports.files.grid import Row, Sheet, build_row
 from deskbell.imports.layout.contents import Content, classify_value
-from deskbell.imports.layout.headers import EXAMPLE_PATTERN, NAME_TOPICS, Header, Owner, Topic, parse_headers
+from deskbell.imports.layout.headers import (
+    EXAMPLE_PATTERN,
+    NAME_TOPICS,
+    Header,
+    Owner,
+    Topic,
+    parse_headers,
+)
 
 MAX_TITLE_ROW_COUNT = 30
-VALUE_CONTENTS = (Content.WEEKDAY, Content.TIME, Content.SCHEDULE, Content.NUMBER, Content.GRADE, Content.DATE)
+VALUE_CONTENTS = (
+    Content.WEEKDAY,
+    Content.TIME,
+    Content.SCHEDULE,
+    Content.NUMBER,
+    Content.GRADE,
+    Content.DATE,
+)
 
 
 @dataclass
@@ -33,7 +47,9 @@ def find_tables(sheet: Sheet) -> list[Table]:
     return [
         table
         for start_index, end_index in zip(offsets, [*offsets[1:], None], strict=True)
-        for table in split_vertically(sheet, slice_rows(sheet.rows, start_index, end_index), start_index)
+        for table in split_vertically(
+            sheet, slice_rows(sheet.rows, start_index, end_index), start_index
+        )
     ]
 
 
@@ -44,7 +60,9 @@ def split_vertically(sheet: Sheet, rows: list[Row], column_offset: int) -> list[
         table = tables[-1]
         if row.cells == header_cells:
             table.header_rows.append(row)
-        elif can_start_table(table, rows, row_index) and is_header_row(row, is_first=not table.body_rows or not table.headers):
+        elif can_start_table(table, rows, row_index) and is_header_row(
+            row, is_first=not table.body_rows or not table.headers
+        ):
             tables.append(start_table(table, row))
             header_cells = row.cells
         else:
@@ -63,7 +81,10 @@ def can_start_table(table: Table, rows: list[Row], row_index: int) -> bool:
 
 
 def has_contact_details(row: Row) -> bool:
-    return any(has_phone(text) or find_emails(text) for text in (EXAMPLE_PATTERN.sub("", cell) for cell in row.cells))
+    return any(
+        has_phone(text) or find_emails(text)
+        for text in (EXAMPLE_PATTERN.sub("", cell) for cell in row.cells)
+    )
 
 
 def is_header_row(row: Row, *, is_first: bool) -> bool:
@@ -72,12 +93,20 @@ def is_header_row(row: Row, *, is_first: bool) -> bool:
     headers = [header for header in parse_headers(row.cells) if header.text]
     labels = [header for header in headers if header.topic and not header.is_slot]
     slot_headers = [header for header in headers if header.is_slot]
-    unknown_count = sum(not header.is_recognized and not header.schedule.parts for header in headers)
+    unknown_count = sum(
+        not header.is_recognized and not header.schedule.parts for header in headers
+    )
     # A row of values has a weekday here and a time there. A header has a series of one kind.
-    slot_kinds = {(header.schedule.has_weekday, header.schedule.has_time) for header in slot_headers}
+    slot_kinds = {
+        (header.schedule.has_weekday, header.schedule.has_time) for header in slot_headers
+    }
     if len(slot_kinds) == 1 and len(slot_headers) >= 2:
         is_time_pair = len(slot_headers) == 2 and slot_kinds == {(False, True)}
-        if labels or (unknown_count == 0 and not is_time_pair) or (unknown_count == 1 and len(slot_headers) >= 4):
+        if (
+            labels
+            or (unknown_count == 0 and not is_time_pair)
+            or (unknown_count == 1 and len(slot_headers) >= 4)
+        ):
             return True
     topics = {header.topic for header in labels}
     if slot_headers and Topic.PHONE not in topics:
@@ -87,7 +116,9 @@ def is_header_row(row: Row, *, is_first: bool) -> bool:
     if Topic.PHONE in topics:
         return len(labels) >= unknown_count or is_first
     # "Student 2, Parent 2" is a row of values without a phone.
-    has_unnumbered_name = any(header.topic in NAME_TOPICS and not header.text[-1].isdigit() for header in labels)
+    has_unnumbered_name = any(
+        header.topic in NAME_TOPICS and not header.text[-1].isdigit() for header in labels
+    )
     is_grid = headers[0].topic is Topic.TIME
     return (has_unnumbered_name or is_grid) and len(labels) > unknown_count * (1 if is_first else 2)
 
@@ -123,9 +154,14 @@ def is_group_row(row: Row, header_row: Row) -> bool:
         return False
     groups = [header for header in parse_headers(texts) if header.is_recognized]
     if len(texts) == 1:
-        return not row.cells[0] and any(group.owner in (Owner.GUARDIAN, Owner.THIRD_PARTY) and len(group.words) <= 2 for group in groups)
+        return not row.cells[0] and any(
+            group.owner in (Owner.GUARDIAN, Owner.THIRD_PARTY) and len(group.words) <= 2
+            for group in groups
+        )
     # "Teacher:, Ms. Lee" and "Monday, 4:00 PM" describe the whole table.
-    is_caption = any(text.endswith(":") for text in texts) or row.cells == texts != header_row.cells[: len(texts)] and all(header_row.cells[: len(texts)])
+    is_caption = any(text.endswith(":") for text in texts) or (
+        row.cells == texts != header_row.cells[: len(texts)] and all(header_row.cells[: len(texts)])
+    )
     return len(groups) >= 2 and not is_caption
 
 
@@ -136,9 +172,16 @@ def extract_unrecognized_header(table: Table) -> None:
         texts = row.list_texts()
         if len(texts) < max(2, len(next_row.list_texts()) - 1):
             continue
-        phone_indexes = {index for other_row in top_rows for index, cell in enumerate(other_row.cells) if has_phone(cell)}
+        phone_indexes = {
+            index
+            for other_row in top_rows
+            for index, cell in enumerate(other_row.cells)
+            if has_phone(cell)
+        }
         has_phone_label = any(not is_placeholder(row.get_cell(index)) for index in phone_indexes)
-        has_values = has_contact_details(row) or any(classify_value(text) in VALUE_CONTENTS for text in texts)
+        has_values = has_contact_details(row) or any(
+            classify_value(text) in VALUE_CONTENTS for text in texts
+        )
         if has_phone_label and not has_values:
             table.title_rows = table.body_rows[:row_index]
             table.header_rows = [row]

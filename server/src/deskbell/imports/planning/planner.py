@@ -6,14 +6,25 @@ from uuid import uuid4
 from deskbell.api.fields import MAX_NAME_LENGTH
 from deskbell.imports.cells.names import build_name_key
 from deskbell.imports.planning import warnings
-from deskbell.imports.planning.plan import ImportChange, ImportRowStatus, Plan, PlannedRow, PlanSettings
+from deskbell.imports.planning.plan import (
+    ImportChange,
+    ImportRowStatus,
+    Plan,
+    PlannedRow,
+    PlanSettings,
+)
 from deskbell.imports.planning.slot_matching import SlotMatcher
 from deskbell.imports.planning.student_matching import StudentMatcher
-from deskbell.imports.records.record import GuardianValue, ImportIssueCode, ImportSkipReason, Issue, Record
+from deskbell.imports.records.record import (
+    GuardianValue,
+    ImportIssueCode,
+    ImportSkipReason,
+    Issue,
+    Record,
+)
 from deskbell.imports.snapshot import GuardianState, RosterSnapshot, SlotState, StudentState
 from deskbell.imports.validation import validate_record
 from deskbell.models.memberships import InviteStatus
-from deskbell.roster.student_schemas import MAX_SLOT_COUNT
 
 MAX_NOTES_LENGTH = 2000
 
@@ -28,8 +39,13 @@ class Planner:
         self.snapshot = snapshot
         self.settings = settings
         self.student_matcher = StudentMatcher(snapshot.students)
-        self.slot_matcher = SlotMatcher(snapshot.slots, settings.default_subject, settings.slot_capacity)
-        self.plan = Plan(new_students=self.student_matcher.created_students, new_slots=self.slot_matcher.created_slots)
+        self.slot_matcher = SlotMatcher(
+            snapshot.slots, settings.default_subject, settings.slot_capacity
+        )
+        self.plan = Plan(
+            new_students=self.student_matcher.created_students,
+            new_slots=self.slot_matcher.created_slots,
+        )
         self.existing_guardians = set(snapshot.guardians)
         self.guardian_by_phone = {guardian.phone: guardian for guardian in snapshot.guardians}
         self.rows_by_student: dict[StudentState, list[PlannedRow]] = defaultdict(list)
@@ -43,7 +59,9 @@ class Planner:
         valid_rows = []
         for record in records:
             if record.skip_reason:
-                self.plan.rows.append(PlannedRow(record, ImportRowStatus.SKIPPED, skip_reason=record.skip_reason))
+                self.plan.rows.append(
+                    PlannedRow(record, ImportRowStatus.SKIPPED, skip_reason=record.skip_reason)
+                )
                 continue
             validation = validate_record(record, self.snapshot.staff)
             row = PlannedRow(record, ImportRowStatus.BLOCKED, tuple(validation.issues))
@@ -71,7 +89,11 @@ class Planner:
             row.issues += (Issue(ImportIssueCode.AMBIGUOUS_STUDENT),)
             return
         if not student.active:
-            row.status, row.skip_reason, row.issues = ImportRowStatus.SKIPPED, ImportSkipReason.INACTIVE_STUDENT, ()
+            row.status, row.skip_reason, row.issues = (
+                ImportRowStatus.SKIPPED,
+                ImportSkipReason.INACTIVE_STUDENT,
+                (),
+            )
             return
 
         listed_enrollment_count = len(self.listed_enrollments)
@@ -117,7 +139,9 @@ class Planner:
                 changes.append(ImportChange.SLOT_ADDED)
         return changes
 
-    def apply_guardian(self, student: StudentState, phone: str, value: GuardianValue, row: PlannedRow) -> list[ImportChange]:
+    def apply_guardian(
+        self, student: StudentState, phone: str, value: GuardianValue, row: PlannedRow
+    ) -> list[ImportChange]:
         guardian = self.guardian_by_phone.get(phone)
         if guardian is None:
             guardian = GuardianState(uuid4(), phone, self.settings.default_guardian_name, None)
@@ -140,7 +164,9 @@ class Planner:
             changes.append(ImportChange.GUARDIAN_DETAILS)
         return changes
 
-    def apply_guardian_details(self, guardian: GuardianState, value: GuardianValue, row: PlannedRow) -> bool:
+    def apply_guardian_details(
+        self, guardian: GuardianState, value: GuardianValue, row: PlannedRow
+    ) -> bool:
         """Return whether an existing guardian's name or email changed."""
         previous_details = (guardian.name, guardian.email)
         name = value.name[:MAX_NAME_LENGTH].strip()
@@ -154,7 +180,10 @@ class Planner:
         if value.email and guardian not in self.emailed_guardians:
             self.emailed_guardians.add(guardian)
             guardian.email = value.email
-        if previous_details == (guardian.name, guardian.email) or guardian not in self.existing_guardians:
+        if (
+            previous_details == (guardian.name, guardian.email)
+            or guardian not in self.existing_guardians
+        ):
             return False
         self.plan.updated_guardians.add(guardian)
         return True
@@ -180,9 +209,13 @@ class Planner:
         enrollment_counts = self.snapshot.count_enrollments()
         for slot in self.plan.new_slots:
             slot.capacity = max(slot.capacity, enrollment_counts[slot])
-        self.plan.overfilled_slots = {slot for _, slot in self.plan.new_enrollments if enrollment_counts[slot] > slot.capacity}
+        self.plan.overfilled_slots = {
+            slot for _, slot in self.plan.new_enrollments if enrollment_counts[slot] > slot.capacity
+        }
 
 
 def has_complete_schedule(rows: list[PlannedRow]) -> bool:
     issue_codes = {issue.code for row in rows for issue in row.issues}
-    return ImportIssueCode.UNREADABLE_SCHEDULE not in issue_codes and any(row.record.slots for row in rows)
+    return ImportIssueCode.UNREADABLE_SCHEDULE not in issue_codes and any(
+        row.record.slots for row in rows
+    )

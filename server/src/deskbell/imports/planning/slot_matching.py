@@ -19,7 +19,9 @@ def build_subject_key(subject: str) -> str:
 
 
 class SlotMatcher:
-    def __init__(self, existing_slots: list[SlotState], default_subject: str, capacity: int) -> None:
+    def __init__(
+        self, existing_slots: list[SlotState], default_subject: str, capacity: int
+    ) -> None:
         self.default_subject = default_subject
         self.capacity = capacity
         self.created_slots: set[SlotState] = set()
@@ -32,7 +34,9 @@ class SlotMatcher:
     def match_slot(self, value: SlotValue, student: StudentState) -> SlotState:
         """Return a fitting slot that student has, else one that the center has, else a new one."""
         if value not in self.candidates_by_value:
-            self.candidates_by_value[value] = self.list_existing_slots(value) or [self.create_slot(value)]
+            self.candidates_by_value[value] = self.list_existing_slots(value) or [
+                self.create_slot(value)
+            ]
         candidates = self.candidates_by_value[value]
         if len(candidates) == 1:
             return candidates[0]
@@ -46,13 +50,15 @@ class SlotMatcher:
         return [
             slot
             for slot in self.existing_slots_by_times[get_times(value)]
-            if not value.subject or build_subject_key(value.subject) == build_subject_key(slot.value.subject)
+            if not value.subject
+            or build_subject_key(value.subject) == build_subject_key(slot.value.subject)
         ]
 
     def create_slot(self, value: SlotValue) -> SlotState:
         value = replace(value, subject=value.subject or self.default_subject)
         slot = self.created_slot_by_value.setdefault(
-            replace(value, subject=build_subject_key(value.subject)), SlotState(uuid4(), value, self.capacity)
+            replace(value, subject=build_subject_key(value.subject)),
+            SlotState(uuid4(), value, self.capacity),
         )
         self.created_slots.add(slot)
         return slot

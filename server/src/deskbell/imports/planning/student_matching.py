@@ -1,8 +1,8 @@
 """Decides which rows are the same student: those with one name and a phone in common."""
 
 from collections import defaultdict
-from functools import cached_property
 from collections.abc import Collection
+from functools import cached_property
 from uuid import uuid4
 
 from deskbell.imports.cells.names import build_name_key
@@ -39,7 +39,9 @@ class StudentMatcher:
     def students_by_root(self) -> dict[Identity, list[StudentState]]:
         students_by_root = defaultdict(list)
         for student in self.existing_students:
-            students_by_root[self.find_root(student.name, student.guardians[0].phone)].append(student)
+            students_by_root[self.find_root(student.name, student.guardians[0].phone)].append(
+                student
+            )
         return students_by_root
 
     def match_student(self, name: str, phones: Collection[str]) -> StudentState | None:
@@ -52,6 +54,7 @@ class StudentMatcher:
             students = [
                 student
                 for student in students
-                if student.active and set(phones) <= {guardian.phone for guardian in student.guardians}
+                if student.active
+                and set(phones) <= {guardian.phone for guardian in student.guardians}
             ]
         return students[0] if len(students) == 1 else None

@@ -13,21 +13,27 @@ MAX_LAST_NAMES_PER_FAMILY = 3
 
 
 def add_warnings(
-    plan: Plan, rows_by_student: dict[StudentState, list[PlannedRow]], all_students: list[StudentState]
+    plan: Plan,
+    rows_by_student: dict[StudentState, list[PlannedRow]],
+    all_students: list[StudentState],
 ) -> None:
     enrolled_students = {student for student, _ in plan.new_enrollments}
     students_by_code = {
         ImportIssueCode.POSSIBLE_DUPLICATE: find_namesakes(plan.new_students, all_students),
         ImportIssueCode.PHONE_OF_MANY_FAMILIES: find_students_of_shared_phones(plan),
         ImportIssueCode.OVERLAPPING_SLOTS: set(filter(has_overlapping_slots, enrolled_students)),
-        ImportIssueCode.SLOT_OVERFILLED: {student for student, slot in plan.new_enrollments if slot in plan.overfilled_slots},
+        ImportIssueCode.SLOT_OVERFILLED: {
+            student for student, slot in plan.new_enrollments if slot in plan.overfilled_slots
+        },
     }
     for code, students in students_by_code.items():
         for student in students:
             rows_by_student[student][0].issues += (Issue(code),)
 
 
-def find_namesakes(new_students: set[StudentState], all_students: list[StudentState]) -> set[StudentState]:
+def find_namesakes(
+    new_students: set[StudentState], all_students: list[StudentState]
+) -> set[StudentState]:
     key_by_student = {student: build_loose_name_key(student.name) for student in all_students}
     student_counts = Counter(key_by_student.values())
     return {student for student in new_students if student_counts[key_by_student[student]] > 1}

@@ -7,12 +7,24 @@ from itertools import zip_longest
 
 from email_validator import EmailNotValidError, validate_email
 
-from deskbell.imports.cells.contacts import PHONE_PATTERN, LabeledPhone, find_emails, has_phone, remove_contact_details
+from deskbell.imports.cells.contacts import (
+    PHONE_PATTERN,
+    LabeledPhone,
+    find_emails,
+    has_phone,
+    remove_contact_details,
+)
 from deskbell.imports.cells.names import is_name_like, join_name, parse_name, parse_names
 from deskbell.imports.cells.text import is_placeholder
 from deskbell.imports.cells.vocabulary import has_staff_word
 from deskbell.imports.files.grid import Row
-from deskbell.imports.layout.columns import GUARDIAN_FIELDS, GUARDIAN_NAME_FIELDS, Column, ImportField, filter_columns
+from deskbell.imports.layout.columns import (
+    GUARDIAN_FIELDS,
+    GUARDIAN_NAME_FIELDS,
+    Column,
+    ImportField,
+    filter_columns,
+)
 from deskbell.imports.records.record import GuardianValue, ImportIssueCode, Issue
 
 PhoneFinder = Callable[[str], list[LabeledPhone]]
@@ -28,12 +40,18 @@ class GuardianColumns:
 
 
 def list_values(row: Row, columns: list[Column]) -> list[str]:
-    return [text for column in columns if (text := row.get_cell(column.index)) and not is_placeholder(text)]
+    return [
+        text
+        for column in columns
+        if (text := row.get_cell(column.index)) and not is_placeholder(text)
+    ]
 
 
 def group_guardian_columns(columns: list[Column]) -> list[GuardianColumns]:
     """Group by the person that a header names. Otherwise the nth phone goes with the nth name."""
-    person_keys = [column.header.person_key for column in filter_columns(columns, *GUARDIAN_NAME_FIELDS)]
+    person_keys = [
+        column.header.person_key for column in filter_columns(columns, *GUARDIAN_NAME_FIELDS)
+    ]
     occurrence_counts: Counter[tuple[ImportField, int]] = Counter()
     columns_by_person: dict[int | str, list[Column]] = defaultdict(list)
     for column in filter_columns(columns, *GUARDIAN_FIELDS):
@@ -46,13 +64,18 @@ def group_guardian_columns(columns: list[Column]) -> list[GuardianColumns]:
         else:
             person = int(person_key) - 1 if person_key.isdigit() else person_key
         is_counted = person_key is None or column.field in GUARDIAN_NAME_FIELDS
-        occurrence_counts[kind] += is_counted and (column.header.phone_rank < 2 or len(person_keys) > 1)
+        occurrence_counts[kind] += is_counted and (
+            column.header.phone_rank < 2 or len(person_keys) > 1
+        )
         columns_by_person[person].append(column)
     return [
         GuardianColumns(
             filter_columns(group, *GUARDIAN_NAME_FIELDS),
             filter_columns(group, ImportField.GUARDIAN_LAST_NAME),
-            sorted(filter_columns(group, ImportField.GUARDIAN_PHONE), key=lambda column: column.header.phone_rank),
+            sorted(
+                filter_columns(group, ImportField.GUARDIAN_PHONE),
+                key=lambda column: column.header.phone_rank,
+            ),
             filter_columns(group, ImportField.GUARDIAN_EMAIL),
         )
         for group in columns_by_person.values()
@@ -74,20 +97,30 @@ def read_guardian_group(
 ) -> list[GuardianValue]:
     """Return one guardian for each phone in the group's best phone cell."""
     name_texts = list_values(row, columns.names)[:1]
-    phone_texts = list_values(row, columns.phones) + [text for text in name_texts if has_phone(text)]
+    phone_texts = list_values(row, columns.phones) + [
+        text for text in name_texts if has_phone(text)
+    ]
     email_texts = list_values(row, columns.emails)
-    emails = read_emails(email_texts or [text for text in phone_texts + name_texts if "@" in text], issues)
+    emails = read_emails(
+        email_texts or [text for text in phone_texts + name_texts if "@" in text], issues
+    )
     names = read_names("".join(name_texts), " ".join(list_values(row, columns.last_names)))
 
     phones = next(filter(None, map(find_phones, phone_texts)), [])
     if not phones:
         if not (names or emails or phone_texts):
             return []
-        return [GuardianValue(" & ".join(names), None, next(iter(emails), None), "".join(phone_texts[:1]))]
+        return [
+            GuardianValue(
+                " & ".join(names), None, next(iter(emails), None), "".join(phone_texts[:1])
+            )
+        ]
 
     is_staff = any(map(has_staff_word, name_texts))
     third_party_phones = [phone for phone in phones if is_staff or phone.is_third_party]
-    issues += [Issue(ImportIssueCode.THIRD_PARTY_PHONE, phone.phone) for phone in third_party_phones]
+    issues += [
+        Issue(ImportIssueCode.THIRD_PARTY_PHONE, phone.phone) for phone in third_party_phones
+    ]
     phones = [phone for phone in phones if phone not in third_party_phones]
     phones = [phone for phone in phones if not phone.is_landline] or phones[:1]
     if len(phones) == 1 and len(names) > 1:
@@ -135,11 +168,33 @@ def merge_guardians(guardians: list[GuardianValue]) -> tuple[GuardianValue, ...]
     """Keep one guardian for each phone, and join a lone name to a lone phone."""
     if len(guardians) < 2:
         return tuple(guardians)
-    lone_name = next((guardian for guardian in guardians if not guardian.phone and not guardian.invalid_phone_text), None)
-    lone_phone = next((guardian for guardian in guardians if guardian.phone and not (guardian.name and lone_name and lone_name.name)), None)
+    lone_name = next(
+        (
+            guardian
+            for guardian in guardians
+            if not guardian.phone and not guardian.invalid_phone_text
+        ),
+        None,
+    )
+    lone_phone = next(
+        (
+            guardian
+            for guardian in guardians
+            if guardian.phone and not (guardian.name and lone_name and lone_name.name)
+        ),
+        None,
+    )
     if lone_name and lone_phone:
-        joined = replace(lone_phone, name=lone_phone.name or lone_name.name, email=lone_phone.email or lone_name.email)
-        guardians = [joined if guardian is lone_phone else guardian for guardian in guardians if guardian is not lone_name]
+        joined = replace(
+            lone_phone,
+            name=lone_phone.name or lone_name.name,
+            email=lone_phone.email or lone_name.email,
+        )
+        guardians = [
+            joined if guardian is lone_phone else guardian
+            for guardian in guardians
+            if guardian is not lone_name
+        ]
     guardian_by_phone: dict[str | int, GuardianValue] = {}
     for index, guardian in enumerate(guardians):
         guardian_by_phone.setdefault(guardian.phone or index, guardian)

@@ -20,7 +20,11 @@ class ContactDirectory:
     def records_by_key(self) -> dict[LookupKey, list[Record]]:
         records_by_key = defaultdict(list)
         for record in self.records:
-            for key in {*list_student_keys(record), *list_short_name_keys(record.student_name), *list_family_keys(record)}:
+            for key in {
+                *list_student_keys(record),
+                *list_short_name_keys(record.student_name),
+                *list_family_keys(record),
+            }:
                 records_by_key[key].append(record)
         return records_by_key
 
@@ -36,7 +40,11 @@ class ContactDirectory:
 def list_student_keys(record: Record) -> list[LookupKey]:
     name_key = build_loose_name_key(record.student_name)
     # An "ID" can be a mere row number, so beside a name it only tells namesakes apart.
-    id_keys = [("student_id", f"{record.source_student_id} {name_key}")] if record.source_student_id else []
+    id_keys = (
+        [("student_id", f"{record.source_student_id} {name_key}")]
+        if record.source_student_id
+        else []
+    )
     return id_keys + ([("name", name_key)] if name_key else [])
 
 
@@ -74,7 +82,11 @@ def link_records(schedule_records: list[Record], directory: ContactDirectory) ->
             continue
         family_records = directory.find_records(list_family_keys(record))
         if family_records and (record.source_family_id or is_one_family(family_records)):
-            record.guardians = tuple(dict.fromkeys(guardian for family in family_records for guardian in family.guardians))
+            record.guardians = tuple(
+                dict.fromkeys(
+                    guardian for family in family_records for guardian in family.guardians
+                )
+            )
             record.skip_reason = family_records[0].skip_reason
             used_family_records += family_records
         elif record.student_name:
@@ -93,11 +105,15 @@ def link_to_student(record: Record, directory: ContactDirectory) -> bool:
     matches = directory.find_records(list_student_keys(record))
     is_short_name = not matches
     if is_short_name:
-        matches = directory.find_records([("short_name", " ".join(split_words(record.student_name)))])
+        matches = directory.find_records(
+            [("short_name", " ".join(split_words(record.student_name)))]
+        )
     if not matches:
         return False
     is_one_name = len({build_loose_name_key(match.student_name) for match in matches}) == 1
-    is_row_per_guardian = len({match.source_student_id for match in matches}) == 1 and matches[0].source_student_id
+    is_row_per_guardian = (
+        len({match.source_student_id for match in matches}) == 1 and matches[0].source_student_id
+    )
     if not is_one_name or not (is_one_family(matches) or is_row_per_guardian):
         record.add_issue(ImportIssueCode.AMBIGUOUS_STUDENT)
     elif matches[0].skip_reason:
@@ -121,7 +137,11 @@ def copy_omitted_guardians(records: list[Record]) -> None:
     """Complete the rows of a student whose contacts are typed only on their first row."""
     previous_record = None
     for record in records:
-        if previous_record and not record.list_phones() and is_continuation(record, previous_record):
+        if (
+            previous_record
+            and not record.list_phones()
+            and is_continuation(record, previous_record)
+        ):
             record.guardians = previous_record.guardians
             record.add_issue(ImportIssueCode.COPIED_GUARDIANS)
         previous_record = record
@@ -132,7 +152,10 @@ def is_continuation(record: Record, previous_record: Record) -> bool:
     return (
         bool(record.student_name and previous_record.list_phones())
         and build_name_key(record.student_name) == build_name_key(previous_record.student_name)
-        and all(guardian.name in known_names and not guardian.invalid_phone_text for guardian in record.guardians)
+        and all(
+            guardian.name in known_names and not guardian.invalid_phone_text
+            for guardian in record.guardians
+        )
     )
 
 

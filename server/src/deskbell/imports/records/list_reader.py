@@ -1,21 +1,40 @@
 """Reads a table that has a row for each student, enrollment or family."""
 
 from dataclasses import replace
+from itertools import takewhile
 
 from deskbell.imports.cells.contacts import has_phone, restore_integer
 from deskbell.imports.cells.names import is_name_like
-from itertools import takewhile
 from deskbell.imports.cells.schedules import has_explicit_time
 from deskbell.imports.cells.text import has_letter, is_ditto, split_words
 from deskbell.imports.cells.vocabulary import is_inactive_label, is_staff_label, is_subject
 from deskbell.imports.files.grid import Row
-from deskbell.imports.layout.columns import GUARDIAN_FIELDS, SLOT_FIELDS, STUDENT_FIELDS, Column, ImportField, filter_columns
+from deskbell.imports.layout.columns import (
+    GUARDIAN_FIELDS,
+    SLOT_FIELDS,
+    STUDENT_FIELDS,
+    Column,
+    ImportField,
+    filter_columns,
+)
 from deskbell.imports.layout.header_vocabulary import PLURAL_STUDENT_WORDS
 from deskbell.imports.records.guardians import group_guardian_columns, list_values, read_guardians
 from deskbell.imports.records.mapped_table import MappedTable
 from deskbell.imports.records.record import ImportIssueCode, ImportSkipReason, Issue, Record
-from deskbell.imports.records.sections import apply_heading, detect_skip_reason, is_total_label, parse_heading
-from deskbell.imports.records.students import StudentColumns, apply_grade, apply_status, detect_name_skip_reason, group_student_columns, read_student_names
+from deskbell.imports.records.sections import (
+    apply_heading,
+    detect_skip_reason,
+    is_total_label,
+    parse_heading,
+)
+from deskbell.imports.records.students import (
+    StudentColumns,
+    apply_grade,
+    apply_status,
+    detect_name_skip_reason,
+    group_student_columns,
+    read_student_names,
+)
 
 MAX_DITTO_LENGTH = 16
 
@@ -32,9 +51,13 @@ class ListReader:
         self.slot_columns = filter_columns(columns, *SLOT_FIELDS)
         self.columns_by_field = {field: filter_columns(columns, field) for field in ImportField}
         # A day or time left of the names is often typed only on the first row of its group.
-        first_name_index = min((column.index for column in self.name_columns + self.guardian_columns), default=0)
+        first_name_index = min(
+            (column.index for column in self.name_columns + self.guardian_columns), default=0
+        )
         self.grouping_columns = [
-            column for column in self.slot_columns if column.index < first_name_index and not column.header.is_slot
+            column
+            for column in self.slot_columns
+            if column.index < first_name_index and not column.header.is_slot
         ]
 
     def read_records(self) -> list[Record]:
@@ -45,7 +68,9 @@ class ListReader:
             if skip_reason := self.classify_row(row):
                 records.append(self.mapped_table.create_record(source_row, skip_reason))
                 if skip_reason is ImportSkipReason.TITLE:
-                    text = self.mapped_table.slot_reader.replace_date_with_weekday(" ".join(source_row.list_texts()))
+                    text = self.mapped_table.slot_reader.replace_date_with_weekday(
+                        " ".join(source_row.list_texts())
+                    )
                     self.section = apply_heading(self.section, text, self.mapped_table.is_spanish)
                 previous_row = row if skip_reason is ImportSkipReason.NO_STUDENT else Row(0, [])
             else:
@@ -55,19 +80,32 @@ class ListReader:
 
     def fill_from_above(self, row: Row, previous_row: Row) -> tuple[Row, tuple[Issue, ...]]:
         """Return row with its ditto marks, and the cells that it omits as repeats, filled in."""
-        indexes = [index for index, text in enumerate(row.cells) if 0 < len(text) <= MAX_DITTO_LENGTH and is_ditto(text)]
+        indexes = [
+            index
+            for index, text in enumerate(row.cells)
+            if 0 < len(text) <= MAX_DITTO_LENGTH and is_ditto(text)
+        ]
         issues: tuple[Issue, ...] = ()
         person_columns = self.name_columns + self.guardian_columns
         if has_any_cell(row, person_columns):
             omitted_indexes = [
                 column.index
-                for column in takewhile(lambda column: not row.get_cell(column.index), self.grouping_columns)
+                for column in takewhile(
+                    lambda column: not row.get_cell(column.index), self.grouping_columns
+                )
                 if previous_row.get_cell(column.index)
             ]
             indexes += omitted_indexes
             issues = (Issue(ImportIssueCode.COPIED_SCHEDULE),) if omitted_indexes else ()
-        elif not self.grouping_columns and row.number == previous_row.number + 1 and self.has_schedule(row):
-            indexes += [column.index for column in person_columns + self.columns_by_field[ImportField.STATUS]]
+        elif (
+            not self.grouping_columns
+            and row.number == previous_row.number + 1
+            and self.has_schedule(row)
+        ):
+            indexes += [
+                column.index
+                for column in person_columns + self.columns_by_field[ImportField.STATUS]
+            ]
             issues = (Issue(ImportIssueCode.COPIED_GUARDIANS),)
         if not indexes:
             return row, ()
@@ -78,8 +116,12 @@ class ListReader:
         return replace(row, cells=cells), issues
 
     def has_schedule(self, row: Row) -> bool:
-        schedule = self.mapped_table.slot_reader.parse_schedule(" ".join(list_values(row, self.slot_columns)))
-        return schedule.has_weekday or (schedule.has_time and any(map(has_explicit_time, row.cells)))
+        schedule = self.mapped_table.slot_reader.parse_schedule(
+            " ".join(list_values(row, self.slot_columns))
+        )
+        return schedule.has_weekday or (
+            schedule.has_time and any(map(has_explicit_time, row.cells))
+        )
 
     def classify_row(self, row: Row) -> ImportSkipReason | None:
         """Return why row is not about a student, or None if it is."""
@@ -87,18 +129,32 @@ class ListReader:
         name_text = " ".join(dict.fromkeys(list_values(row, self.name_columns)))
         guardian_texts = list_values(row, self.guardian_columns)
         if len(texts) > 1 and any(map(has_phone, guardian_texts)):
-            return ImportSkipReason.TITLE if has_explicit_time(name_text) and not is_name_like(name_text) else None
+            return (
+                ImportSkipReason.TITLE
+                if has_explicit_time(name_text) and not is_name_like(name_text)
+                else None
+            )
         if any(map(is_total_label, [*texts[:1], name_text])):
             return ImportSkipReason.TOTAL
         if len(texts) == 1:
             is_merged = sum(map(bool, row.cells)) > 1
             return ImportSkipReason.TITLE if is_merged or self.is_heading(name_text) else None
         if not has_letter(name_text) and not any(map(has_letter, guardian_texts)):
-            return ImportSkipReason.NO_STUDENT if has_any_cell(row, self.slot_columns) else ImportSkipReason.TITLE
+            return (
+                ImportSkipReason.NO_STUDENT
+                if has_any_cell(row, self.slot_columns)
+                else ImportSkipReason.TITLE
+            )
         first_cell = parse_heading(texts[0], self.mapped_table.is_spanish)
         is_slot_cell = texts[0] in list_values(row, self.slot_columns)
-        starts_with_slot = first_cell.has_time or (first_cell.has_weekday and len(texts[0].split()) == 1 and len(texts[0]) > 3)
-        return ImportSkipReason.TITLE if (starts_with_slot and not is_slot_cell) or name_text.endswith(":") else None
+        starts_with_slot = first_cell.has_time or (
+            first_cell.has_weekday and len(texts[0].split()) == 1 and len(texts[0]) > 3
+        )
+        return (
+            ImportSkipReason.TITLE
+            if (starts_with_slot and not is_slot_cell) or name_text.endswith(":")
+            else None
+        )
 
     def is_heading(self, name_text: str) -> bool:
         """Return whether the text that is alone in a row is a heading, and not a student's name."""
@@ -114,10 +170,18 @@ class ListReader:
         )
 
     def read_row(self, row: Row, row_issues: tuple[Issue, ...]) -> list[Record]:
-        guardians, guardian_issues = read_guardians(row, self.guardian_groups, self.mapped_table.find_phones)
-        students = [(name, columns) for columns in self.student_groups for name in read_student_names(row, columns)]
+        guardians, guardian_issues = read_guardians(
+            row, self.guardian_groups, self.mapped_table.find_phones
+        )
+        students = [
+            (name, columns)
+            for columns in self.student_groups
+            for name in read_student_names(row, columns)
+        ]
         records = []
-        for index, (name, columns) in enumerate(students or [("", next(iter(self.student_groups), None))]):
+        for index, (name, columns) in enumerate(
+            students or [("", next(iter(self.student_groups), None))]
+        ):
             record = self.mapped_table.create_record(row, self.section.skip_reason, index)
             record.student_name = name
             record.guardians = guardians
@@ -131,14 +195,18 @@ class ListReader:
         return records
 
     def read_student_cells(self, record: Record, row: Row, columns: StudentColumns) -> None:
-        result = self.mapped_table.slot_reader.read_row(row, columns.slot_groups, self.section.defaults)
+        result = self.mapped_table.slot_reader.read_row(
+            row, columns.slot_groups, self.section.defaults
+        )
         record.slots = result.slots
         record.issues += result.issues
         if self.section.unclear_heading and self.section.defaults and record.slots:
             record.add_issue(ImportIssueCode.COPIED_SCHEDULE)
         for text in list_values(row, columns.grades)[:1]:
             apply_grade(record, text)
-        record.skip_reason = record.skip_reason or detect_name_skip_reason(row.get_cell(columns.name.index))
+        record.skip_reason = record.skip_reason or detect_name_skip_reason(
+            row.get_cell(columns.name.index)
+        )
         if columns.name.index in row.struck_column_indexes:
             record.skip_reason = ImportSkipReason.INACTIVE
 

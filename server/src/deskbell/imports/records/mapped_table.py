@@ -27,15 +27,22 @@ class MappedTable:
     def initial_section(self) -> Section:
         """What the sheet's name and the table's titles state."""
         section = Section()
-        for text in (self.table.sheet.name, *(" ".join(row.list_texts()) for row in self.table.title_rows)):
+        for text in (
+            self.table.sheet.name,
+            *(" ".join(row.list_texts()) for row in self.table.title_rows),
+        ):
             next_section = apply_heading(section, text, self.is_spanish)
-            section = replace(next_section, skip_reason=section.skip_reason or next_section.skip_reason)
+            section = replace(
+                next_section, skip_reason=section.skip_reason or next_section.skip_reason
+            )
         return replace(section, unclear_heading="")
 
     def has_field(self, *fields: ImportField) -> bool:
         return bool(filter_columns(self.columns, *fields))
 
-    def create_record(self, row: Row, skip_reason: ImportSkipReason | None = None, index_in_row: int = 0) -> Record:
+    def create_record(
+        self, row: Row, skip_reason: ImportSkipReason | None = None, index_in_row: int = 0
+    ) -> Record:
         return Record(
             key=f"{self.sheet_index}-{row.number}-{self.table.column_offset}-{index_in_row}",
             sheet_name=self.table.sheet.name,

@@ -1,6 +1,6 @@
 """What one source row says about one student."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from datetime import time
 from enum import StrEnum, auto
 

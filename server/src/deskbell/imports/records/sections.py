@@ -4,13 +4,24 @@ import re
 from dataclasses import dataclass, replace
 
 from deskbell.imports.cells.contacts import PHONE_PATTERN, has_phone
-from deskbell.imports.cells.names import remove_annotations
 from deskbell.imports.cells.dates import has_date
-from deskbell.imports.cells.schedules import Schedule, SlotPart, complete_parts, has_explicit_time, parse_schedule
+from deskbell.imports.cells.names import remove_annotations
+from deskbell.imports.cells.schedules import (
+    Schedule,
+    SlotPart,
+    complete_parts,
+    has_explicit_time,
+    parse_schedule,
+)
 from deskbell.imports.cells.text import build_word_set, fold_text, split_words
-from deskbell.imports.cells.vocabulary import INACTIVE_PATTERN, STAFF_WORDS, has_staff_word, is_active_label
+from deskbell.imports.cells.vocabulary import (
+    INACTIVE_PATTERN,
+    STAFF_WORDS,
+    has_staff_word,
+    is_active_label,
+)
 from deskbell.imports.cells.weekdays import has_full_weekday_name
-from deskbell.imports.layout.header_vocabulary import SPANISH_GUARDIAN_WORDS, STUDENT_WORDS
+from deskbell.imports.layout.header_vocabulary import STUDENT_WORDS
 from deskbell.imports.records.record import ImportSkipReason
 
 LIST_WORDS = build_word_set("""
@@ -24,7 +35,9 @@ NOTICE_WORDS = build_word_set("""
     actualizado impreso generado oficina abierto cerrado atencion
 """)
 MAX_SUBJECT_WORD_COUNT = 2
-WAITLIST_PATTERN = re.compile(r"^\W*(?:wait(?:ing)?[ -]?list|lista de espera)|wait(?:ing)?[ -]?list\W*$")
+WAITLIST_PATTERN = re.compile(
+    r"^\W*(?:wait(?:ing)?[ -]?list|lista de espera)|wait(?:ing)?[ -]?list\W*$"
+)
 TOTAL_PATTERN = re.compile(
     r"(?:grand |sub-?)?total|(?:head)?count\b|sum[a:]|sum$|average|number of|# of"
     r"|\d+ (?:students?|kids|children|enrolled|alumn[oa]s?|estudiantes?|ninos|rows|records)\b|.* (?:sub)?total:?$"
@@ -49,7 +62,10 @@ def detect_skip_reason(heading: str) -> ImportSkipReason | None:
     if words and words <= STAFF_LIST_WORDS:
         return ImportSkipReason.STAFF
     remainder, match_count = INACTIVE_PATTERN.subn("", fold_text(remove_annotations(heading)))
-    if match_count and set(filter(str.isalpha, split_words(remainder))) <= LIST_WORDS | STUDENT_WORDS:
+    if (
+        match_count
+        and set(filter(str.isalpha, split_words(remainder))) <= LIST_WORDS | STUDENT_WORDS
+    ):
         return ImportSkipReason.INACTIVE
     return ImportSkipReason.INACTIVE if WAITLIST_PATTERN.search(fold_text(heading)) else None
 
@@ -61,11 +77,17 @@ def parse_heading(text: str, is_spanish: bool) -> Schedule:
     schedule = parse_schedule(PHONE_PATTERN.sub("", text) if has_phone(text) else text, is_spanish)
     has_range = any(part.time_range and part.time_range.end for part in schedule.parts)
     is_certain = not schedule.unknown_text
-    has_time = (has_explicit_time(text) and (has_range or not has_date(text))) or (has_range and (schedule.has_weekday or is_certain))
+    has_time = (has_explicit_time(text) and (has_range or not has_date(text))) or (
+        has_range and (schedule.has_weekday or is_certain)
+    )
     has_weekday = schedule.has_weekday and (has_time or is_certain or has_full_weekday_name(text))
     subject = schedule.unknown_text if has_time else ""
     parts = (
-        SlotPart(part.weekday if has_weekday else None, part.time_range if has_time else None, part.subject or subject)
+        SlotPart(
+            part.weekday if has_weekday else None,
+            part.time_range if has_time else None,
+            part.subject or subject,
+        )
         for part in schedule.parts
     )
     return Schedule(tuple(dict.fromkeys(part for part in parts if part != SlotPart())))
@@ -79,7 +101,11 @@ def apply_heading(section: Section, text: str, is_spanish: bool) -> Section:
     if heading.has_weekday:
         return Section(heading.parts)
     if heading.has_time:
-        return Section(complete_parts(heading.parts, tuple(SlotPart(part.weekday) for part in section.defaults)))
+        return Section(
+            complete_parts(
+                heading.parts, tuple(SlotPart(part.weekday) for part in section.defaults)
+            )
+        )
     if heading.parts and len(text.split()) <= MAX_SUBJECT_WORD_COUNT:
         return Section(complete_parts(heading.parts, section.defaults))
     if has_staff_word(text) or is_total_label(text):

@@ -46,7 +46,9 @@ def group_slot_columns(columns: list[Column]) -> list[SlotColumns]:
     return groups
 
 
-def find_companion(anchor: Column, anchors: list[Column], candidates: list[Column]) -> Column | None:
+def find_companion(
+    anchor: Column, anchors: list[Column], candidates: list[Column]
+) -> Column | None:
     """Return the candidate that belongs to the same session as anchor."""
     if anchor in candidates:
         return anchor
@@ -56,5 +58,9 @@ def find_companion(anchor: Column, anchors: list[Column], candidates: list[Colum
     for column in candidates:
         if (column.header.schedule, column.header.person_key) == qualifier:
             return column
-    shared_columns = [column for column in candidates if not column.header.schedule.parts and not column.header.person_key]
+    shared_columns = [
+        column
+        for column in candidates
+        if not column.header.schedule.parts and not column.header.person_key
+    ]
     return shared_columns[0] if shared_columns else None

@@ -10,11 +10,22 @@ from deskbell.imports.cells.contacts import restore_integer
 from deskbell.imports.cells.dates import detect_date_order, has_date, parse_date, remove_date
 from deskbell.imports.cells.schedules import Schedule, SlotPart, complete_parts, parse_schedule
 from deskbell.imports.cells.text import is_checked, is_placeholder, is_unchecked
-from deskbell.imports.cells.times import EARLIEST_USUAL_HOUR, convert_day_fraction, parse_duration_minutes, resolve_times
+from deskbell.imports.cells.times import (
+    EARLIEST_USUAL_HOUR,
+    convert_day_fraction,
+    parse_duration_minutes,
+    resolve_times,
+)
 from deskbell.imports.cells.weekdays import ENGLISH_NAMES
 from deskbell.imports.files.grid import Row
 from deskbell.imports.layout.columns import SLOT_FIELDS, Column, ImportField, filter_columns
-from deskbell.imports.records.record import Assumptions, ImportIssueCode, Issue, ParseSettings, SlotValue
+from deskbell.imports.records.record import (
+    Assumptions,
+    ImportIssueCode,
+    Issue,
+    ParseSettings,
+    SlotValue,
+)
 from deskbell.imports.records.slot_columns import SlotColumns
 
 LATEST_USUAL_HOUR = 21
@@ -34,7 +45,12 @@ class SlotReader:
     """Reads the slots of one table. Its results are cached, as most rows repeat a schedule."""
 
     def __init__(
-        self, columns: list[Column], rows: list[Row], is_spanish: bool, settings: ParseSettings, assumptions: Assumptions
+        self,
+        columns: list[Column],
+        rows: list[Row],
+        is_spanish: bool,
+        settings: ParseSettings,
+        assumptions: Assumptions,
     ) -> None:
         self.settings = settings
         self.assumptions = assumptions
@@ -45,7 +61,11 @@ class SlotReader:
             for column in filter_columns(columns, *SLOT_FIELDS)
             for value in column.sample_values
         )
-        date_texts = (row.get_cell(column.index) for column in filter_columns(columns, ImportField.DATE) for row in rows)
+        date_texts = (
+            row.get_cell(column.index)
+            for column in filter_columns(columns, ImportField.DATE)
+            for row in rows
+        )
         self.date_order, is_ambiguous = detect_date_order(date_texts, settings.country_code)
         if is_ambiguous:
             self.date_order = assumptions.date_order = settings.date_order or self.date_order
@@ -57,12 +77,19 @@ class SlotReader:
                 group,
                 tuple(
                     row.get_cell(column.index) if column else ""
-                    for column in (group.day, group.time, group.end_time, group.duration, group.subject)
+                    for column in (
+                        group.day,
+                        group.time,
+                        group.end_time,
+                        group.duration,
+                        group.subject,
+                    )
                 ),
                 defaults,
             )
             for group in groups
-            if not group.own_columns or any(is_filled(row.get_cell(column.index)) for column in group.own_columns)
+            if not group.own_columns
+            or any(is_filled(row.get_cell(column.index)) for column in group.own_columns)
         ]
         if len(results) == 1:
             return results[0]
@@ -72,7 +99,9 @@ class SlotReader:
         )
 
     def read_texts(self, group: SlotColumns, texts: tuple[str, ...], defaults: Parts) -> SlotResult:
-        day_text, time_text, end_text, duration_text, subject = (text if is_filled(text) else "" for text in texts)
+        day_text, time_text, end_text, duration_text, subject = (
+            text if is_filled(text) else "" for text in texts
+        )
         source_text = " ".join(filter(None, (day_text, time_text, end_text, duration_text)))
         days = self.parse_cell(day_text, group.day)
         times = self.parse_cell(time_text, group.time)
@@ -83,10 +112,14 @@ class SlotReader:
 
         parts, is_pairing_guessed = pair_parts(days, times)
         parts = apply_lengths(parts, ends, duration_minutes)
-        parts = complete_parts(complete_parts(parts or (SlotPart(),), (SlotPart(subject=subject),)), defaults)
+        parts = complete_parts(
+            complete_parts(parts or (SlotPart(),), (SlotPart(subject=subject),)), defaults
+        )
         is_uncertain = (
             is_pairing_guessed
-            or any(schedule.unknown_text or schedule.is_ambiguous for schedule in (days, times, ends))
+            or any(
+                schedule.unknown_text or schedule.is_ambiguous for schedule in (days, times, ends)
+            )
             or bool(duration_text and not duration_minutes)
         )
         return self.resolve_parts(parts, source_text, is_uncertain=is_uncertain)
@@ -119,7 +152,9 @@ class SlotReader:
                     issue_code = issue_code or ImportIssueCode.UNCERTAIN_SCHEDULE
             elif part.weekday is not None or part.time_range:
                 issue_code = ImportIssueCode.UNREADABLE_SCHEDULE
-        return SlotResult(tuple(dict.fromkeys(slots)), (Issue(issue_code, source_text),) if issue_code else ())
+        return SlotResult(
+            tuple(dict.fromkeys(slots)), (Issue(issue_code, source_text),) if issue_code else ()
+        )
 
     def resolve_part(self, part: SlotPart) -> SlotValue | None:
         if part.weekday is None or part.time_range is None:
@@ -128,7 +163,9 @@ class SlotReader:
         if times is None:
             return None
         self.assumptions.is_meridiem_assumed |= times.is_meridiem_assumed
-        self.assumptions.is_session_length_assumed |= not (part.time_range.end or part.time_range.duration_minutes)
+        self.assumptions.is_session_length_assumed |= not (
+            part.time_range.end or part.time_range.duration_minutes
+        )
         subject = " ".join(part.subject[:MAX_NAME_LENGTH].split())
         return SlotValue(part.weekday, times.start_time, times.end_time, subject)
 
@@ -139,14 +176,19 @@ def is_filled(text: str) -> bool:
 
 def is_unusual(slot: SlotValue) -> bool:
     hour_count = slot.end_time.hour - slot.start_time.hour
-    return hour_count > LONGEST_USUAL_HOUR_COUNT or not EARLIEST_USUAL_HOUR <= slot.start_time.hour <= LATEST_USUAL_HOUR
+    return (
+        hour_count > LONGEST_USUAL_HOUR_COUNT
+        or not EARLIEST_USUAL_HOUR <= slot.start_time.hour <= LATEST_USUAL_HOUR
+    )
 
 
 def pair_parts(days: Schedule, times: Schedule) -> tuple[Parts, bool]:
     """Combine a day cell with a time cell. The flag is set if both list several values."""
     if not days.parts:
         return times.parts, False
-    are_lists = len(days.parts) > 1 and len(times.parts) > 1 and not times.has_weekday and not days.has_time
+    are_lists = (
+        len(days.parts) > 1 and len(times.parts) > 1 and not times.has_weekday and not days.has_time
+    )
     if are_lists and len(days.parts) == len(times.parts):
         pairs = zip(days.parts, times.parts, strict=True)
         return tuple(complete_parts((day,), (time,))[0] for day, time in pairs), True

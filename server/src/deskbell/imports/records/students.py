@@ -4,12 +4,35 @@ import re
 from dataclasses import dataclass
 
 from deskbell.imports.cells.contacts import restore_integer
-from deskbell.imports.cells.names import extract_annotations, has_single_comma, join_name, parse_name, parse_names, remove_annotations
+from deskbell.imports.cells.names import (
+    extract_annotations,
+    has_single_comma,
+    join_name,
+    parse_name,
+    parse_names,
+    remove_annotations,
+)
 from deskbell.imports.cells.text import is_checked, is_unchecked, split_words
-from deskbell.imports.cells.vocabulary import has_staff_word, is_active_label, is_inactive_label, is_one_time_label, is_staff_label
+from deskbell.imports.cells.vocabulary import (
+    has_staff_word,
+    is_active_label,
+    is_inactive_label,
+    is_one_time_label,
+    is_staff_label,
+)
 from deskbell.imports.files.grid import Row
-from deskbell.imports.layout.columns import SLOT_FIELDS, STUDENT_FIELDS, Column, ImportField, filter_columns
-from deskbell.imports.layout.header_vocabulary import GUARDIAN_WORDS, PLURAL_STUDENT_WORDS, STUDENT_WORDS
+from deskbell.imports.layout.columns import (
+    SLOT_FIELDS,
+    STUDENT_FIELDS,
+    Column,
+    ImportField,
+    filter_columns,
+)
+from deskbell.imports.layout.header_vocabulary import (
+    GUARDIAN_WORDS,
+    PLURAL_STUDENT_WORDS,
+    STUDENT_WORDS,
+)
 from deskbell.imports.layout.headers import Topic
 from deskbell.imports.records.guardians import list_values
 from deskbell.imports.records.record import ImportIssueCode, ImportSkipReason, Record
@@ -17,7 +40,8 @@ from deskbell.imports.records.slot_columns import SlotColumns, group_slot_column
 
 MAX_GRADE_LENGTH = 30
 GRADE_PATTERN = re.compile(
-    r"(?:(?:grade|gr\.?|grado) ?)?(\d\d?|k)(?:st|nd|rd|th|\.?[º°o]|ro|do|to)?(?: (?:grade|grado))?", re.IGNORECASE
+    r"(?:(?:grade|gr\.?|grado) ?)?(\d\d?|k)(?:st|nd|rd|th|\.?[º°o]|ro|do|to)?(?: (?:grade|grado))?",
+    re.IGNORECASE,
 )
 
 
@@ -41,7 +65,9 @@ def group_student_columns(columns: list[Column]) -> list[StudentColumns]:
         return [
             column
             for field in fields
-            for column in select_sibling_columns(filter_columns(columns, field), name_column, name_columns)
+            for column in select_sibling_columns(
+                filter_columns(columns, field), name_column, name_columns
+            )
         ]
 
     return [
@@ -50,25 +76,37 @@ def group_student_columns(columns: list[Column]) -> list[StudentColumns]:
             select_columns(column, ImportField.STUDENT_LAST_NAME),
             select_columns(column, ImportField.GRADE),
             group_slot_columns(sorted(select_columns(column, *SLOT_FIELDS), key=columns.index)),
-            is_name_list=bool(column.header.words & PLURAL_STUDENT_WORDS) and not all(map(has_single_comma, column.sample_values)),
+            is_name_list=bool(column.header.words & PLURAL_STUDENT_WORDS)
+            and not all(map(has_single_comma, column.sample_values)),
         )
         for column in name_columns
     ]
 
 
-def select_sibling_columns(candidates: list[Column], name_column: Column, name_columns: list[Column]) -> list[Column]:
+def select_sibling_columns(
+    candidates: list[Column], name_column: Column, name_columns: list[Column]
+) -> list[Column]:
     """Return the candidates that describe the student in name_column, or all if siblings share them."""
-    if len(candidates) == len(name_columns) and not any(column.header.is_slot for column in candidates):
-        is_shared = candidates[0].index > name_columns[-1].index and candidates[0].field in SLOT_FIELDS
+    if len(candidates) == len(name_columns) and not any(
+        column.header.is_slot for column in candidates
+    ):
+        is_shared = (
+            candidates[0].index > name_columns[-1].index and candidates[0].field in SLOT_FIELDS
+        )
         if not is_shared or candidates[0].header.words & STUDENT_WORDS:
             return [candidates[name_columns.index(name_column)]]
     owners = [
-        next((owner for owner in reversed(name_columns) if owner.index < column.index), name_columns[0])
+        next(
+            (owner for owner in reversed(name_columns) if owner.index < column.index),
+            name_columns[0],
+        )
         for column in candidates
     ]
     if len(set(owners)) == 1:
         return candidates
-    return [column for column, owner in zip(candidates, owners, strict=True) if owner is name_column]
+    return [
+        column for column, owner in zip(candidates, owners, strict=True) if owner is name_column
+    ]
 
 
 def read_student_names(row: Row, columns: StudentColumns) -> list[str]:
@@ -116,5 +154,7 @@ def apply_status(record: Record, text: str, column: Column) -> None:
         record.skip_reason = ImportSkipReason.STAFF
     elif skip_reason := detect_status_skip_reason(text):
         record.skip_reason = skip_reason
-    elif column.header.topic is Topic.STATUS and not (is_active_label(text) or words <= STUDENT_WORDS):
+    elif column.header.topic is Topic.STATUS and not (
+        is_active_label(text) or words <= STUDENT_WORDS
+    ):
         record.add_issue(ImportIssueCode.UNCLEAR_STATUS, text)

@@ -5,7 +5,13 @@ from collections.abc import Callable
 from dataclasses import dataclass, replace
 
 from deskbell.imports.cells.contacts import PHONE_PATTERN, has_phone
-from deskbell.imports.cells.names import ANNOTATION_PATTERN, build_name_key, extract_annotations, parse_name, parse_names, remove_annotations
+from deskbell.imports.cells.names import (
+    build_name_key,
+    extract_annotations,
+    parse_name,
+    parse_names,
+    remove_annotations,
+)
 from deskbell.imports.cells.schedules import SlotPart, complete_parts, has_explicit_time
 from deskbell.imports.cells.text import build_word_set, split_words
 from deskbell.imports.cells.vocabulary import has_staff_word, is_subject
@@ -13,7 +19,7 @@ from deskbell.imports.files.grid import Row
 from deskbell.imports.layout.columns import SLOT_FIELDS, Column, ImportField, filter_columns
 from deskbell.imports.records.guardians import list_values
 from deskbell.imports.records.mapped_table import MappedTable
-from deskbell.imports.records.record import GuardianValue, ImportIssueCode, ImportSkipReason, Record
+from deskbell.imports.records.record import GuardianValue, ImportSkipReason, Record
 from deskbell.imports.records.sections import apply_heading, is_total_label
 from deskbell.imports.records.slot_columns import group_slot_columns
 from deskbell.imports.records.slots import Parts, SlotResult
@@ -44,13 +50,24 @@ def split_entries(text: str, is_known_name: Callable[[str], bool]) -> list[Entry
     entries: list[Entry] = []
     shared_details = ""
     for line in re.split(r"[\n;]", text):
-        for item in [line] if is_known_name(parse_name(line)) else ENTRY_SEPARATOR_PATTERN.split(line):
+        for item in (
+            [line] if is_known_name(parse_name(line)) else ENTRY_SEPARATOR_PATTERN.split(line)
+        ):
             phone_text = item if has_phone(item) else ""
             label = PHONE_PATTERN.sub("", item).strip(" -–") if phone_text else item.strip()
-            name_text, *time_texts = FIRST_DIGIT_PATTERN.split(remove_annotations(label), maxsplit=1)
+            name_text, *time_texts = FIRST_DIGIT_PATTERN.split(
+                remove_annotations(label), maxsplit=1
+            )
             if is_subject(name_text) or name_text[:1].isdigit():
                 shared_details, _, remainder = label.partition(" - ")
-                entries += [replace(entry, details=shared_details) for entry in split_entries(remainder, is_known_name)] if remainder else []
+                entries += (
+                    [
+                        replace(entry, details=shared_details)
+                        for entry in split_entries(remainder, is_known_name)
+                    ]
+                    if remainder
+                    else []
+                )
             elif phone_text and not name_text and entries:
                 entries[-1] = replace(entries[-1], phone_text=phone_text)
             elif not set(split_words(name_text)) <= VACANCY_WORDS:
@@ -58,7 +75,9 @@ def split_entries(text: str, is_known_name: Callable[[str], bool]) -> list[Entry
                 has_details = is_subject(own_details) or has_explicit_time(own_details)
                 details = f"{shared_details} {own_details}" if has_details else shared_details
                 skip_reason = detect_name_skip_reason(label)
-                entries += [Entry(name, details, phone_text, skip_reason) for name in parse_names(name_text)]
+                entries += [
+                    Entry(name, details, phone_text, skip_reason) for name in parse_names(name_text)
+                ]
     return entries
 
 
@@ -70,7 +89,9 @@ class TimetableReader:
         self.list_columns = filter_columns(mapped_table.columns, ImportField.STUDENT_LIST)
         self.label_columns = filter_columns(mapped_table.columns, *SLOT_FIELDS)
         self.slot_groups = group_slot_columns(self.label_columns)
-        self.untimed_slot_groups = [replace(group, time=None, end_time=None) for group in self.slot_groups]
+        self.untimed_slot_groups = [
+            replace(group, time=None, end_time=None) for group in self.slot_groups
+        ]
 
     def read_records(self) -> list[Record]:
         records = []
@@ -85,12 +106,16 @@ class TimetableReader:
                 continue
             # A slot's further students are often on rows of their own, below its labels.
             for column in self.label_columns:
-                label_row.cells[column.index] = row.get_cell(column.index) or label_row.cells[column.index]
+                label_row.cells[column.index] = (
+                    row.get_cell(column.index) or label_row.cells[column.index]
+                )
             is_heading = len(texts) == 1 and bool(list_values(row, self.label_columns))
             if is_heading and not has_explicit_time(texts[0]):
                 self.section = apply_heading(self.section, texts[0], self.mapped_table.is_spanish)
             row_records = [] if is_heading else self.read_row(row, label_row)
-            records += row_records or [self.mapped_table.create_record(row, ImportSkipReason.NO_STUDENT)]
+            records += row_records or [
+                self.mapped_table.create_record(row, ImportSkipReason.NO_STUDENT)
+            ]
         return records
 
     def read_row(self, row: Row, label_row: Row) -> list[Record]:
@@ -99,14 +124,22 @@ class TimetableReader:
         for column in self.list_columns:
             is_struck = column.index in row.struck_column_indexes
             for entry in split_entries(row.get_cell(column.index), self.is_known_name):
-                skip_reason = ImportSkipReason.INACTIVE if is_struck else entry.skip_reason or self.section.skip_reason
+                skip_reason = (
+                    ImportSkipReason.INACTIVE
+                    if is_struck
+                    else entry.skip_reason or self.section.skip_reason
+                )
                 key = (build_name_key(entry.name), entry.phone_text, skip_reason)
                 if key not in record_by_key:
-                    record_by_key[key] = self.mapped_table.create_record(row, skip_reason, len(record_by_key))
+                    record_by_key[key] = self.mapped_table.create_record(
+                        row, skip_reason, len(record_by_key)
+                    )
                 record = record_by_key[key]
                 record.student_name = entry.name
                 phones = self.mapped_table.find_phones(entry.phone_text)
-                record.guardians = tuple(GuardianValue(phone=phone.phone) for phone in phones if not phone.is_third_party)
+                record.guardians = tuple(
+                    GuardianValue(phone=phone.phone) for phone in phones if not phone.is_third_party
+                )
                 result = self.read_slots(entry, column, label_row)
                 record.slots += result.slots
                 record.issues = tuple(dict.fromkeys(record.issues + result.issues))
