@@ -7,7 +7,9 @@ from deskbell.imports.records.record import ParseSettings
 from deskbell.imports.snapshot import RosterSnapshot
 
 WEEKDAY_NAMES = ("Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat")
-PLAN_SETTINGS = PlanSettings(default_subject="Class", default_guardian_name="Parent", slot_capacity=8)
+PLAN_SETTINGS = PlanSettings(
+    default_subject="Class", default_guardian_name="Parent", slot_capacity=8
+)
 
 
 def plan_file(content, country_code="US"):
@@ -16,7 +18,10 @@ def plan_file(content, country_code="US"):
 
 
 def describe_slots(values):
-    return ", ".join(f"{WEEKDAY_NAMES[value.weekday]} {value.start_time:%H:%M}-{value.end_time:%H:%M}" for value in sorted(values))
+    return ", ".join(
+        f"{WEEKDAY_NAMES[value.weekday]} {value.start_time:%H:%M}-{value.end_time:%H:%M}"
+        for value in sorted(values)
+    )
 
 
 def describe_student(student):

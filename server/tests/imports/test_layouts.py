@@ -25,7 +25,9 @@ CASES = [
 def build_content(case):
     if "csv" in case:
         return case["csv"].encode()
-    workbook = build_workbook({name: csv.reader(io.StringIO(text)) for name, text in case["sheets"].items()})
+    workbook = build_workbook(
+        {name: csv.reader(io.StringIO(text)) for name, text in case["sheets"].items()}
+    )
     for cell_range in case.get("merged_ranges", []):
         workbook.worksheets[0].merge_cells(cell_range)
     return save_workbook(workbook)
@@ -36,5 +38,7 @@ def test_layout_is_read_as_expected(case):
     plan = plan_file(build_content(case), case.get("country_code", "US"))
 
     assert describe_students(plan) == sorted(case["expected"].splitlines())
-    assert sum(row.status is ImportRowStatus.BLOCKED for row in plan.rows) == case.get("blocked_row_count", 0)
+    assert sum(row.status is ImportRowStatus.BLOCKED for row in plan.rows) == case.get(
+        "blocked_row_count", 0
+    )
     assert {issue.code for row in plan.rows for issue in row.issues} == set(case.get("issues", []))

@@ -1,4 +1,4 @@
-"""Imports each file in samples/ through HTTP. The files are synthetic, with model-labelled results."""
+"""Imports each file in samples/ through HTTP. They are synthetic, with model-labelled results."""
 
 import json
 from pathlib import Path

@@ -11,6 +11,7 @@ export const addTagTypes = [
   "profile",
   "auth",
   "centerCreation",
+  "imports",
   "messages",
   "threads",
   "notifications",
@@ -445,6 +446,70 @@ const injectedRtkApi = api
           invalidatesTags: ["centerCreation"],
         },
       ),
+      listImports: build.query<ListImportsApiResponse, ListImportsApiArg>({
+        query: (queryArg) => ({
+          url: `/imports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["imports"],
+      }),
+      createImport: build.mutation<CreateImportApiResponse, CreateImportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/imports`,
+            method: "POST",
+            body: queryArg.createImportForm,
+          }),
+          invalidatesTags: ["imports"],
+        },
+      ),
+      getImport: build.query<GetImportApiResponse, GetImportApiArg>({
+        query: (queryArg) => ({ url: `/imports/${queryArg.id}` }),
+        providesTags: ["imports"],
+      }),
+      deleteImport: build.mutation<DeleteImportApiResponse, DeleteImportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/imports/${queryArg.id}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["imports"],
+        },
+      ),
+      updateImport: build.mutation<UpdateImportApiResponse, UpdateImportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/imports/${queryArg.id}`,
+            method: "PATCH",
+            body: queryArg.updateImportBody,
+          }),
+          invalidatesTags: ["imports"],
+        },
+      ),
+      updateImportRow: build.mutation<
+        UpdateImportRowApiResponse,
+        UpdateImportRowApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${queryArg.id}/rows/${queryArg.rowKey}`,
+          method: "PATCH",
+          body: queryArg.updateImportRowBody,
+        }),
+        invalidatesTags: ["imports"],
+      }),
+      confirmImport: build.mutation<
+        ConfirmImportApiResponse,
+        ConfirmImportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${queryArg.id}/confirm`,
+          method: "POST",
+        }),
+        invalidatesTags: ["imports"],
+      }),
       listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
         query: (queryArg) => ({
           url: `/threads/${queryArg.id}/messages`,
@@ -1138,6 +1203,39 @@ export type CreateCenterApiResponse = /** status 201 Created */ CenterSchema;
 export type CreateCenterApiArg = {
   centerCreationBody: CenterCreationBody;
 };
+export type ListImportsApiResponse = /** status 200 OK */ ImportListSchema;
+export type ListImportsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateImportApiResponse = /** status 201 Created */ ImportJobSchema;
+export type CreateImportApiArg = {
+  createImportForm: CreateImportForm;
+};
+export type GetImportApiResponse = /** status 200 OK */ ImportJobSchema;
+export type GetImportApiArg = {
+  id: string;
+};
+export type DeleteImportApiResponse = unknown;
+export type DeleteImportApiArg = {
+  id: string;
+};
+export type UpdateImportApiResponse = /** status 200 OK */ ImportJobSchema;
+export type UpdateImportApiArg = {
+  id: string;
+  updateImportBody: UpdateImportBody;
+};
+export type UpdateImportRowApiResponse =
+  /** status 200 OK */ ImportRowUpdateSchema;
+export type UpdateImportRowApiArg = {
+  id: string;
+  rowKey: string;
+  updateImportRowBody: UpdateImportRowBody;
+};
+export type ConfirmImportApiResponse = /** status 200 OK */ ImportSummarySchema;
+export type ConfirmImportApiArg = {
+  id: string;
+};
 export type ListMessagesApiResponse = /** status 200 OK */ MessagePageSchema;
 export type ListMessagesApiArg = {
   id: string;
@@ -1747,6 +1845,216 @@ export type CenterCreationBody = {
   phone?: string | null;
   smsEnabled?: boolean;
 };
+export type ImportStatus = "parsing" | "preview" | "confirmed" | "failed";
+export type ImportSummarySchema = {
+  studentCount: number;
+  guardianCount: number;
+  slotCount: number;
+  newStudentCount: number;
+  updatedStudentCount: number;
+  newGuardianCount: number;
+  newSlotCount: number;
+  overfilledSlotCount: number;
+  newEnrollmentCount: number;
+  endedEnrollmentCount: number;
+  unlistedEnrollmentCount: number;
+  blockedRowCount: number;
+  skippedRowCount: number;
+};
+export type ImportListItemSchema = {
+  id: string;
+  fileName: string;
+  status: ImportStatus;
+  createdAt: string;
+  confirmedAt: string | null;
+  errors: ErrorSchema[];
+  summary: ImportSummarySchema;
+};
+export type ImportListSchema = {
+  items: ImportListItemSchema[];
+  nextCursor: string | null;
+};
+export type DateOrder = "month_first" | "day_first";
+export type ImportField =
+  | "student_name"
+  | "student_first_name"
+  | "student_last_name"
+  | "student_list"
+  | "grade"
+  | "guardian_name"
+  | "guardian_first_name"
+  | "guardian_last_name"
+  | "guardian_phone"
+  | "guardian_email"
+  | "schedule"
+  | "weekday"
+  | "date"
+  | "time"
+  | "end_time"
+  | "duration"
+  | "subject"
+  | "status"
+  | "notes"
+  | "student_id"
+  | "family_id"
+  | "unused";
+export type ImportOptionsSchema = {
+  sessionMinutes: number;
+  slotCapacity: number;
+  dateOrder: DateOrder | null;
+  keepsNotes: boolean;
+  replacesSlots: boolean;
+  fieldByColumnKey: {
+    [key: string]: ImportField;
+  };
+};
+export type ImportColumnSchema = {
+  key: string;
+  letter: string;
+  header: string;
+  sampleValues: string[];
+  field: ImportField;
+  isUncertain: boolean;
+};
+export type ImportTableSchema = {
+  sheetName: string;
+  columns: ImportColumnSchema[];
+};
+export type ImportLayoutSchema = {
+  tables: ImportTableSchema[];
+  isSessionLengthAssumed: boolean;
+  isMeridiemAssumed: boolean;
+  assumedDateOrder: DateOrder | null;
+};
+export type ImportRowStatus =
+  "new" | "updated" | "unchanged" | "blocked" | "skipped";
+export type ImportSkipReason =
+  | "header"
+  | "title"
+  | "total"
+  | "repeat"
+  | "inactive"
+  | "inactive_student"
+  | "one_time"
+  | "staff"
+  | "merged"
+  | "no_student"
+  | "hidden_sheet"
+  | "excluded";
+export type ImportGuardianSchema = {
+  name: string;
+  phone: string | null;
+  email: string | null;
+  invalidPhoneText: string;
+};
+export type ImportSlotSchema = {
+  weekday: number;
+  startTime: string;
+  endTime: string;
+  subject: string;
+};
+export type ImportIssueCode =
+  | "missing_name"
+  | "invalid_name"
+  | "staff_name"
+  | "ambiguous_student"
+  | "missing_phone"
+  | "invalid_phone"
+  | "third_party_phone"
+  | "split_names"
+  | "short_name_match"
+  | "possible_duplicate"
+  | "unclear_status"
+  | "struck_through"
+  | "invalid_grade"
+  | "guardian_without_phone"
+  | "invalid_email"
+  | "copied_guardians"
+  | "shared_phone"
+  | "phone_of_many_families"
+  | "phone_already_invited"
+  | "pickup_restricted"
+  | "unreadable_schedule"
+  | "uncertain_schedule"
+  | "copied_schedule"
+  | "single_date"
+  | "overlapping_slots"
+  | "slot_overfilled";
+export type ImportIssueSchema = {
+  code: ImportIssueCode;
+  value: string;
+};
+export type ImportChange =
+  | "grade"
+  | "notes"
+  | "guardian_added"
+  | "guardian_details"
+  | "slot_added"
+  | "slot_removed";
+export type ImportRowSchema = {
+  key: string;
+  sheetName: string;
+  rowNumber: number;
+  sourceText: string;
+  status: ImportRowStatus;
+  skipReason: ImportSkipReason | null;
+  studentName: string;
+  grade: string;
+  guardians: ImportGuardianSchema[];
+  slots: ImportSlotSchema[];
+  issues: ImportIssueSchema[];
+  changes: ImportChange[];
+};
+export type ImportJobSchema = {
+  id: string;
+  fileName: string;
+  status: ImportStatus;
+  createdAt: string;
+  confirmedAt: string | null;
+  errors: ErrorSchema[];
+  summary: ImportSummarySchema;
+  options: ImportOptionsSchema;
+  layout: ImportLayoutSchema;
+  blockedRowCount: number;
+  rows: ImportRowSchema[];
+};
+export type CreateImportForm = {
+  file: Blob;
+};
+export type ImportColumnBody = {
+  key: string;
+  field: ImportField;
+};
+export type UpdateImportBody = {
+  sessionMinutes?: number | null;
+  slotCapacity?: number | null;
+  dateOrder?: DateOrder | null;
+  keepsNotes?: boolean | null;
+  replacesSlots?: boolean | null;
+  columns?: ImportColumnBody[];
+};
+export type ImportRowUpdateSchema = {
+  summary: ImportSummarySchema;
+  changedRows: ImportRowSchema[];
+};
+export type ImportGuardianBody = {
+  name?: string;
+  phone?: string;
+  email?: string | null;
+};
+export type ImportSlotBody = {
+  weekday: number;
+  startTime: string;
+  endTime: string;
+  subject?: string;
+};
+export type UpdateImportRowBody = {
+  studentName?: string | null;
+  grade?: string | null;
+  guardians?: ImportGuardianBody[] | null;
+  slots?: ImportSlotBody[] | null;
+  isSkipped?: boolean;
+};
 export type SenderType = "guardian" | "staff";
 export type MessageChannel = "app" | "email" | "sms";
 export type DeliveryStatus = "queued" | "sent" | "failed";
@@ -2190,6 +2498,15 @@ export const {
   useUnlockWithPinMutation,
   useSignOutMutation,
   useCreateCenterMutation,
+  useListImportsQuery,
+  useLazyListImportsQuery,
+  useCreateImportMutation,
+  useGetImportQuery,
+  useLazyGetImportQuery,
+  useDeleteImportMutation,
+  useUpdateImportMutation,
+  useUpdateImportRowMutation,
+  useConfirmImportMutation,
   useListMessagesQuery,
   useLazyListMessagesQuery,
   useSendMessageMutation,

@@ -65,7 +65,7 @@ def validate_preview_status(job: ImportJob) -> None:
 def create_job(
     center: Center, locale: Locale, file_name: str, content: bytes
 ) -> tuple[ImportJob, list[PlannedRow]] | ImportFileError:
-    """Return the job in preview and its rows. A refusal is returned, so that its failed job commits."""
+    """Return the job and its rows. A refusal is returned, so that its failed job commits."""
     if len(content) > MAX_FILE_BYTES:
         raise PayloadTooLargeError(
             "payload_too_large", f"file has {len(content)} bytes, limit is {MAX_FILE_BYTES}"

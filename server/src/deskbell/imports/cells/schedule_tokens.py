@@ -82,6 +82,8 @@ def tokenize_schedule(text: str, is_spanish: bool) -> list[Token]:
     for match in TOKEN_PATTERN.finditer(folded_text):
         if match["duration"]:
             tokens = apply_duration(tokens, count_duration_minutes(match))
+        elif is_course_number(match, tokens):
+            tokens.append(Token(TokenKind.WORD, match[0]))
         elif match["start"]:
             end = parse_clock(match["end"]) if match["end"] else None
             time_range = TimeRange(parse_clock(match["start"]), end)
@@ -95,6 +97,17 @@ def tokenize_schedule(text: str, is_spanish: bool) -> list[Token]:
         elif match["word"] not in FILLER_WORDS:
             tokens.append(classify_word(match["word"], is_spanish))
     return tokens
+
+
+def is_course_number(match: re.Match[str], previous_tokens: list[Token]) -> bool:
+    """Return whether match is a bare number directly after a word, as in "Algebra 1"."""
+    if (
+        not match[0].isdigit()
+        or not previous_tokens
+        or previous_tokens[-1].kind is not TokenKind.WORD
+    ):
+        return False
+    return match.string[: match.start()].rstrip().endswith(previous_tokens[-1].text)
 
 
 def classify_word(word: str, is_spanish: bool) -> Token:

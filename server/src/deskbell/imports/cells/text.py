@@ -16,7 +16,8 @@ PLACEHOLDER_PATTERN = re.compile(
     r"|#(?:n/a|ref!|value!|name\?|div/0!)"
 )
 DITTO_PATTERN = re.compile(
-    r"\(?(?:\"+|''|〃|\^+|↑|ditto|idem|same|(?:same as|see|as) above|igual|(?:el |la )?mism[oa])\.?\)?"
+    r"\(?(?:\"+|''|〃|\^+|↑|ditto|idem|same|(?:same as|see|as) above"
+    r"|igual|(?:el |la )?mism[oa])\.?\)?"
 )
 CHECKED_PATTERN = re.compile(r"x|y|yes|si|true|verdadero|1|oui|ja|sim|checked|[✓✔✅☑☒√•●]\ufe0f?")
 UNCHECKED_PATTERN = re.compile(r"n|no|false|falso|0|off|non|nein|nao|unchecked|☐")

@@ -20,7 +20,9 @@ CLOCK = (
     rf"(?:{MERIDIEM}| ?(?:h|hs|hrs?|horas|uhr|o'clock)\b\.?)?"
 )
 RANGE_SEPARATOR = r" ?(?:-+>?|~|→|to|till?|until|a las?|as|a|hasta(?: las?)?|bis) ?"
-TIME_RANGE = rf"(?P<start>{CLOCK})(?:{RANGE_SEPARATOR}(?P<end>{CLOCK}))?(?![a-z])"
+# In "Algebra 1 - 4:30-5:30" the range starts at 4:30.
+RANGE_END = rf"{RANGE_SEPARATOR}(?P<end>{CLOCK})(?![:.]\d| ?- ?\d\d?:)"
+TIME_RANGE = rf"(?P<start>{CLOCK})(?:{RANGE_END})?(?![a-z])"
 DURATION = (
     r"(?P<hours>[0-3](?:[.,]\d\d?)?) ?(?:hours?|horas?|hrs?|h)"
     r"(?: ?(?P<extra_minutes>[0-5]\d) ?(?:min[a-z]*|m)?)?\b(?! ?- ?\d)"

@@ -69,7 +69,7 @@ def read_workbook(content: bytes) -> list[Sheet]:
         sheets = []
         for worksheet in reader.wb.worksheets:
             # Exporters often declare dimensions that are smaller than the data.
-            worksheet.reset_dimensions()  # type: ignore[attr-defined]
+            worksheet.reset_dimensions()
             cell_rows = worksheet.iter_rows(max_row=EXCEL_MAX_ROW_NUMBER)
             rows = read_rows(cell_rows, row_counts[worksheet.title])
             fill_merged_ranges(rows, xml_by_sheet_name[worksheet.title])

@@ -1,6 +1,6 @@
 """Decides which phone and email columns are a guardian's.
 
-A guardian's phone grants access to the student, so a column that may be someone else's stays unused.
+A guardian's phone grants access to the student, so another person's column stays unused.
 """
 
 from deskbell.imports.files.grid import Row

@@ -25,9 +25,9 @@ GRADE_PATTERN = re.compile(
     r"|k|tk|pre-?k|kinder(?:garten)?"
 )
 LIST_SEPARATOR_PATTERN = re.compile(r"[\n,;/]")
-RELATION_WORDS = build_word_set(
-    "mother father mom dad parent guardian grandmother grandfather madre padre mama papa male female"
-)
+RELATION_WORDS = build_word_set("""
+    mother father mom dad parent guardian grandmother grandfather madre padre mama papa male female
+""")
 
 
 class Content(Enum):

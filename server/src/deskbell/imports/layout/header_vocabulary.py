@@ -26,14 +26,17 @@ GUARDIAN_WORDS = (
     """)
 )
 # These mean the guardian only in a header that names nobody else.
-WEAK_GUARDIAN_WORDS = build_word_set(
-    "contact your you family families household account contacto familia familias familiar su tu usted"
-)
+WEAK_GUARDIAN_WORDS = build_word_set("""
+    contact your you family families household account contacto familia familias familiar su tu
+    usted
+""")
 SPANISH_GUARDIAN_WORDS = build_word_set("tutor tutora tutores")
 PLACE_WORDS = build_word_set("""
-    office desk reception fax school center centre site branch location room campus studio pickup
+    office desk reception fax school center centre site branch location room campus studio
     oficina recepcion escuela colegio centro sede aula sala salon academia
 """)
+PICKUP_WORDS = build_word_set("pick picks pickup pickups collect collects recoge recoger")
+OTHER_PERSON_WORDS = build_word_set("who else other person people anyone allowed quien persona")
 NUMBER_BY_WORD = {
     word: number
     for number, words in enumerate(
@@ -51,6 +54,7 @@ NUMBER_BY_WORD = {
 SPANISH_WORDS = build_word_set("""
     alumno alumna alumnos estudiante estudiantes nombre nombres apellido apellidos telefono celular
     movil correo dia dias hora horario madre padre nino nina hijo hija materia grado fecha del
+    contacto
 """)
 
 IGNORED_WORDS = build_word_set("""
@@ -91,8 +95,8 @@ END_WORDS = build_word_set(
     " termina termino fim ende bis fine"
 )
 START_WORDS = build_word_set(
-    "start starts starting begin begins arrival arrive arrives dropoff inicio desde entrada comienzo"
-    " empieza debut beginn von inizio"
+    "start starts starting begin begins arrival arrive arrives dropoff inicio desde entrada"
+    " comienzo empieza debut beginn von inizio"
 )
 TIME_WORDS = build_word_set(
     "time times timeslot hour hours hrs hora horas heure uhrzeit zeit ora orario"

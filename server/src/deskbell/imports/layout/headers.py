@@ -1,7 +1,7 @@
 """What a header's wording says about its column."""
 
 import re
-from dataclasses import dataclass, replace
+from dataclasses import dataclass, field, replace
 from enum import Enum, auto
 
 from deskbell.clock import get_weekday
@@ -97,7 +97,7 @@ class Header:
     person_key: str | None = None
     words: frozenset[str] = frozenset()
     # The weekday, time or subject that the header states for every cell below it.
-    schedule: Schedule = Schedule()
+    schedule: Schedule = field(default_factory=Schedule)
 
     @property
     def is_slot(self) -> bool:
@@ -200,10 +200,6 @@ def parse_header(text: str, is_spanish: bool = False, is_tutor_guardian: bool = 
 
 def detect_owner(words: frozenset[str], is_tutor_guardian: bool) -> Owner | None:
     is_label = len(words) <= MAX_LABEL_WORD_COUNT
-    is_collector = bool({"pick", "picks", "pickup", "recoge"} & words) and not words & {
-        "alerts",
-        "you",
-    }
     if words & THIRD_PARTY_WORDS:
         return Owner.THIRD_PARTY
     if words & vocabulary.SPANISH_GUARDIAN_WORDS and (
@@ -211,13 +207,14 @@ def detect_owner(words: frozenset[str], is_tutor_guardian: bool) -> Owner | None
     ):
         return Owner.GUARDIAN
     # "Principal" is the head of a school in English, and "main" in Spanish.
-    if (
-        words - {"principal"} if words & vocabulary.SPANISH_WORDS or "contacto" in words else words
-    ) & TEACHER_WORDS:
+    is_spanish = bool(words & vocabulary.SPANISH_WORDS)
+    if (words - {"principal"} if is_spanish else words) & TEACHER_WORDS:
+        return Owner.THIRD_PARTY
+    if words & vocabulary.PICKUP_WORDS and (is_label or words & vocabulary.OTHER_PERSON_WORDS):
         return Owner.THIRD_PARTY
     if words & vocabulary.GUARDIAN_WORDS:
         return Owner.GUARDIAN
-    if is_collector or (words & vocabulary.PLACE_WORDS and is_label):
+    if words & vocabulary.PLACE_WORDS and (is_label or "school" in words):
         return Owner.THIRD_PARTY
     if words & vocabulary.STUDENT_WORDS and not ("you" in words and words & vocabulary.PHONE_WORDS):
         return Owner.STUDENT

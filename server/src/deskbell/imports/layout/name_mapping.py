@@ -15,6 +15,7 @@ from deskbell.imports.layout.columns import (
 from deskbell.imports.layout.contents import SAMPLE_SIZE, Content
 from deskbell.imports.layout.header_vocabulary import (
     GUARDIAN_WORDS,
+    LAST_NAME_WORDS,
     NAME_WORDS,
     PERSON_LABEL_WORDS,
     PLURAL_STUDENT_WORDS,
@@ -149,7 +150,10 @@ def is_other_attribute(column: Column, name_columns: list[Column]) -> bool:
 
 def is_plain_name_label(column: Column) -> bool:
     words = column.header.words
-    return bool(words & NAME_WORDS - {"who"}) or words <= PERSON_LABEL_WORDS
+    return (
+        bool(words & (NAME_WORDS | LAST_NAME_WORDS) - {"who", "last"})
+        or words <= PERSON_LABEL_WORDS
+    )
 
 
 def detect_name_topic(column: Column, name_columns: list[Column]) -> Topic | None:
@@ -264,7 +268,7 @@ def measure_distance(person: list[Column], columns: list[Column]) -> int:
 def score_as_student(
     person: list[Column], columns: list[Column], rows: list[Row]
 ) -> tuple[bool, int, bool, bool]:
-    """Rank by evidence: not in the email address, varied among siblings, by a grade, not by a phone."""
+    """Rank by: absent from the email, distinct among siblings, beside a grade, away from a phone."""
     sample_rows = rows[:SAMPLE_SIZE]
     email_match_count = sum(
         all(word in fold_text(row.get_cell(column.index)) for word in words)

@@ -1,7 +1,8 @@
 """Finds the tables of a sheet, and their header rows."""
 
 from dataclasses import dataclass, field
-from itertools import pairwise
+from itertools import takewhile
+from statistics import median_high
 
 from deskbell.imports.cells.contacts import find_emails, has_phone
 from deskbell.imports.cells.text import fold_text, is_placeholder
@@ -17,6 +18,8 @@ from deskbell.imports.layout.headers import (
 )
 
 MAX_TITLE_ROW_COUNT = 30
+MIN_SLOTS_PER_UNKNOWN_CELL = 4
+MAX_TITLE_ROWS_WITH_CONTACTS = 2
 VALUE_CONTENTS = (
     Content.WEEKDAY,
     Content.TIME,
@@ -68,7 +71,7 @@ def split_vertically(sheet: Sheet, rows: list[Row], column_offset: int) -> list[
         else:
             table.body_rows.append(row)
     if tables[0].body_rows:
-        extract_unrecognized_header(tables[0])
+        extract_titles_and_header(tables[0])
     return [table for table in tables if table.header_rows or table.body_rows]
 
 
@@ -88,6 +91,7 @@ def has_contact_details(row: Row) -> bool:
 
 
 def is_header_row(row: Row, *, is_first: bool) -> bool:
+    """Return whether row is a header. Below another table's rows, the evidence must be stronger."""
     if len(row.list_texts()) < 2 or has_contact_details(row):
         return False
     headers = [header for header in parse_headers(row.cells) if header.text]
@@ -96,31 +100,32 @@ def is_header_row(row: Row, *, is_first: bool) -> bool:
     unknown_count = sum(
         not header.is_recognized and not header.schedule.parts for header in headers
     )
-    # A row of values has a weekday here and a time there. A header has a series of one kind.
-    slot_kinds = {
-        (header.schedule.has_weekday, header.schedule.has_time) for header in slot_headers
-    }
-    if len(slot_kinds) == 1 and len(slot_headers) >= 2:
-        is_time_pair = len(slot_headers) == 2 and slot_kinds == {(False, True)}
-        if (
-            labels
-            or (unknown_count == 0 and not is_time_pair)
-            or (unknown_count == 1 and len(slot_headers) >= 4)
-        ):
-            return True
-    topics = {header.topic for header in labels}
-    if slot_headers and Topic.PHONE not in topics:
-        return False
+    if is_slot_series(slot_headers) and (
+        labels or unknown_count * MIN_SLOTS_PER_UNKNOWN_CELL <= len(slot_headers)
+    ):
+        return True
     if len({(header.topic, header.owner) for header in labels}) < 2:
         return False
-    if Topic.PHONE in topics:
-        return len(labels) >= unknown_count or is_first
+    if any(header.topic is Topic.PHONE for header in labels):
+        return is_first or len(labels) >= unknown_count
     # "Student 2, Parent 2" is a row of values without a phone.
-    has_unnumbered_name = any(
+    has_name_label = any(
         header.topic in NAME_TOPICS and not header.text[-1].isdigit() for header in labels
     )
     is_grid = headers[0].topic is Topic.TIME
-    return (has_unnumbered_name or is_grid) and len(labels) > unknown_count * (1 if is_first else 2)
+    has_majority = len(labels) > unknown_count * (1 if is_first else 2)
+    return (has_name_label or is_grid) and has_majority and not slot_headers
+
+
+def is_slot_series(slot_headers: list[Header]) -> bool:
+    """A header has several slots of one kind. A row of values has a weekday, a start and an end."""
+    kinds = {(header.schedule.has_weekday, header.schedule.has_time) for header in slot_headers}
+    is_start_and_end = len(slot_headers) == 2 and all(
+        part.weekday is None and part.time_range and not part.time_range.end
+        for header in slot_headers
+        for part in header.schedule.parts
+    )
+    return len(kinds) == 1 and len(slot_headers) >= 2 and not is_start_and_end
 
 
 def start_table(previous_table: Table, header_row: Row) -> Table:
@@ -137,7 +142,10 @@ def start_table(previous_table: Table, header_row: Row) -> Table:
         group_cells = table.header_rows[-1].cells
     table.headers = parse_headers(header_row.cells, group_cells)
 
-    are_all_titles = not previous_table.headers and sum(map(is_data_row, rows_above)) < 3
+    are_all_titles = (
+        not previous_table.headers
+        and sum(map(is_data_row, rows_above)) <= MAX_TITLE_ROWS_WITH_CONTACTS
+    )
     while rows_above and (are_all_titles or len(rows_above[-1].list_texts()) == 1):
         table.title_rows.append(rows_above.pop())
     table.title_rows.reverse()
@@ -165,29 +173,29 @@ def is_group_row(row: Row, header_row: Row) -> bool:
     return len(groups) >= 2 and not is_caption
 
 
-def extract_unrecognized_header(table: Table) -> None:
-    """Take as the header a row of plain words that has a word above the column of phones."""
+def extract_titles_and_header(table: Table) -> None:
+    """Split a table without a known header. A row of plain words above its phones is the header."""
     top_rows = table.body_rows[:MAX_TITLE_ROW_COUNT]
-    for row_index, (row, next_row) in enumerate(pairwise(top_rows)):
-        texts = row.list_texts()
-        if len(texts) < max(2, len(next_row.list_texts()) - 1):
-            continue
-        phone_indexes = {
-            index
-            for other_row in top_rows
-            for index, cell in enumerate(other_row.cells)
-            if has_phone(cell)
-        }
-        has_phone_label = any(not is_placeholder(row.get_cell(index)) for index in phone_indexes)
-        has_values = has_contact_details(row) or any(
-            classify_value(text) in VALUE_CONTENTS for text in texts
+    usual_text_count = median_high(len(row.list_texts()) for row in top_rows)
+    table.title_rows = list(
+        takewhile(
+            lambda row: len(row.list_texts()) * 2 <= usual_text_count and not is_data_row(row),
+            top_rows,
         )
-        if has_phone_label and not has_values:
-            table.title_rows = table.body_rows[:row_index]
-            table.header_rows = [row]
-            table.headers = parse_headers(row.cells)
-            table.body_rows = table.body_rows[row_index + 1 :]
-        return
+    )
+    table.body_rows = table.body_rows[len(table.title_rows) :]
+
+    first_row = table.body_rows[0]
+    phone_indexes = {
+        index for row in top_rows for index, cell in enumerate(row.cells) if has_phone(cell)
+    }
+    has_phone_label = any(not is_placeholder(first_row.get_cell(index)) for index in phone_indexes)
+    has_values = has_contact_details(first_row) or any(
+        classify_value(text) in VALUE_CONTENTS for text in first_row.list_texts()
+    )
+    if has_phone_label and not has_values:
+        table.header_rows = [table.body_rows.pop(0)]
+        table.headers = parse_headers(first_row.cells)
 
 
 def find_repeated_block_offsets(headers: list[Header], header_rows: list[Row]) -> list[int]:

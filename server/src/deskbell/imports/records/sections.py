@@ -40,7 +40,8 @@ WAITLIST_PATTERN = re.compile(
 )
 TOTAL_PATTERN = re.compile(
     r"(?:grand |sub-?)?total|(?:head)?count\b|sum[a:]|sum$|average|number of|# of"
-    r"|\d+ (?:students?|kids|children|enrolled|alumn[oa]s?|estudiantes?|ninos|rows|records)\b|.* (?:sub)?total:?$"
+    r"|\d+ (?:students?|kids|children|enrolled|alumn[oa]s?|estudiantes?|ninos|rows|records)\b"
+    r"|.* (?:sub)?total:?$"
 )
 
 

@@ -86,7 +86,7 @@ def group_student_columns(columns: list[Column]) -> list[StudentColumns]:
 def select_sibling_columns(
     candidates: list[Column], name_column: Column, name_columns: list[Column]
 ) -> list[Column]:
-    """Return the candidates that describe the student in name_column, or all if siblings share them."""
+    """Return the candidates of the student in name_column, or all if siblings share them."""
     if len(candidates) == len(name_columns) and not any(
         column.header.is_slot for column in candidates
     ):

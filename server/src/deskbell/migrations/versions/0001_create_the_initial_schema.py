@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -165,6 +166,53 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_guardians_phone"), "guardians", ["phone"], unique=False)
     op.create_index(op.f("ix_guardians_user_id"), "guardians", ["user_id"], unique=False)
+    op.create_table(
+        "import_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column(
+            "locale",
+            sa.Enum("en", "es", name="locale", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "parsing",
+                "preview",
+                "confirmed",
+                "failed",
+                name="importstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("errors", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("summary", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("layout", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("edits", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("file_content", sa.LargeBinary(), nullable=True),
+        sa.Column("rows", sa.LargeBinary(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'confirmed') = (confirmed_at IS NOT NULL)",
+            name=op.f("ck_import_jobs_confirmation_time"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["center_id"], ["centers.id"], name=op.f("fk_import_jobs_center_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_import_jobs")),
+    )
+    op.create_index(
+        op.f("ix_import_jobs_center_id_created_at"),
+        "import_jobs",
+        ["center_id", "created_at"],
+        unique=False,
+    )
     op.create_table(
         "notification_preferences",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1350,6 +1398,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_passkeys_user_id"), table_name="passkeys")
     op.drop_table("passkeys")
     op.drop_table("notification_preferences")
+    op.drop_index(op.f("ix_import_jobs_center_id_created_at"), table_name="import_jobs")
+    op.drop_table("import_jobs")
     op.drop_index(op.f("ix_guardians_user_id"), table_name="guardians")
     op.drop_index(op.f("ix_guardians_phone"), table_name="guardians")
     op.drop_table("guardians")
