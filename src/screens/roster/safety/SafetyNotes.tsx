@@ -3,35 +3,23 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../../components/feedback/toast';
 import { IconCircle } from '../../../components/images/IconCircle';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { ListRow } from '../../../components/lists/ListRow';
 import type { StudentSchema } from '../../../redux/api/generated-api';
-import { useUpdateStudentMutation } from '../../../redux/api/roster-api';
 import { useRosterAccess } from '../useRosterAccess';
+import { HealthNoteSheet } from './HealthNoteSheet';
 import { RestrictionSheet } from './RestrictionSheet';
-import { SafetyNoteSheet } from './SafetyNoteSheet';
 
 /** The pickup restriction, which can also be set in read-only mode, and the health note. */
 export function SafetyNotes({ student }: { student: StudentSchema }) {
   const { t } = useTranslation();
   const { isAdmin, isReadOnly } = useRosterAccess();
   const [openSheet, setOpenSheet] = useState<'restriction' | 'health'>();
-  const [updateStudent] = useUpdateStudentMutation();
   const canEditHealthNote = isAdmin && !isReadOnly;
 
   function closeSheet() {
     setOpenSheet(undefined);
-  }
-
-  async function saveHealthNote(healthNote: string) {
-    await updateStudent({
-      id: student.id,
-      updateStudentBody: { healthNote },
-    }).unwrap();
-    closeSheet();
-    showToast(t('roster.saved'));
   }
 
   return (
@@ -67,14 +55,7 @@ export function SafetyNotes({ student }: { student: StudentSchema }) {
         <RestrictionSheet student={student} onClose={closeSheet} />
       )}
       {openSheet === 'health' && (
-        <SafetyNoteSheet
-          title={t('roster.health.title')}
-          placeholder={t('roster.health.placeholder')}
-          hint={t('roster.safety.staffOnly')}
-          initialNote={student.healthNote}
-          onSave={saveHealthNote}
-          onClose={closeSheet}
-        />
+        <HealthNoteSheet student={student} onClose={closeSheet} />
       )}
     </>
   );
