@@ -10,6 +10,7 @@ from deskbell.api.error_handlers import register_error_handlers, render_validati
 from deskbell.api.schemas import ErrorSchema
 from deskbell.auth.authorization import authorize_request
 from deskbell.auth.sockets import register_socket_handlers
+from deskbell.billing.commands import subscription_commands
 from deskbell.billing.read_only import enforce_read_only_mode
 from deskbell.celery_app import create_celery_app
 from deskbell.discovery import import_modules
@@ -68,6 +69,7 @@ def create_app(
     register_socket_handlers()
     app.extensions["celery"] = create_celery_app(app, settings)
 
+    app.cli.add_command(subscription_commands)
     register_error_handlers(app)
     app.before_request(authorize_request)
     app.before_request(enforce_read_only_mode)

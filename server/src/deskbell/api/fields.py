@@ -25,6 +25,13 @@ def normalize_name(name: str) -> str:
     return " ".join(unicodedata.normalize("NFC", name).split())
 
 
+def validate_name(name: str) -> str:
+    normalized_name = normalize_name(name)
+    if not normalized_name:
+        raise ValueError("name must not be blank")
+    return normalized_name
+
+
 def parse_local_time(value: object) -> time:
     if isinstance(value, time):
         return value
@@ -40,7 +47,7 @@ def validate_year(value: date) -> date:
 # PostgreSQL cannot store NUL. Add a length with Annotated[Text, Field(max_length=...)].
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
 Name = Annotated[
-    Text, Field(min_length=1, max_length=MAX_NAME_LENGTH), AfterValidator(normalize_name)
+    Text, Field(min_length=1, max_length=MAX_NAME_LENGTH), AfterValidator(validate_name)
 ]
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
 # A phone as typed. Services convert it with parse_phone and the center's country.

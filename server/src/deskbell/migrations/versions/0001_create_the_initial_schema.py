@@ -356,6 +356,27 @@ def upgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NOT NULL"),
     )
     op.create_table(
+        "trial_reminders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("trial_ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("day_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_trial_reminders_center_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_trial_reminders")),
+        sa.UniqueConstraint(
+            "center_id",
+            "trial_ends_at",
+            "day_count",
+            name=op.f("uq_trial_reminders_center_id_trial_ends_at_day_count"),
+        ),
+    )
+    op.create_table(
         "announcements",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("center_id", sa.Uuid(), nullable=False),
@@ -1382,6 +1403,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_announcements_created_by_id"), table_name="announcements")
     op.drop_index(op.f("ix_announcements_center_id_created_at_id"), table_name="announcements")
     op.drop_table("announcements")
+    op.drop_table("trial_reminders")
     op.drop_index(
         op.f("ix_students_deleted_at"),
         table_name="students",
