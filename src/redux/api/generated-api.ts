@@ -10,11 +10,14 @@ export const addTagTypes = [
   "attendance",
   "profile",
   "auth",
+  "subscription",
   "centerCreation",
+  "center",
   "imports",
   "messages",
   "threads",
   "notifications",
+  "reports",
   "guardianInvites",
   "students",
   "absences",
@@ -436,6 +439,13 @@ const injectedRtkApi = api
         query: () => ({ url: `/auth/sign-out`, method: "POST" }),
         invalidatesTags: ["auth"],
       }),
+      getSubscription: build.query<
+        GetSubscriptionApiResponse,
+        GetSubscriptionApiArg
+      >({
+        query: () => ({ url: `/subscription` }),
+        providesTags: ["subscription"],
+      }),
       createCenter: build.mutation<CreateCenterApiResponse, CreateCenterApiArg>(
         {
           query: (queryArg) => ({
@@ -444,6 +454,23 @@ const injectedRtkApi = api
             body: queryArg.centerCreationBody,
           }),
           invalidatesTags: ["centerCreation"],
+        },
+      ),
+      getCenterOverview: build.query<
+        GetCenterOverviewApiResponse,
+        GetCenterOverviewApiArg
+      >({
+        query: () => ({ url: `/center/overview` }),
+        providesTags: ["center"],
+      }),
+      updateCenter: build.mutation<UpdateCenterApiResponse, UpdateCenterApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/center`,
+            method: "PUT",
+            body: queryArg.centerSettingsBody,
+          }),
+          invalidatesTags: ["center"],
         },
       ),
       listImports: build.query<ListImportsApiResponse, ListImportsApiArg>({
@@ -596,6 +623,32 @@ const injectedRtkApi = api
           body: queryArg.notificationIdsBody,
         }),
         invalidatesTags: ["notifications"],
+      }),
+      getAttendanceReport: build.query<
+        GetAttendanceReportApiResponse,
+        GetAttendanceReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/attendance`,
+          params: {
+            fromDate: queryArg.fromDate,
+            toDate: queryArg.toDate,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      exportAttendanceReport: build.query<
+        ExportAttendanceReportApiResponse,
+        ExportAttendanceReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/attendance/export`,
+          params: {
+            fromDate: queryArg.fromDate,
+            toDate: queryArg.toDate,
+          },
+        }),
+        providesTags: ["reports"],
       }),
       inviteGuardian: build.mutation<
         InviteGuardianApiResponse,
@@ -1199,9 +1252,19 @@ export type UnlockWithPinApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type GetSubscriptionApiResponse =
+  /** status 200 OK */ SubscriptionSchema;
+export type GetSubscriptionApiArg = void;
 export type CreateCenterApiResponse = /** status 201 Created */ CenterSchema;
 export type CreateCenterApiArg = {
   centerCreationBody: CenterCreationBody;
+};
+export type GetCenterOverviewApiResponse =
+  /** status 200 OK */ CenterOverviewSchema;
+export type GetCenterOverviewApiArg = void;
+export type UpdateCenterApiResponse = /** status 200 OK */ CenterSchema;
+export type UpdateCenterApiArg = {
+  centerSettingsBody: CenterSettingsBody;
 };
 export type ListImportsApiResponse = /** status 200 OK */ ImportListSchema;
 export type ListImportsApiArg = {
@@ -1279,6 +1342,18 @@ export type ListUnacknowledgedNotificationsApiArg = void;
 export type AcknowledgeNotificationsApiResponse = unknown;
 export type AcknowledgeNotificationsApiArg = {
   notificationIdsBody: NotificationIdsBody;
+};
+export type GetAttendanceReportApiResponse =
+  /** status 200 OK */ AttendanceReportSchema;
+export type GetAttendanceReportApiArg = {
+  fromDate: string;
+  toDate: string;
+};
+export type ExportAttendanceReportApiResponse =
+  /** status 200 OK */ ReportFileSchema;
+export type ExportAttendanceReportApiArg = {
+  fromDate: string;
+  toDate: string;
 };
 export type InviteGuardianApiResponse = /** status 200 OK */ GuardianSchema;
 export type InviteGuardianApiArg = {
@@ -1837,6 +1912,11 @@ export type SetPinBody = {
 export type PinUnlockBody = {
   pin: string;
 };
+export type SubscriptionSchema = {
+  status: SubscriptionStatus;
+  trialEndsAt: string;
+  supportEmail: string;
+};
 export type CenterCreationBody = {
   name: string;
   timezone: string;
@@ -1844,6 +1924,18 @@ export type CenterCreationBody = {
   adminName: string;
   phone?: string | null;
   smsEnabled?: boolean;
+};
+export type CenterOverviewSchema = {
+  studentCount: number;
+  slotCount: number;
+  staffMemberCount: number;
+  invitedGuardianCount: number;
+};
+export type CenterSettingsBody = {
+  name: string;
+  timezone: string;
+  phone: string | null;
+  smsEnabled: boolean;
 };
 export type ImportStatus = "parsing" | "preview" | "confirmed" | "failed";
 export type ImportSummarySchema = {
@@ -2151,6 +2243,37 @@ export type NotificationListSchema = {
 };
 export type NotificationIdsBody = {
   ids: string[];
+};
+export type ReportCountsSchema = {
+  visitCount: number;
+  absenceCount: number;
+  latePickupCount: number;
+  unconfirmedPickupCount: number;
+};
+export type ReportDaySchema = {
+  visitCount: number;
+  absenceCount: number;
+  latePickupCount: number;
+  unconfirmedPickupCount: number;
+  date: string;
+};
+export type ReportStudentSchema = {
+  visitCount: number;
+  absenceCount: number;
+  latePickupCount: number;
+  unconfirmedPickupCount: number;
+  studentId: string;
+  name: string;
+  isDeleted: boolean;
+};
+export type AttendanceReportSchema = {
+  totals: ReportCountsSchema;
+  days: ReportDaySchema[];
+  students: ReportStudentSchema[];
+};
+export type ReportFileSchema = {
+  fileName: string;
+  contentBase64: string;
 };
 export type OutboxChannel = "email" | "sms";
 export type InviteDeliverySchema = {
@@ -2497,7 +2620,12 @@ export const {
   useSetPinMutation,
   useUnlockWithPinMutation,
   useSignOutMutation,
+  useGetSubscriptionQuery,
+  useLazyGetSubscriptionQuery,
   useCreateCenterMutation,
+  useGetCenterOverviewQuery,
+  useLazyGetCenterOverviewQuery,
+  useUpdateCenterMutation,
   useListImportsQuery,
   useLazyListImportsQuery,
   useCreateImportMutation,
@@ -2523,6 +2651,10 @@ export const {
   useListUnacknowledgedNotificationsQuery,
   useLazyListUnacknowledgedNotificationsQuery,
   useAcknowledgeNotificationsMutation,
+  useGetAttendanceReportQuery,
+  useLazyGetAttendanceReportQuery,
+  useExportAttendanceReportQuery,
+  useLazyExportAttendanceReportQuery,
   useInviteGuardianMutation,
   useRevokeGuardianInviteMutation,
   useGetInviteTextQuery,

@@ -9,8 +9,10 @@ import { Card } from '../../components/layout/Card';
 import { AppText } from '../../components/text/AppText';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useMembership } from '../../hooks/useMembership';
+import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../themes/ThemeProvider';
 import { useWindowSize } from '../../themes/useWindowSize';
+import { useSubscriptionState } from './useSubscriptionState';
 
 /** The subscribe prompt: a banner, or with isProminent a card. Renders nothing while subscribed. */
 export function ReadOnlyNotice({ isProminent }: { isProminent?: boolean }) {
@@ -18,13 +20,15 @@ export function ReadOnlyNotice({ isProminent }: { isProminent?: boolean }) {
   const { tw } = useTheme();
   const { isNarrow } = useWindowSize();
   const navigation = useNavigation();
-  const { role, center } = useMembership();
+  const { role } = useMembership();
+  const { billing } = useServices();
+  const { phase } = useSubscriptionState();
   const isReadOnly = useIsReadOnly();
-  if (!isReadOnly || center.subscriptionStatus === 'active') {
+  if (!isReadOnly) {
     return null;
   }
 
-  const title = t(`subscription.readOnly.title.${center.subscriptionStatus}`);
+  const title = t(`subscription.title.${phase}`);
   const action =
     role === 'admin'
       ? {
@@ -64,7 +68,17 @@ export function ReadOnlyNotice({ isProminent }: { isProminent?: boolean }) {
             : 'subscription.readOnly.staffDescription',
         )}
       </AppText>
-      {action && <Button isCompact {...action} />}
+      {action && (
+        <Button
+          isCompact
+          label={
+            billing.plans.length > 0
+              ? action.label
+              : t('subscription.contactToSubscribe')
+          }
+          onPress={action.onPress}
+        />
+      )}
     </Card>
   );
 }
