@@ -42,6 +42,7 @@ export default defineConfig({
     },
   },
   projects: [
+    { name: 'benchmark', testMatch: '**/*.benchmark.ts' },
     { name: 'e2e', testMatch: '**/*.spec.ts' },
     { name: 'screenshots', testMatch: '**/*.screenshots.ts', timeout: 300_000 },
   ],
@@ -57,7 +58,11 @@ export default defineConfig({
       command: `vite build ${VITE_CONFIG} --logLevel error && vite preview ${VITE_CONFIG}`,
       url: PREVIEW_URL,
       // React's development build prints the warnings that the tests fail on.
-      env: { API_PORT, PREVIEW_PORT, NODE_ENV: 'development' },
+      env: {
+        API_PORT,
+        PREVIEW_PORT,
+        NODE_ENV: process.env.NODE_ENV ?? 'development',
+      },
       timeout: 180_000,
     },
   ],

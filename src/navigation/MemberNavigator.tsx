@@ -15,6 +15,7 @@ import { renderSettingsScreens } from './groups/settings-screens';
 import { renderStaffScreens } from './groups/staff-screens';
 import { renderTeamScreens } from './groups/team-screens';
 import { Stack } from './stack';
+import { useNotificationNavigation } from './useNotificationNavigation';
 
 // Each returns the screens of its area that the role may open.
 const SCREEN_GROUPS = [
@@ -33,6 +34,7 @@ const SCREEN_GROUPS = [
 
 export function MemberNavigator() {
   const { role } = useMembership();
+  useNotificationNavigation();
   // The subscription makes an invalidation of the profile refetch it.
   useGetProfileQuery(undefined, { selectFromResult: () => ({}) });
 

@@ -1,6 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  BackHandler,
   Keyboard,
   KeyboardAvoidingView,
   Modal,
@@ -12,6 +13,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../themes/ThemeProvider';
 import { ToastHost } from '../feedback/ToastHost';
+import { LockableWindow, LockScreenContext } from '../layout/LockableWindow';
 import { PrivacyCover } from '../layout/PrivacyCover';
 import { AppText } from '../text/AppText';
 import { useSheetMotion } from './useSheetMotion';
@@ -45,6 +47,7 @@ export function BottomSheet({
 }: BottomSheetProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const isLocked = use(LockScreenContext) !== null;
   const insets = useSafeAreaInsets();
   const { sheetStyle, scrimStyle, dragHandlers } = useSheetMotion(onClose);
 
@@ -57,54 +60,58 @@ export function BottomSheet({
       navigationBarTranslucent
       aria-label={title}
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
+      onRequestClose={isLocked ? BackHandler.exitApp : onClose}
     >
-      <Animated.View style={[tw`absolute inset-0 bg-scrim`, scrimStyle]} />
-      <KeyboardAvoidingView behavior="padding" style={tw`flex-1`}>
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          onPress={() => onClose()}
-          style={[
-            isScrollable && tw`grow`,
-            { minHeight: insets.top + MIN_TOP_GAP },
-          ]}
-        />
-        <Animated.View
-          onAccessibilityEscape={onClose}
-          style={[
-            tw.style(
-              'w-full max-w-content self-center rounded-t-sheet border border-b-0 border-border bg-sheet',
-              isScrollable ? 'shrink' : 'flex-1',
-            ),
-            { paddingBottom: insets.bottom },
-            sheetStyle,
-          ]}
-        >
-          <View {...dragHandlers} style={tw`gap-3 px-5 pb-3 pt-2.5`}>
-            <View style={tw`h-[5px] w-10 self-center rounded-full bg-border`} />
-            {!isTitleHidden && (
-              <AppText role="heading" variant="heading">
-                {title}
-              </AppText>
+      <LockableWindow>
+        <Animated.View style={[tw`absolute inset-0 bg-scrim`, scrimStyle]} />
+        <KeyboardAvoidingView behavior="padding" style={tw`flex-1`}>
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            onPress={() => onClose()}
+            style={[
+              isScrollable && tw`grow`,
+              { minHeight: insets.top + MIN_TOP_GAP },
+            ]}
+          />
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[
+              tw.style(
+                'w-full max-w-content self-center rounded-t-sheet border border-b-0 border-border bg-sheet',
+                isScrollable ? 'shrink' : 'flex-1',
+              ),
+              { paddingBottom: insets.bottom },
+              sheetStyle,
+            ]}
+          >
+            <View {...dragHandlers} style={tw`gap-3 px-5 pb-3 pt-2.5`}>
+              <View
+                style={tw`h-[5px] w-10 self-center rounded-full bg-border`}
+              />
+              {!isTitleHidden && (
+                <AppText role="heading" variant="heading">
+                  {title}
+                </AppText>
+              )}
+            </View>
+            {isScrollable ? (
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                style={tw`grow-0`}
+                contentContainerStyle={tw`gap-3 px-5 pb-4`}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
             )}
-          </View>
-          {isScrollable ? (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              style={tw`grow-0`}
-              contentContainerStyle={tw`gap-3 px-5 pb-4`}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          {footer ? <View style={tw`gap-2 px-5 pb-4`}>{footer}</View> : null}
-        </Animated.View>
-      </KeyboardAvoidingView>
-      <ToastHost />
+            {footer ? <View style={tw`gap-2 px-5 pb-4`}>{footer}</View> : null}
+          </Animated.View>
+        </KeyboardAvoidingView>
+        <ToastHost />
+      </LockableWindow>
       <PrivacyCover />
     </Modal>
   );

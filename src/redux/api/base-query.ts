@@ -22,6 +22,12 @@ const UNREACHABLE_ERROR: ApiError = {
   details: {},
 };
 
+// RootState is derived from the API that this file defines, so it cannot be named here.
+interface CallerState {
+  auth: AuthState;
+  profile: { membership: { center: { id: string } } | null };
+}
+
 const errorBodySchema = z.object({
   code: z.string(),
   details: z.record(z.string(), z.unknown()),
@@ -39,9 +45,9 @@ export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (
   request,
   queryApi,
 ) => {
-  const getToken = () =>
-    selectToken(queryApi.getState() as { auth: AuthState });
-  const token = getToken();
+  const getState = () => queryApi.getState() as CallerState;
+  const token = selectToken(getState());
+  const centerId = getState().profile.membership?.center.id;
   const sendRequest = fetchBaseQuery({
     baseUrl: (queryApi.extra as Services).apiUrl,
     timeout:
@@ -49,6 +55,8 @@ export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (
     headers: {
       'Accept-Language': i18n.language,
       ...(token && { Authorization: `Bearer ${token}` }),
+      // The server refuses the request if a switch whose response was lost changed the center.
+      ...(centerId && { 'X-Expected-Center': centerId }),
     },
   });
 
@@ -70,7 +78,7 @@ export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (
     error &&
     TOKEN_REJECTION_CODES.includes(error.code) &&
     token &&
-    token === getToken()
+    token === selectToken(getState())
   ) {
     queryApi.dispatch(tokenRejected(error));
   }

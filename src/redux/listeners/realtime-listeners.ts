@@ -7,6 +7,9 @@ import { createSocketAction, getSocketActionType } from '../socket-events';
 import type { RootState, StartListening } from '../types';
 import { matchStateChange } from './state-changes';
 
+// A bulk action, such as inviting every guardian, sends one invalidation per row.
+const INVALIDATION_INTERVAL_MS = 1000;
+
 function selectSocketToken(state: RootState): string | null {
   return selectIsNetworkConnected(state) ? selectActiveToken(state) : null;
 }
@@ -15,6 +18,8 @@ export function registerRealtimeListeners(
   startListening: StartListening,
 ): void {
   let disconnect: (() => void) | undefined;
+  const pendingTags = new Set<string>();
+  let isThrottling = false;
 
   startListening({
     predicate: matchStateChange(selectSocketToken),
@@ -41,12 +46,22 @@ export function registerRealtimeListeners(
 
   startListening({
     actionCreator: createSocketAction('cache:invalidated'),
-    effect({ payload }, { dispatch }) {
-      dispatch(
-        api.util.invalidateTags(
-          addTagTypes.filter(tag => payload.tags.includes(tag)),
-        ),
-      );
+    async effect({ payload }, { dispatch, delay }) {
+      payload.tags.forEach(tag => pendingTags.add(tag));
+      if (isThrottling) {
+        return;
+      }
+      isThrottling = true;
+      while (pendingTags.size > 0) {
+        dispatch(
+          api.util.invalidateTags(
+            addTagTypes.filter(tag => pendingTags.has(tag)),
+          ),
+        );
+        pendingTags.clear();
+        await delay(INVALIDATION_INTERVAL_MS);
+      }
+      isThrottling = false;
     },
   });
 }
