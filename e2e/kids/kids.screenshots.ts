@@ -55,7 +55,7 @@ test('a signal that was not sent', async ({ openDevice }) => {
   await page.context().setOffline(true);
   await page.getByRole('button', { name: 'Here now' }).click();
 
-  await captureWhenVisible(page, 'Not sent.', 'offline-not-sent');
+  await captureWhenVisible(page, 'Not sent', 'offline-not-sent');
 });
 
 test('before and after a visit', async ({ openDevice }) => {

@@ -209,3 +209,45 @@ def test_alert_is_in_the_guardians_language(desk_client, guardian, student, guar
     sync_events(desk_client, build_event("check_out", student))
 
     assert receive_titles(guardian_socket) == ["Ya puedes recoger a Maya Okafor"]
+
+
+def test_visit_that_merges_and_splits_again_is_announced_once(
+    desk_client, student, guardian_socket
+):
+    pickup = build_event("pick_up", student, "15:00")
+    sync_events(desk_client, build_event("check_in", student, "14:00"), pickup)
+    sync_events(desk_client, build_event("check_in", student, "17:00"))
+
+    sync_separately(desk_client, build_undo(pickup), build_event("pick_up", student, "15:05"))
+
+    assert receive_titles(guardian_socket).count(CHECKED_IN) == 1
+
+
+def test_undo_of_one_of_two_check_ins_sends_nothing(desk_client, student, guardian_socket):
+    check_in = build_event("check_in", student, "16:00")
+
+    sync_separately(desk_client, check_in, build_event("check_in", student), build_undo(check_in))
+
+    assert receive_titles(guardian_socket) == [CHECKED_IN]
+
+
+def test_app_that_opens_later_gets_no_outdated_alert(desk_client, guardian_client, student):
+    sync_separately(
+        desk_client, build_event("check_in", student), build_event("check_out", student)
+    )
+
+    alerts = guardian_client.get("/notifications/unacknowledged").json["items"]
+
+    assert [alert["title"] for alert in alerts] == [READY]
+
+
+def test_check_out_that_turns_out_to_be_a_second_visit_alerts(
+    desk_client, student, guardian_socket
+):
+    sync_events(
+        desk_client, build_event("pick_up", student, "15:00"), build_event("check_out", student)
+    )
+
+    sync_events(desk_client, build_event("check_in", student, "17:00"))
+
+    assert receive_titles(guardian_socket) == [PICKED_UP, READY]

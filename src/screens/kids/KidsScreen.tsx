@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
 import { useMembership } from '../../hooks/useMembership';
 import { getFirstName } from '../../utils/names';
+import { ClosureNotice } from '../closures/ClosureNotice';
 import { NotificationsOffBanner } from '../shared/NotificationsOffBanner';
 import { TabScreen } from '../shared/TabScreen';
 import { KidCard } from './KidCard';
@@ -42,6 +43,7 @@ export function KidsScreen() {
       onRefresh={kidsQuery.refetch}
     >
       <NotificationsOffBanner />
+      <ClosureNotice />
       <QueryBoundary query={kidsQuery} skeleton={<KidsSkeleton />}>
         {kids =>
           kids.length === 0 ? (

@@ -29,7 +29,7 @@ export function SignalStatus({ attendance, sender }: SignalStatusProps) {
           tone="danger"
           icon={CircleAlert}
           title={t('kids.signal.notSent')}
-          message={t('kids.signal.notSentDetail')}
+
           action={{
             label: t('common.retry'),
             onPress: () => sender.sendSignal(failedSignal),

@@ -20,7 +20,9 @@ export function StatusPanel({
   children,
 }: StatusPanelProps) {
   const { tw } = useTheme();
-  const { text, surface } = TONES[tone];
+  const { text } = TONES[tone];
+  // The neutral tone's own surface does not stand out on a dark card.
+  const surface = tone === 'neutral' ? 'surface' : TONES[tone].surface;
   const titleColor = tone === 'neutral' ? 'text' : text;
   return (
     <View style={tw`gap-1.5 rounded-panel px-3.5 py-3 bg-${surface}`}>

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { SectionHeader } from '../../components/headers/SectionHeader';
-import { SubjectIcon } from '../../components/images/SubjectIcon';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
-import { useFormats } from '../../hooks/useFormats';
 import type { StudentSchema } from '../../redux/api/generated-api';
+import { SlotRow } from '../slots/SlotRow';
 
 export function WeeklySlots({ student }: { student: StudentSchema }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatWeekday, formatLocalTimeRange } = useFormats();
   const hasSlots = student.slots.length > 0;
   const switchAction = {
     label: t('kids.detail.requestSwitch'),
@@ -26,12 +24,7 @@ export function WeeklySlots({ student }: { student: StudentSchema }) {
       />
       <ListGroup>
         {student.slots.map(slot => (
-          <ListRow
-            key={slot.id}
-            leading={<SubjectIcon subject={slot.subject} />}
-            title={formatWeekday(slot.weekday, 'plural')}
-            subtitle={`${slot.subject} · ${formatLocalTimeRange(slot.startTime, slot.endTime)}`}
-          />
+          <SlotRow key={slot.id} slot={slot} />
         ))}
         {!hasSlots && (
           <ListRow

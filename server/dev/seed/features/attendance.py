@@ -106,7 +106,10 @@ def seed_feature(demo: DemoCenter) -> None:
         recorder = {"recorded_by_id": demo.admin.id, "synced_by_id": demo.admin.id}
         visits = build_attendances(log.events, slots_by_date, demo.center.timezone, demo.now)
         event_rows += [event._asdict() | owner | recorder for event in log.events]
-        attendance_rows += [build_columns(visit, demo.center.timezone) | owner for visit in visits]
+        event_ids = {event.client_event_id for event in log.events}
+        attendance_rows += [
+            build_columns(visit, demo.center.timezone, event_ids) | owner for visit in visits
+        ]
     db.session.connection().execute(insert(AttendanceEvent), event_rows)
     db.session.connection().execute(insert(Attendance), attendance_rows)
     seed_signal(demo, "Maya Okafor", "Dana Okafor", ParentSignal.ARRIVED, age=MINUTE)

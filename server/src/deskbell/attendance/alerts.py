@@ -4,17 +4,21 @@ from functools import partial
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import insert, update
 
 from deskbell.attendance.recipients import RecipientsByStudentId
 from deskbell.attendance.texts import render_alert_body, render_alert_title
 from deskbell.attendance.timelines import LockedStudent
 from deskbell.attendance.visits import Visit
-from deskbell.clock import get_current_time
 from deskbell.extensions import db
-from deskbell.models.attendance import AlertKind, AttendanceAlert, AttendanceStatus
+from deskbell.models.attendance import (
+    RETRACTED_KINDS_BY_CORRECTION,
+    AlertKind,
+    AttendanceAlert,
+    AttendanceStatus,
+)
 from deskbell.models.centers import Center
-from deskbell.models.notifications import NotificationCategory, NotificationTarget
+from deskbell.models.notifications import Notification, NotificationCategory, NotificationTarget
 from deskbell.notifications.acknowledgements import ACKNOWLEDGEMENT_TIMEOUT
 from deskbell.notifications.service import (
     NotificationContent,
@@ -22,11 +26,7 @@ from deskbell.notifications.service import (
     store_notifications,
 )
 
-RETRACTED_KINDS_BY_CORRECTION = {
-    AlertKind.VISIT_UNDONE: (AlertKind.CHECKED_IN, AlertKind.READY, AlertKind.ENDED),
-    AlertKind.CHECK_OUT_UNDONE: (AlertKind.READY, AlertKind.ENDED, AlertKind.NOTE_ADDED),
-    AlertKind.PICKUP_UNDONE: (AlertKind.ENDED,),
-}
+INSERT_STATEMENT = insert(AttendanceAlert)
 
 
 class Alert(NamedTuple):
@@ -37,28 +37,31 @@ class Alert(NamedTuple):
 
 
 def send_alerts(center: Center, alerts: list[Alert], recipients: RecipientsByStudentId) -> None:
-    fallback_due_at = get_current_time() + ACKNOWLEDGEMENT_TIMEOUT
-    rows: list[AttendanceAlert] = []
+    notifications: list[Notification] = []
+    rows: list[dict[str, object]] = []
     for alert in alerts:
         if alert.kind in RETRACTED_KINDS_BY_CORRECTION:
             cancel_retracted_fallbacks(alert)
         content = build_content(center, alert)
-        rows += [
-            AttendanceAlert(
-                notification=build_notification(
-                    recipient.user_id, center.id, recipient.locale, content
-                ),
-                guardian_id=recipient.guardian.id,
-                attendance_id=alert.attendance_id,
-                kind=alert.kind,
-                fallback_due_at=fallback_due_at,
+        for recipient in recipients[alert.student.id]:
+            if not recipient.is_category_enabled(content.category):
+                continue
+            notification = build_notification(
+                recipient.user_id, center.id, recipient.locale, content
             )
-            for recipient in recipients[alert.student.id]
-            if recipient.is_category_enabled(content.category)
-        ]
-    store_notifications([row.notification for row in rows])
-    db.session.add_all(rows)
-    db.session.flush()
+            notifications.append(notification)
+            rows.append(
+                {
+                    "notification_id": notification.id,
+                    "guardian_id": recipient.guardian.id,
+                    "attendance_id": alert.attendance_id,
+                    "kind": alert.kind,
+                    "fallback_due_at": notification.created_at + ACKNOWLEDGEMENT_TIMEOUT,
+                }
+            )
+    if notifications:
+        store_notifications(notifications)
+        db.session.connection().execute(INSERT_STATEMENT, rows)
 
 
 def cancel_retracted_fallbacks(correction: Alert) -> None:

@@ -3,12 +3,15 @@
 from sqlalchemy import exists, or_, select
 from sqlalchemy.orm import joinedload
 
-from deskbell.attendance.alerts import RETRACTED_KINDS_BY_CORRECTION
 from deskbell.attendance.texts import EMAIL_FOOTER
 from deskbell.auth.student_scope import match_visible_students
 from deskbell.clock import get_current_time
 from deskbell.extensions import db
-from deskbell.models.attendance import PICKUP_ALERT_KINDS, AttendanceAlert
+from deskbell.models.attendance import (
+    PICKUP_ALERT_KINDS,
+    RETRACTED_KINDS_BY_CORRECTION,
+    AttendanceAlert,
+)
 from deskbell.models.memberships import Guardian
 from deskbell.models.notifications import Notification
 from deskbell.models.outbox import OutboxMessage

@@ -23,7 +23,8 @@ def build_attendances(
     """Return the visits and absences as of now. events is in order of receipt."""
     visits: list[Visit] = []
     for event in sort_effective_events(events):
-        close_expired_visits(visits, timezone, event.at)
+        if latest_visit := find_latest_visit(visits, event.date):
+            close_expired_visit(latest_visit, timezone, event.at)
         slots = slots_by_date.get(event.date, ())
         if event.type is AttendanceEventType.CHECK_IN:
             apply_check_in(visits, event, slots)
@@ -32,7 +33,8 @@ def build_attendances(
         else:
             visit = find_departing_visit(visits, event, timezone)
             apply_departure(visit or open_visit(visits, event, slots), event)
-    close_expired_visits(visits, timezone, now)
+    for visit in visits:
+        close_expired_visit(visit, timezone, now)
     return visits
 
 
@@ -56,10 +58,9 @@ def compute_auto_close_time(visit: Visit, timezone: str) -> datetime:
     return min(midnight, visit.check_out_at + READY_TIMEOUT)
 
 
-def close_expired_visits(visits: list[Visit], timezone: str, instant: datetime) -> None:
-    for visit in visits:
-        if visit.is_open and instant >= compute_auto_close_time(visit, timezone):
-            close_visit(visit, PickupMethod.AUTOMATIC)
+def close_expired_visit(visit: Visit, timezone: str, instant: datetime) -> None:
+    if visit.is_open and instant >= compute_auto_close_time(visit, timezone):
+        close_visit(visit, PickupMethod.AUTOMATIC)
 
 
 def close_visit(visit: Visit, pickup_method: PickupMethod) -> None:

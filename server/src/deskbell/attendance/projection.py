@@ -10,7 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from deskbell.attendance.alerts import Alert, send_alerts
 from deskbell.attendance.days import build_day, load_recorded_days
 from deskbell.attendance.fold import compute_auto_close_time
-from deskbell.attendance.fold_diff import FoldDiff, VisitChange
+from deskbell.attendance.fold_diff import FoldDiff, VisitChange, list_announced_event_ids
 from deskbell.attendance.live_updates import ATTENDANCE_UPDATED, emit_day_update
 from deskbell.attendance.recipients import load_recipients
 from deskbell.attendance.schedules import DayKey
@@ -77,6 +77,7 @@ def collect_writes(writes: PendingWrites, batch: TimelineBatch, timeline: Timeli
         timeline.events,
         old_visits=timeline.fold_events(timeline.stored_events, batch.now),
         new_visits=timeline.fold_events(timeline.events, batch.now),
+        announced_event_ids=timeline.announced_event_ids,
     ).list_changes()
     dates = sorted(
         changed_date
@@ -87,15 +88,27 @@ def collect_writes(writes: PendingWrites, batch: TimelineBatch, timeline: Timeli
     writes.removed_ids |= {stored.id for stored in timeline.stored_visits if stored.date in dates}
     for change in changes:
         visit = change.new or change.old
-        if visit is None or visit.date not in dates:
-            continue
-        attendance_id = find_stored_id(timeline, change.old) or uuid4()
-        if change.new:
-            writes.removed_ids.discard(attendance_id)
-            identity = {"id": attendance_id, "center_id": batch.center.id, "student_id": student.id}
-            writes.rows.append(identity | build_columns(visit, timeline.timezone))
-        if change.alert_kind:
-            writes.alerts.append(Alert(change.alert_kind, attendance_id, student, visit))
+        if visit and visit.date in dates:
+            collect_visit_writes(writes, batch.center.id, timeline, change)
+
+
+def collect_visit_writes(
+    writes: PendingWrites, center_id: UUID, timeline: Timeline, change: VisitChange
+) -> None:
+    student, visit = timeline.student, change.new
+    attendance_id = find_stored_id(timeline, change.old) or uuid4()
+    if change.old and change.correction:
+        writes.alerts.append(Alert(change.correction, attendance_id, student, change.old))
+    if visit is None:
+        return
+    if change.announcement:
+        writes.alerts.append(Alert(change.announcement, attendance_id, student, visit))
+        timeline.announced_event_ids.update(list_announced_event_ids(visit))
+    writes.removed_ids.discard(attendance_id)
+    writes.rows.append(
+        {"id": attendance_id, "center_id": center_id, "student_id": student.id}
+        | build_columns(visit, timeline.timezone, timeline.announced_event_ids)
+    )
 
 
 def find_changed_dates(timeline: Timeline, changes: list[VisitChange], now: datetime) -> set[date]:
@@ -126,7 +139,7 @@ def list_undo_event_ids(visit: Visit) -> list[UUID]:
     return [event.client_event_id for event in visit.list_events(latest_type)]
 
 
-def build_columns(visit: Visit, timezone: str) -> dict[str, object]:
+def build_columns(visit: Visit, timezone: str, announced_event_ids: set[UUID]) -> dict[str, object]:
     slot = visit.slot
     return {
         "date": visit.date,
@@ -147,4 +160,9 @@ def build_columns(visit: Visit, timezone: str) -> dict[str, object]:
         "collector_name": visit.collector_name,
         "auto_close_at": compute_auto_close_time(visit, timezone) if visit.is_open else None,
         "undo_event_ids": list_undo_event_ids(visit),
+        "announced_event_ids": [
+            event.client_event_id
+            for event in visit.events
+            if event.client_event_id in announced_event_ids
+        ],
     }

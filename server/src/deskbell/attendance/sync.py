@@ -6,7 +6,6 @@ from uuid import UUID
 
 from deskbell.attendance.event_store import insert_events, load_event_dates, load_recorders
 from deskbell.attendance.fold import ONE_DAY, find_departing_visit, is_overnight_event
-from deskbell.attendance.fold_diff import DEPARTURE_TYPES
 from deskbell.attendance.projection import save_timelines
 from deskbell.attendance.schedules import DayKey
 from deskbell.attendance.schemas import (
@@ -17,7 +16,7 @@ from deskbell.attendance.schemas import (
     EventResultStatus,
 )
 from deskbell.attendance.timelines import Timeline, TimelineBatch, load_timelines, lock_students
-from deskbell.attendance.visits import Event
+from deskbell.attendance.visits import DEPARTURE_TYPES, Event
 from deskbell.clock import get_current_time, get_local_date
 from deskbell.models.attendance import AttendanceEventType
 from deskbell.models.memberships import StaffMember
@@ -119,9 +118,16 @@ def is_finishing_visit(timeline: Timeline, event: Event) -> bool:
 
 
 def append_event(timeline: Timeline, event: Event, now: datetime) -> EventResultStatus:
-    previous_visits = timeline.fold_events(timeline.events, now)
+    events = timeline.events
+    # Only an undo reaches beyond the adjacent dates, so a long backlog is not folded per event.
+    if event.type is not AttendanceEventType.UNDO:
+        events = [
+            other
+            for other in events
+            if other.type is AttendanceEventType.UNDO or abs(other.date - event.date) <= ONE_DAY
+        ]
+    has_effect = timeline.fold_events([*events, event], now) != timeline.fold_events(events, now)
     timeline.new_events.append(event)
-    has_effect = timeline.fold_events(timeline.events, now) != previous_visits
     return EventResultStatus.APPLIED if has_effect else EventResultStatus.IGNORED
 
 

@@ -7,7 +7,12 @@ from babel.dates import format_skeleton
 from deskbell.attendance.visits import Visit
 from deskbell.clock import get_local_date
 from deskbell.localization import Locale, LocalizedText, format_local_time
-from deskbell.models.attendance import AlertKind, CollectorType, PickupMethod
+from deskbell.models.attendance import (
+    RETRACTED_KINDS_BY_CORRECTION,
+    AlertKind,
+    CollectorType,
+    PickupMethod,
+)
 from deskbell.models.centers import Center
 
 TITLES = {
@@ -33,20 +38,10 @@ TITLES = {
 PICKED_UP_TITLE = LocalizedText(en="{name} was picked up", es="Ya recogieron a {name}")
 LEFT_TITLE = LocalizedText(en="{name} left the center", es="{name} salió del centro")
 
-CORRECTION_BODIES = {
-    AlertKind.VISIT_UNDONE: LocalizedText(
-        en="The desk removed the visit recorded at {time}.",
-        es="Recepción eliminó la visita registrada a las {time}.",
-    ),
-    AlertKind.CHECK_OUT_UNDONE: LocalizedText(
-        en="The desk took back the check-out for the {time} visit.",
-        es="Recepción anuló la salida de la visita de las {time}.",
-    ),
-    AlertKind.PICKUP_UNDONE: LocalizedText(
-        en="The desk took back the pickup for the {time} visit.",
-        es="Recepción anuló la recogida de la visita de las {time}.",
-    ),
-}
+RETRACTED = LocalizedText(
+    en="Please ignore what the desk recorded at {time}.",
+    es="No tengas en cuenta lo que recepción registró a las {time}.",
+)
 CHECKED_IN = LocalizedText(en="Checked in at {time}.", es="Llegó a las {time}.")
 READY = LocalizedText(en="Ready since {time}.", es="Te espera desde las {time}.")
 FINISHED = LocalizedText(en="Finished at {time}.", es="Terminó a las {time}.")
@@ -88,21 +83,26 @@ def render_alert_body(kind: AlertKind, visit: Visit, center: Center, locale: Loc
     if kind is AlertKind.ENDED and visit.pickup_method is PickupMethod.AUTOMATIC:
         sentences.append(PICKUP_UNCONFIRMED.render(locale))
     summary = f"{source}: {' '.join(sentences)}"
-    return f"{summary}\n{visit.note}" if visit.note and kind not in CORRECTION_BODIES else summary
+    is_correction = kind in RETRACTED_KINDS_BY_CORRECTION
+    return f"{summary}\n{visit.note}" if visit.note and not is_correction else summary
 
 
 def list_timed_sentences(
     kind: AlertKind, visit: Visit
 ) -> list[tuple[LocalizedText, datetime | None]]:
-    if kind in CORRECTION_BODIES:
-        return [(CORRECTION_BODIES[kind], visit.events[0].at)]
+    if kind is AlertKind.VISIT_UNDONE:
+        return [(RETRACTED, visit.events[0].at)]
+    if kind is AlertKind.CHECK_OUT_UNDONE:
+        return [(RETRACTED, visit.check_out_at)]
+    if kind is AlertKind.PICKUP_UNDONE:
+        return [(RETRACTED, visit.picked_up_at)]
     if kind is AlertKind.CHECKED_IN:
         return [(CHECKED_IN, visit.check_in_at)]
     if visit.is_open:
         return [(READY, visit.check_out_at)]
     return [
         (CHECKED_IN, visit.check_in_at),
-        (FINISHED, visit.check_out_at),
+        (FINISHED, visit.ready_at),
         (choose_pickup_sentence(visit), visit.picked_up_at),
     ]
 

@@ -61,6 +61,7 @@ STORED_VISIT_QUERY = select(
     Attendance.date,
     Attendance.client_event_id,
     Attendance.auto_close_at,
+    Attendance.announced_event_ids,
     Attendance.slot_id,
     Attendance.slot_subject,
     Attendance.slot_starts_at,
@@ -90,6 +91,7 @@ class Timeline:
     stored_events: list[Event] = field(default_factory=list)
     new_events: list[Event] = field(default_factory=list)
     stored_visits: list[StoredVisit] = field(default_factory=list)
+    announced_event_ids: set[UUID] = field(default_factory=set)
     slots_by_date: dict[date, list[DatedSlot]] = field(default_factory=dict)
 
     @property
@@ -158,6 +160,7 @@ def load_stored_visits(timelines: dict[UUID, Timeline], first_date: date) -> Non
         timeline.stored_visits.append(
             StoredVisit(row.id, row.date, row.client_event_id, row.auto_close_at)
         )
+        timeline.announced_event_ids.update(row.announced_event_ids)
         if row.slot_id:
             slot = DatedSlot(row.slot_id, row.slot_subject, row.slot_starts_at, row.slot_ends_at)
             timeline.add_slot(row.date, slot)

@@ -13,6 +13,8 @@ from deskbell.models.attendance import (
     PickupMethod,
 )
 
+DEPARTURE_TYPES = (AttendanceEventType.CHECK_OUT, AttendanceEventType.PICK_UP)
+
 
 class Event(NamedTuple):
     """The columns of an AttendanceEvent that the fold reads."""
@@ -67,6 +69,13 @@ class Visit:
     @property
     def is_awaiting_pickup(self) -> bool:
         return self.is_open or self.pickup_method is PickupMethod.AUTOMATIC
+
+    @property
+    def ready_at(self) -> datetime.datetime | None:
+        """check_out_at, unless the check-out came after the pickup and only added a note."""
+        if self.check_out_at and self.picked_up_at and self.check_out_at > self.picked_up_at:
+            return None
+        return self.check_out_at
 
     @property
     def note(self) -> str | None:

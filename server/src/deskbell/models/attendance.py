@@ -62,6 +62,11 @@ class AlertKind(StrEnum):
 OPEN_STATUSES = (AttendanceStatus.CHECKED_IN, AttendanceStatus.READY)
 # The alerts from which a guardian learns that the student is waiting.
 PICKUP_ALERT_KINDS = (AlertKind.READY, AlertKind.ENDED, AlertKind.PICKUP_UNDONE)
+RETRACTED_KINDS_BY_CORRECTION = {
+    AlertKind.VISIT_UNDONE: (AlertKind.CHECKED_IN, AlertKind.READY, AlertKind.ENDED),
+    AlertKind.CHECK_OUT_UNDONE: (AlertKind.READY, AlertKind.ENDED, AlertKind.NOTE_ADDED),
+    AlertKind.PICKUP_UNDONE: (AlertKind.ENDED,),
+}
 
 
 class AttendanceEvent(Entity):
@@ -96,7 +101,7 @@ class AttendanceEvent(Entity):
 
 
 class Attendance(Entity):
-    """A visit or a marked absence. All but the signal columns come from build_attendances."""
+    """A visit or a marked absence. Its status, times and note come from build_attendances."""
 
     __tablename__ = "attendances"
     __table_args__ = (
@@ -137,6 +142,8 @@ class Attendance(Entity):
     # Null unless the visit is open.
     auto_close_at: Mapped[datetime.datetime | None]
     undo_event_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid, dimensions=1))
+    # The visit's events that an alert has reported.
+    announced_event_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid, dimensions=1), default=list)
     parent_signal: Mapped[ParentSignal] = mapped_column(default=ParentSignal.NONE)
     signal_at: Mapped[datetime.datetime | None]
     signal_guardian_name: Mapped[str | None]

@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, and_, exists, or_, select, update
 
 from deskbell.clock import get_current_time
 from deskbell.extensions import db
+from deskbell.models.attendance import AlertKind, Attendance, AttendanceAlert
 from deskbell.models.memberships import Guardian, InviteStatus, Role, StaffMember
 from deskbell.models.notifications import Notification, NotificationCategory, NotificationTarget
 from deskbell.models.roster import Student, StudentGuardian
@@ -30,6 +31,7 @@ def list_unacknowledged(user: User) -> list[Notification]:
             Notification.acknowledged_at.is_(None),
             Notification.created_at > get_current_time() - MAX_UNACKNOWLEDGED_AGE,
             match_readable_notifications(),
+            ~match_outdated_alerts(),
         )
         .order_by(Notification.created_at.desc())
         .limit(MAX_UNACKNOWLEDGED_COUNT)
@@ -62,6 +64,18 @@ def match_readable_notifications() -> ColumnElement[bool]:
         Student.id == Notification.student_id, Student.deleted_at.is_not(None)
     )
     return and_(or_(has_guardian_access, has_staff_access), ~is_student_deleted)
+
+
+def match_outdated_alerts() -> ColumnElement[bool]:
+    """Match an alert that says a student is checked in or ready, once that is no longer true."""
+    has_announced_status = exists().where(
+        Attendance.id == AttendanceAlert.attendance_id, Attendance.status == AttendanceAlert.kind
+    )
+    return exists().where(
+        AttendanceAlert.notification_id == Notification.id,
+        AttendanceAlert.kind.in_([AlertKind.CHECKED_IN, AlertKind.READY]),
+        ~has_announced_status,
+    )
 
 
 def record_acknowledgements(user: User, notification_ids: Collection[UUID]) -> None:

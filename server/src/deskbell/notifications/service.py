@@ -5,8 +5,9 @@ from dataclasses import dataclass
 from functools import partial
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement, exists, insert, select
 
+from deskbell.clock import get_current_time
 from deskbell.extensions import db
 from deskbell.gateways.registry import get_gateways
 from deskbell.localization import Locale
@@ -19,6 +20,9 @@ from deskbell.models.notifications import (
 )
 from deskbell.models.users import User
 from deskbell.transaction import run_after_commit
+
+INSERT_STATEMENT = insert(Notification)
+COLUMN_NAMES = Notification.__table__.columns.keys()
 
 
 @dataclass(frozen=True)
@@ -70,6 +74,7 @@ def build_notification(
 ) -> Notification:
     return Notification(
         id=uuid4(),
+        created_at=get_current_time(),
         user_id=user_id,
         center_id=center_id,
         student_id=content.student_id,
@@ -83,6 +88,12 @@ def build_notification(
 
 def store_notifications(notifications: list[Notification]) -> None:
     """Save notifications, and push them once the transaction has committed."""
-    db.session.add_all(notifications)
+    if not notifications:
+        return
+    rows = [
+        {name: getattr(notification, name) for name in COLUMN_NAMES}
+        for notification in notifications
+    ]
+    db.session.connection().execute(INSERT_STATEMENT, rows)
     for notification in notifications:
         run_after_commit(partial(get_gateways().push.send_notification, notification))

@@ -591,6 +591,7 @@ def upgrade() -> None:
         sa.Column("collector_name", sa.Text(), nullable=True),
         sa.Column("auto_close_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("undo_event_ids", sa.ARRAY(sa.Uuid(), dimensions=1), nullable=False),
+        sa.Column("announced_event_ids", sa.ARRAY(sa.Uuid(), dimensions=1), nullable=False),
         sa.Column(
             "parent_signal",
             sa.Enum("none", "late", "arrived", name="parentsignal", native_enum=False, length=40),
