@@ -16,7 +16,9 @@ async function captureAfterText(page: Page, text: string, name: string) {
 
 test('welcome and phone', async ({ openDevice }) => {
   const { phone } = await createGuardianInvite();
-  await callApi('PUT /dev/delivery-failure', { body: { recipient: phone, failure: 'permanent' } });
+  await callApi('PUT /dev/delivery-failure', {
+    body: { recipient: phone, failure: 'permanent' },
+  });
   const page = await openDevice();
   await captureAfterText(page, 'Know the moment', 'welcome');
   await pressButton(page, 'I’m a parent');
@@ -62,7 +64,9 @@ test('second phone', async ({ openDevice }) => {
 });
 
 test('unlock and lockout', async ({ openDevice }) => {
-  const page = await openDevice((await createDemoCenter()).accounts['Dana Okafor']);
+  const page = await openDevice(
+    (await createDemoCenter()).accounts['Dana Okafor'],
+  );
   await page.reload();
   await enterPin(page, WRONG_PIN);
   await getVisibleText(page, '4 tries left').waitFor();

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 
@@ -16,7 +17,12 @@ from tests.auth.steps import (
     submit_pin,
 )
 from tests.support import factories
-from tests.support.clients import connect_socket, create_client, list_socket_payloads
+from tests.support.clients import (
+    connect_socket,
+    create_client,
+    list_socket_payloads,
+    run_concurrently,
+)
 from tests.support.factories import VALID_PIN
 
 
@@ -72,6 +78,20 @@ def test_invite_revoked_during_the_pin_step_is_refused(client, invited_guardian)
     revoke_invite(invited_guardian)
 
     assert get_error(set_pin(verified_client, VALID_PIN)) == (403, "no_invite")
+
+
+def test_revocation_is_not_lost_to_a_concurrent_acceptance(client, invited_guardian, admin_client):
+    verified_client = create_verified_client(client, invited_guardian.phone)
+
+    run_concurrently(
+        [
+            partial(set_pin, verified_client, VALID_PIN),
+            partial(admin_client.delete, f"/guardians/{invited_guardian.id}/invite"),
+        ]
+    )
+
+    assert invited_guardian.invite_status is InviteStatus.REVOKED
+    assert verified_client.get("/students").status_code in {401, 403}
 
 
 def test_staff_sign_in_accepts_the_invite(client, center):

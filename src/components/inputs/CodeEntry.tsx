@@ -87,6 +87,7 @@ export function CodeEntry({
         <Button
           label={t('common.tryAgain')}
           onPress={() => runRequest(() => submitCode(digits))}
+          style={tw`mt-2`}
         />
       )}
       {remainingSeconds > 0 ? (

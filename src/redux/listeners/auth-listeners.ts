@@ -57,16 +57,14 @@ function parseEndReason(serverReason: unknown): EndReason | null {
   return END_REASONS.find(reason => reason === serverReason) ?? 'expired';
 }
 
-function hasSwitchedMembership(
+function hasLeftMembership(
   state: RootState,
   previousState: RootState,
 ): boolean {
-  const membership = selectMembership(state);
   const previousMembership = selectMembership(previousState);
   return (
-    membership !== null &&
     previousMembership !== null &&
-    membership.id !== previousMembership.id
+    previousMembership.id !== selectMembership(state)?.id
   );
 }
 
@@ -99,7 +97,7 @@ export function registerAuthListeners(startListening: StartListening): void {
   // Follows the profile, so that it also covers a switch whose response was lost.
   startListening({
     predicate: (_action, state, previousState) =>
-      hasSwitchedMembership(state, previousState),
+      hasLeftMembership(state, previousState),
     effect: (_action, { dispatch }) => dispatch(clearCenterData()),
   });
 

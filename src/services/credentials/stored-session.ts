@@ -8,7 +8,11 @@ export async function loadToken({
   credentials,
 }: Services): Promise<string | null> {
   // The iOS keychain outlives an uninstall and storage does not, so a token needs both.
-  return storage.getItem(HAS_TOKEN_KEY) ? credentials.getSecret('token') : null;
+  if (!storage.getItem(HAS_TOKEN_KEY)) {
+    return null;
+  }
+  // Android can invalidate a keystore key. A new sign-in then replaces the unreadable token.
+  return credentials.getSecret('token').catch(() => null);
 }
 
 export async function saveToken(

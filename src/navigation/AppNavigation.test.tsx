@@ -1,0 +1,233 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Linking } from 'react-native';
+import { Provider } from 'react-redux';
+import {
+  INVALID_PIN,
+  VALID_PIN,
+  enterPin,
+  flushAsyncWork,
+  pressButton,
+  startLockedStore,
+  startStore,
+} from '../../test/auth';
+import {
+  createErrorResponse,
+  mockApi,
+  throwNetworkError,
+} from '../../test/fake-api';
+import { createFakeServices } from '../../test/fake-services';
+import { createProfile } from '../../test/profiles';
+import { showToast } from '../components/feedback/toast';
+import { TextField } from '../components/inputs/TextField';
+import { BottomSheet } from '../components/modals/BottomSheet';
+import { ServicesContext } from '../hooks/useServices';
+import { appLocked } from '../redux/slices/auth-slice';
+import type { AppStore } from '../redux/store';
+import type { Services } from '../services/services';
+import { AppNavigation } from './AppNavigation';
+import { MemberNavigator } from './MemberNavigator';
+
+jest.mock('./MemberNavigator', () => ({ MemberNavigator: jest.fn() }));
+
+function NoteSheet() {
+  return (
+    <BottomSheet title="Check out Maya" onClose={jest.fn()}>
+      <NoteField />
+    </BottomSheet>
+  );
+}
+
+function NoteField() {
+  const [note, setNote] = useState('');
+  return <TextField label="Note" value={note} onChange={setNote} />;
+}
+
+function mockAuthApi(overrides: Record<string, unknown> = {}) {
+  return mockApi({
+    'POST /auth/code': { resendAfterSeconds: 30 },
+    'POST /auth/verify': {
+      token: 'new-token',
+      nextStep: 'set_pin',
+      invitingCenterName: null,
+    },
+    'POST /auth/pin/unlock': createProfile('guardian'),
+    ...overrides,
+  });
+}
+
+async function renderApp({
+  services,
+  store,
+}: {
+  services: Services;
+  store: AppStore;
+}) {
+  render(
+    <ServicesContext value={services}>
+      <Provider store={store}>
+        <AppNavigation />
+      </Provider>
+    </ServicesContext>,
+  );
+  await flushAsyncWork();
+  return store;
+}
+
+async function renderSignedOutApp() {
+  const services = createFakeServices();
+  await renderApp({ services, store: await startStore(services) });
+}
+
+async function submitPhone(phone = '4155550132') {
+  await renderSignedOutApp();
+  await pressButton('I’m a parent');
+  fireEvent.changeText(screen.getByLabelText('Mobile number'), phone);
+  await pressButton('Text me a code');
+}
+
+async function enterCode() {
+  fireEvent.changeText(screen.getByLabelText('6-digit code'), '730518');
+  await flushAsyncWork();
+}
+
+beforeEach(() => {
+  jest.mocked(MemberNavigator).mockImplementation(NoteSheet);
+  mockAuthApi();
+});
+
+describe('sign-in', () => {
+  it.each([
+    ['deskbell://invite', 'What’s your number?'],
+    ['https://deskbell.example/invite/staff', 'What’s your email?'],
+  ])('opens %s at "%s"', async (url, expectedTitle) => {
+    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(url);
+
+    await renderSignedOutApp();
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it('rejects an invalid number', async () => {
+    await submitPhone('41555');
+
+    expect(
+      screen.getByText(/That number doesn’t look right/),
+    ).toBeOnTheScreen();
+  });
+
+  it.each([
+    [/We couldn’t text you/, createErrorResponse(422, 'code_undeliverable')],
+    [
+      /Try again in 12 minutes/,
+      createErrorResponse(429, 'rate_limited', { retryAfterSeconds: 700 }),
+    ],
+    [/We can’t reach Deskbell/, throwNetworkError],
+  ])(
+    'explains a failed code request with %s',
+    async (expectedText, response) => {
+      mockAuthApi({ 'POST /auth/code': response });
+
+      await submitPhone();
+
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
+  it('continues with a code that was sent seconds ago', async () => {
+    mockAuthApi({
+      'POST /auth/code': createErrorResponse(429, 'rate_limited', {
+        limit: 'resend_delay',
+        retryAfterSeconds: 12,
+      }),
+    });
+
+    await submitPhone();
+
+    expect(screen.getByText('Send a new code in 0:12')).toBeOnTheScreen();
+  });
+
+  it('rejects consecutive digits before the PIN is typed twice', async () => {
+    await submitPhone();
+    await enterCode();
+
+    await enterPin('654321');
+
+    expect(screen.getByText(/can’t be digits in a row/)).toBeOnTheScreen();
+  });
+
+  it('starts over when the two PINs differ', async () => {
+    await submitPhone();
+    await enterCode();
+
+    await enterPin(VALID_PIN);
+    await enterPin(INVALID_PIN);
+
+    expect(screen.getByText('Choose a 6-digit PIN')).toBeOnTheScreen();
+    expect(screen.getByText(/didn’t match/)).toBeOnTheScreen();
+  });
+});
+
+describe('lock', () => {
+  it('shows the tries left after a wrong PIN', async () => {
+    mockAuthApi({
+      'POST /auth/pin/unlock': createErrorResponse(401, 'invalid_pin', {
+        attemptsRemaining: 1,
+      }),
+    });
+    await renderApp(await startLockedStore('guardian'));
+
+    await enterPin(INVALID_PIN);
+
+    expect(
+      screen.getByText('That PIN isn’t right. 1 try left.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers a code at the masked number after a lockout', async () => {
+    mockAuthApi({
+      'POST /auth/pin/unlock': createErrorResponse(423, 'pin_locked'),
+    });
+    await renderApp(await startLockedStore('guardian'));
+
+    await enterPin(INVALID_PIN);
+
+    expect(
+      screen.getByText(/new code at \(•••\) •••\D+0132/),
+    ).toBeOnTheScreen();
+  });
+
+  it('asks for a new PIN after Forgot PIN and a code', async () => {
+    mockAuthApi({
+      'POST /auth/verify': { token: 'new-token', nextStep: 'enter_pin' },
+    });
+    await renderApp(await startLockedStore('guardian'));
+
+    await pressButton('Forgot PIN?');
+    await pressButton('Text me a new code');
+    await enterCode();
+
+    expect(screen.getByText('Choose a 6-digit PIN')).toBeOnTheScreen();
+  });
+
+  it('hides an open sheet and toasts', async () => {
+    const store = await renderApp(await startLockedStore('guardian'));
+    await enterPin(VALID_PIN);
+
+    await act(async () => store.dispatch(appLocked()));
+    act(() => showToast('Maya is checked in'));
+
+    expect(screen.queryByText(/Maya/)).not.toBeOnTheScreen();
+  });
+
+  it('keeps what was typed in a sheet', async () => {
+    const store = await renderApp(await startLockedStore('guardian'));
+    await enterPin(VALID_PIN);
+    fireEvent.changeText(screen.getByLabelText('Note'), 'Great reading');
+
+    await act(async () => store.dispatch(appLocked()));
+    await enterPin(VALID_PIN);
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Great reading');
+  });
+});
