@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { createGuardianInvite } from '../auth/invites';
+import { pressButton } from '../support/actions';
 import { test } from '../support/fixtures';
 import { enterPin, enterSentCode, submitIdentifier } from '../support/sign-in';
 
@@ -17,6 +18,7 @@ test('an invited parent is refused a weak PIN, sets a good one and lands on Kids
   );
   await enterPin(page, '482913');
   await enterPin(page, '482913');
+  await pressButton(page, 'Not now');
 
   await expect(
     page.getByRole('tab', { name: 'Kids', selected: true }),

@@ -20,6 +20,7 @@ test('a new address creates a center and lands on Today', async ({
   await page.getByLabel('Center name').fill('Alder Lane Tutoring');
   await page.getByLabel('Your name').fill('Ana Ruiz');
   await pressButton(page, 'Start free trial');
+  await pressButton(page, 'Not now');
 
   await expect(
     page.getByRole('tab', { name: 'Today', selected: true }),

@@ -8,6 +8,7 @@ import {
 import { selectMembership } from '../redux/slices/profile-slice';
 import { PinRecoveryScreen } from '../screens/auth/PinRecoveryScreen';
 import { SessionEndedScreen } from '../screens/auth/SessionEndedScreen';
+import { OnboardingGate } from '../screens/onboarding/OnboardingGate';
 import { AuthNavigator } from './AuthNavigator';
 import { MemberNavigator } from './MemberNavigator';
 import { NoCenterNavigator } from './NoCenterNavigator';
@@ -21,7 +22,9 @@ export function RootNavigator() {
 
   if (hasBeenActive) {
     return membership ? (
-      <MemberNavigator key={membership.id} />
+      <OnboardingGate key={membership.id}>
+        <MemberNavigator />
+      </OnboardingGate>
     ) : (
       <NoCenterNavigator />
     );

@@ -13,11 +13,11 @@ interface PinEntryProps {
   /** Called on the last digit. A string that it returns, or an error that it throws, is shown. */
   onSubmit: (pin: string) => unknown;
   /** Fills the keypad's cell to the left of 0. */
-  extraKey?: ReactNode;
+  renderExtraKey?: (showError: (message: string) => void) => ReactNode;
 }
 
 /** PIN boxes above a keypad. It fills the remaining height, and clears after each submission. */
-export function PinEntry({ onSubmit, extraKey }: PinEntryProps) {
+export function PinEntry({ onSubmit, renderExtraKey }: PinEntryProps) {
   const { tw } = useTheme();
   const { shakeStyle, startShake } = useShake();
   const [digits, setDigits] = useState('');
@@ -64,7 +64,7 @@ export function PinEntry({ onSubmit, extraKey }: PinEntryProps) {
         <EntryStatus isBusy={isBusy} errorMessage={errorMessage} />
       </View>
       <Keypad
-        extraKey={extraKey}
+        extraKey={renderExtraKey?.(showError)}
         onDigit={digit => changeDigits(digits + digit)}
         onDelete={() => changeDigits(digits.slice(0, -1))}
       />

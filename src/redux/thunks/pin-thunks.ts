@@ -14,6 +14,7 @@ import {
   selectToken,
   sessionActivated,
 } from '../slices/auth-slice';
+import { onboardingStarted } from '../slices/preferences-slice';
 import { profileReceived } from '../slices/profile-slice';
 import type { AppThunk } from '../types';
 import { lockOut } from './session-thunks';
@@ -113,6 +114,7 @@ function completeSignIn(
     await saveToken(services, token);
     await dispatch(updateOfflinePin(profile, pin));
     dispatch(profileReceived(profile));
+    dispatch(onboardingStarted());
     dispatch(sessionActivated({ token }));
   };
 }

@@ -6,10 +6,11 @@ import { PinEntry } from '../../components/inputs/PinEntry';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectMembership } from '../../redux/slices/profile-slice';
-import { unlockWithPin } from '../../redux/thunks/pin-thunks';
+import { completeUnlock, unlockWithPin } from '../../redux/thunks/pin-thunks';
 import { useTheme } from '../../themes/ThemeProvider';
 import { useIsShortWindow } from '../../themes/useIsShortWindow';
 import { getFirstName } from '../../utils/names';
+import { DeviceUnlockKey } from '../settings/DeviceUnlockKey';
 import { AuthScreen } from './AuthScreen';
 import { SignOutButton } from './SignOutButton';
 import { StepHeading } from './StepHeading';
@@ -51,7 +52,15 @@ export function UnlockScreen({ onForgotPin }: { onForgotPin: () => void }) {
           }
           description={t('auth.pin.enterTitle')}
         />
-        <PinEntry onSubmit={pin => dispatch(unlockWithPin(pin))} />
+        <PinEntry
+          onSubmit={pin => dispatch(unlockWithPin(pin))}
+          renderExtraKey={showError => (
+            <DeviceUnlockKey
+              onUnlocked={profile => dispatch(completeUnlock(profile))}
+              onError={showError}
+            />
+          )}
+        />
       </View>
     </AuthScreen>
   );
