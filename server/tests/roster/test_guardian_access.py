@@ -1,8 +1,13 @@
+from datetime import timedelta
+
 import pytest
 
+from deskbell.attendance.tasks import send_alert_fallbacks
+from deskbell.gateways.errors import DeliveryError
 from deskbell.models.centers import SubscriptionStatus
 from deskbell.models.memberships import InviteStatus
 from deskbell.models.notifications import Notification
+from deskbell.models.outbox import OutboxMessage
 from tests.roster.factories import count_rows, record_events, update_row
 from tests.support import factories
 from tests.support.clients import connect_socket, create_client, list_socket_payloads
@@ -72,6 +77,32 @@ def test_revoking_deletes_the_guardians_notifications(admin_client, guardian, st
     revoke_invite(admin_client, guardian)
 
     assert count_rows(Notification) == 0
+
+
+def test_revoking_cancels_an_alert_that_awaits_a_retry(
+    center, admin_client, guardian, student, message_gateway, clock
+):
+    update_row(center, sms_enabled=True)
+    update_row(guardian, sms_opt_in=True)
+    message_gateway.error_by_recipient[guardian.phone] = DeliveryError(
+        "timeout", is_permanent=False
+    )
+    record_events(admin_client, student, "check_in")
+    clock.shift(timedelta(seconds=6))
+    send_alert_fallbacks.delay()
+    assert count_rows(OutboxMessage) == 1
+
+    revoke_invite(admin_client, guardian)
+
+    assert count_rows(OutboxMessage) == 0
+
+
+def test_inviting_again_does_not_restore_the_old_token(admin_client, guardian, guardian_client):
+    revoke_invite(admin_client, guardian)
+
+    admin_client.post(f"/guardians/{guardian.id}/invite")
+
+    assert guardian_client.get("/students").status_code == 401
 
 
 def test_revoking_works_without_a_subscription(center, admin_client, guardian):

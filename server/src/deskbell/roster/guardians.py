@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from deskbell.auth.memberships import notify_invitee
 from deskbell.errors import ConflictError, FieldValidationError, NotFoundError
@@ -17,6 +17,7 @@ from deskbell.roster.changes import emit_roster_change, lock_guardian, lock_stud
 from deskbell.roster.guardian_schemas import GuardianBody
 from deskbell.roster.invite_messages import discard_invite_messages
 from deskbell.roster.invites import detach_user, has_students, revoke_access_without_students
+from deskbell.roster.notification_cleanup import delete_notifications
 
 
 def parse_phone_field(text: str, center: Center, field_path: str) -> str:
@@ -58,8 +59,8 @@ def unlink_guardian(staff_member: StaffMember, student_id: UUID, guardian_id: UU
     if guardian not in student.guardians:
         raise NotFoundError("guardian", guardian_id)
     student.guardians.remove(guardian)
-    db.session.execute(
-        delete(Notification).filter_by(user_id=guardian.user_id, student_id=student.id)
+    delete_notifications(
+        Notification.user_id == guardian.user_id, Notification.student_id == student.id
     )
     revoke_access_without_students(guardian)
     emit_roster_change(student.center_id, [guardian])

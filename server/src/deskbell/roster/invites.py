@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, exists, select
+from sqlalchemy import ColumnElement, Select, exists, select
 
 from deskbell.auth.memberships import notify_invitee
 from deskbell.auth.sessions import end_membership_auth_sessions
@@ -24,6 +24,7 @@ from deskbell.roster.invite_messages import (
     enqueue_invite_messages,
     render_invite_text,
 )
+from deskbell.roster.notification_cleanup import delete_notifications
 
 
 def match_guardians_of(*student_conditions: ColumnElement[bool]) -> ColumnElement[bool]:
@@ -137,8 +138,8 @@ def detach_user(guardian: Guardian, reason: TerminationReason) -> None:
     """End everything through which the owner of guardian.phone still hears from the center."""
     end_membership_auth_sessions(guardian, reason)
     discard_invite_messages(guardian)
-    db.session.execute(
-        delete(Notification).filter_by(user_id=guardian.user_id, center_id=guardian.center_id)
+    delete_notifications(
+        Notification.user_id == guardian.user_id, Notification.center_id == guardian.center_id
     )
     notify_invitee(guardian)
     guardian.user_id = None

@@ -8,15 +8,15 @@ from sqlalchemy import delete, exists, select
 from deskbell.clock import get_current_time
 from deskbell.errors import ConflictError
 from deskbell.extensions import db
-from deskbell.models.attendance import OPEN_STATUSES, Attendance, AttendanceAlert
+from deskbell.models.attendance import OPEN_STATUSES, Attendance
 from deskbell.models.centers import Center
 from deskbell.models.memberships import StaffMember
 from deskbell.models.notifications import Notification
-from deskbell.models.outbox import OutboxMessage
 from deskbell.models.roster import Student
 from deskbell.roster.changes import emit_roster_change, lock_roster, lock_student
 from deskbell.roster.guardians import link_guardian
 from deskbell.roster.invites import revoke_access_without_students
+from deskbell.roster.notification_cleanup import delete_notifications
 from deskbell.roster.student_schemas import CreateStudentBody, UpdateStudentBody
 from deskbell.scheduling.enrollment_service import enroll_student, release_student_seats
 
@@ -69,12 +69,5 @@ def validate_no_open_visit(student: Student) -> None:
 def purge_deleted_students() -> None:
     """Remove students past the retention period. Their other rows follow by cascade."""
     is_expired = Student.deleted_at <= get_current_time() - DELETED_STUDENT_RETENTION
-    # An alert's fallback SMS or email quotes the note, and has no foreign key to the student.
-    fallback_message_ids = (
-        select(AttendanceAlert.outbox_message_id)
-        .join(AttendanceAlert.notification)
-        .join(Student, Student.id == Notification.student_id)
-        .where(is_expired)
-    )
-    db.session.execute(delete(OutboxMessage).where(OutboxMessage.id.in_(fallback_message_ids)))
+    delete_notifications(Notification.student_id.in_(select(Student.id).where(is_expired)))
     db.session.execute(delete(Student).where(is_expired))
