@@ -59,11 +59,12 @@ function registerQueueListeners(startListening: StartListening): void {
     effect: (_action, { dispatch }) => dispatch(loadEventQueue()),
   });
 
+  // One batch at a time keeps the events in order.
+  let isSyncing = false;
   startListening({
-    predicate: (_action, state) => selectShouldSync(state),
+    predicate: (_action, state) => !isSyncing && selectShouldSync(state),
     async effect(_action, listener) {
-      // One batch at a time keeps the events in order.
-      listener.unsubscribe();
+      isSyncing = true;
       try {
         let failedAttemptCount = 0;
         while (selectShouldSync(listener.getState())) {
@@ -77,7 +78,7 @@ function registerQueueListeners(startListening: StartListening): void {
           }
         }
       } finally {
-        listener.subscribe();
+        isSyncing = false;
       }
     },
   });
