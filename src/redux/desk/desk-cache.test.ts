@@ -1,11 +1,22 @@
-import { CHECKED_IN, createDay, createSnapshot, createStudent, READY, TODAY } from '../../../test/desk';
+import {
+  CHECKED_IN,
+  createDay,
+  createSnapshot,
+  createStudent,
+  READY,
+  TODAY,
+} from '../../../test/desk';
 import { mockApi } from '../../../test/fake-api';
 import { createFakeServices } from '../../../test/fake-services';
 import { createProfile } from '../../../test/profiles';
 import { createTestStore } from '../../../test/render';
 import { centerDataCleared } from '../actions';
 import type { StudentDaySchema } from '../api/generated-api';
-import { rosterReceived, selectRoster, snapshotReceived } from '../slices/desk-cache-slice';
+import {
+  rosterReceived,
+  selectRoster,
+  snapshotReceived,
+} from '../slices/desk-cache-slice';
 import { createSocketAction } from '../socket-events';
 import { openStore, type AppStore } from '../store';
 import { selectDeskDays } from './desk-selectors';
@@ -23,8 +34,13 @@ function createDesk(days: StudentDaySchema[]) {
   return { store, services };
 }
 
-function getStatus(store: AppStore, date = TODAY, overnightDate: string | null = null) {
-  return selectDeskDays(store.getState(), date, overnightDate).get(MAYA)?.attendances[0]?.status;
+function getStatus(
+  store: AppStore,
+  date = TODAY,
+  overnightDate: string | null = null,
+) {
+  return selectDeskDays(store.getState(), date, overnightDate).get(MAYA)
+    ?.attendances[0]?.status;
 }
 
 it('ignores a socket event that is older than the fetched state', () => {
@@ -47,21 +63,28 @@ it('ignores a socket event that is older than the previous one', () => {
 it.each([
   ['older', 1, 'checked_in'],
   ['newer', 3, 'expected'],
-])('keeps the higher version when a fetch is %s than a socket event', (_age, fetchedVersion, expectedStatus) => {
-  const { store } = createDesk([]);
-  store.dispatch(attendanceUpdated(createDay(MAYA, CHECKED_IN, 2)));
+])(
+  'keeps the higher version when a fetch is %s than a socket event',
+  (_age, fetchedVersion, expectedStatus) => {
+    const { store } = createDesk([]);
+    store.dispatch(attendanceUpdated(createDay(MAYA, CHECKED_IN, 2)));
 
-  store.dispatch(snapshotReceived(createSnapshot([createDay(MAYA, {}, fetchedVersion)])));
+    store.dispatch(
+      snapshotReceived(createSnapshot([createDay(MAYA, {}, fetchedVersion)])),
+    );
 
-  expect(getStatus(store)).toBe(expectedStatus);
-});
+    expect(getStatus(store)).toBe(expectedStatus);
+  },
+);
 
 it('restores the roster after a restart', async () => {
   const { services } = createDesk([]);
 
   const restartedStore = await openStore(services);
 
-  expect(selectRoster(restartedStore.getState())).toEqual([createStudent(MAYA)]);
+  expect(selectRoster(restartedStore.getState())).toEqual([
+    createStudent(MAYA),
+  ]);
 });
 
 it('restores a later day’s expected students after a restart', async () => {
@@ -84,7 +107,9 @@ it('rewrites neither the roster nor the week for a live update', () => {
 
   store.dispatch(attendanceUpdated(createDay(MAYA, CHECKED_IN, 1)));
 
-  expect(setItem.mock.calls.map(([key]) => key)).toEqual(['desk-cache:updatedDays']);
+  expect(setItem.mock.calls.map(([key]) => key)).toEqual([
+    'desk-cache:updatedDays',
+  ]);
 });
 
 it('removes the stored cache with the center’s data', async () => {
@@ -92,7 +117,11 @@ it('removes the stored cache with the center’s data', async () => {
 
   store.dispatch(centerDataCleared());
 
-  expect((await openStore(services)).getState().deskCache).toEqual({ roster: null, snapshot: null, updatedDays: {} });
+  expect((await openStore(services)).getState().deskCache).toEqual({
+    roster: null,
+    snapshot: null,
+    updatedDays: {},
+  });
 });
 
 it('carries a visit without a pickup past midnight', () => {
@@ -102,7 +131,9 @@ it('carries a visit without a pickup past midnight', () => {
 });
 
 it('does not carry a confirmed pickup past midnight', () => {
-  const { store } = createDesk([createDay(MAYA, { ...READY, status: 'picked_up', pickupMethod: 'staff' })]);
+  const { store } = createDesk([
+    createDay(MAYA, { ...READY, status: 'picked_up', pickupMethod: 'staff' }),
+  ]);
 
   expect(getStatus(store, TOMORROW, TODAY)).toBeUndefined();
 });

@@ -1,12 +1,20 @@
 import { acceptCheckIns, TODAY } from '../../../test/desk';
-import { createErrorResponse, mockApi, throwNetworkError } from '../../../test/fake-api';
+import {
+  createErrorResponse,
+  mockApi,
+  throwNetworkError,
+} from '../../../test/fake-api';
 import { createFakeServices } from '../../../test/fake-services';
 import { createProfile } from '../../../test/profiles';
 import { createTestStore } from '../../../test/render';
 import { centerDataCleared } from '../actions';
 import { signedOut } from '../slices/auth-slice';
 import { networkChanged } from '../slices/connection-slice';
-import { selectPendingEvents, selectQueuedEventCount, selectRejectedEvents } from '../slices/event-queue-slice';
+import {
+  selectPendingEvents,
+  selectQueuedEventCount,
+  selectRejectedEvents,
+} from '../slices/event-queue-slice';
 import { profileReceived } from '../slices/profile-slice';
 import type { AppStore } from '../store';
 import { enqueueEvent } from './event-queue';
@@ -14,19 +22,30 @@ import { syncRequested } from './event-sync';
 
 const SYNC_ROUTE = 'POST /attendance/events';
 
-function createDesk(respond: unknown = throwNetworkError, profile = createProfile('desk')) {
-  const requests = mockApi({ [SYNC_ROUTE]: respond, 'GET /profile': throwNetworkError });
+function createDesk(
+  respond: unknown = throwNetworkError,
+  profile = createProfile('desk'),
+) {
+  const requests = mockApi({
+    [SYNC_ROUTE]: respond,
+    'GET /profile': throwNetworkError,
+  });
   const services = createFakeServices();
   return {
     services,
     store: createTestStore({ profile, services }),
-    listBatches: () => requests.filter(({ route }) => route === SYNC_ROUTE).map(({ body }) => body.events),
+    listBatches: () =>
+      requests
+        .filter(({ route }) => route === SYNC_ROUTE)
+        .map(({ body }) => body.events),
   };
 }
 
 function checkIn(store: AppStore, studentId = 'maya') {
   const student = { id: studentId, name: studentId };
-  return store.dispatch(enqueueEvent({ student, date: TODAY }, { type: 'check_in' }));
+  return store.dispatch(
+    enqueueEvent({ student, date: TODAY }, { type: 'check_in' }),
+  );
 }
 
 function listQueuedEvents(store: AppStore) {
@@ -45,7 +64,10 @@ describe('storage', () => {
     const { store, services } = createDesk();
     const clientEventId = checkIn(store);
 
-    const restartedStore = createTestStore({ profile: createProfile('desk'), services });
+    const restartedStore = createTestStore({
+      profile: createProfile('desk'),
+      services,
+    });
 
     expect(listQueuedEvents(restartedStore)).toMatchObject([{ clientEventId }]);
   });
@@ -70,18 +92,26 @@ describe('storage', () => {
     store.dispatch(centerDataCleared());
     store.dispatch(profileReceived(nextProfile));
 
-    expect(listQueuedEvents(store)).toMatchObject([{ recordedById: 'membership-1' }]);
+    expect(listQueuedEvents(store)).toMatchObject([
+      { recordedById: 'membership-1' },
+    ]);
   });
 
   it.each([
-    ['staff of another center', () => createProfile('desk', { id: 'center-2' })],
+    [
+      'staff of another center',
+      () => createProfile('desk', { id: 'center-2' }),
+    ],
     ['a tutor', () => createProfile('tutor')],
     ['a guardian', () => createProfile('guardian')],
   ])('does not load the queue for %s', (_description, createOtherProfile) => {
     const { store, services } = createDesk();
     checkIn(store);
 
-    const otherStore = createTestStore({ profile: createOtherProfile(), services });
+    const otherStore = createTestStore({
+      profile: createOtherProfile(),
+      services,
+    });
 
     expect(listQueuedEvents(otherStore)).toEqual([]);
   });
@@ -93,7 +123,10 @@ describe('storage', () => {
     const { store, services } = createDesk(createErrorResponse(status, code));
     await syncCheckIns(store, ['maya']);
 
-    const nextStore = createTestStore({ profile: createProfile('desk'), services });
+    const nextStore = createTestStore({
+      profile: createProfile('desk'),
+      services,
+    });
 
     expect(listQueuedEvents(nextStore)).toHaveLength(1);
   });
@@ -107,13 +140,19 @@ describe('storage', () => {
 
     createTestStore({ profile: createProfile('desk'), services });
 
-    expect(setItem).toHaveBeenCalledWith(expect.stringContaining('unreadable'), storedText);
+    expect(setItem).toHaveBeenCalledWith(
+      expect.stringContaining('unreadable'),
+      storedText,
+    );
   });
 });
 
 describe('event time', () => {
   it('adds the server offset to the device clock', async () => {
-    const profile = { ...createProfile('desk'), serverTime: '2027-01-13T21:10:00.000Z' };
+    const profile = {
+      ...createProfile('desk'),
+      serverTime: '2027-01-13T21:10:00.000Z',
+    };
     mockApi({ 'GET /profile': profile });
     const store = createTestStore({ profile });
     await jest.advanceTimersByTimeAsync(0);
@@ -142,7 +181,9 @@ describe('event time', () => {
 
     checkIn(store, 'leo');
 
-    expect(listQueuedEvents(store)).toMatchObject([{ at: '2027-01-13T21:01:00.000Z' }]);
+    expect(listQueuedEvents(store)).toMatchObject([
+      { at: '2027-01-13T21:01:00.000Z' },
+    ]);
   });
 });
 
@@ -159,14 +200,16 @@ describe('sync', () => {
 
   it('sends events in order, in batches of at most 200', async () => {
     const { store, listBatches } = createDesk(acceptCheckIns);
-    const studentIds = Array.from({ length: 201 }, (_, index) => `student-${index}`);
+    const studentIds = Array.from(
+      { length: 201 },
+      (_, index) => `student-${index}`,
+    );
 
     await syncCheckIns(store, studentIds);
 
-    expect(listBatches().map(batch => batch.map(event => event.studentId))).toEqual([
-      studentIds.slice(0, 200),
-      studentIds.slice(200),
-    ]);
+    expect(
+      listBatches().map(batch => batch.map(event => event.studentId)),
+    ).toEqual([studentIds.slice(0, 200), studentIds.slice(200)]);
   });
 
   it('sends an event that was queued during a request in the next batch', async () => {
@@ -176,19 +219,25 @@ describe('sync', () => {
     checkIn(store, 'leo');
     await jest.advanceTimersByTimeAsync(50);
 
-    expect(listBatches()).toMatchObject([[{ studentId: 'maya' }], [{ studentId: 'leo' }]]);
+    expect(listBatches()).toMatchObject([
+      [{ studentId: 'maya' }],
+      [{ studentId: 'leo' }],
+    ]);
   });
 
-  it.each(['applied', 'duplicate', 'ignored'])('dequeues an event whose result is %s', async status => {
-    const { store } = createDesk(({ events: [{ clientEventId }] }) => ({
-      results: [{ clientEventId, status }],
-      days: [],
-    }));
+  it.each(['applied', 'duplicate', 'ignored'])(
+    'dequeues an event whose result is %s',
+    async status => {
+      const { store } = createDesk(({ events: [{ clientEventId }] }) => ({
+        results: [{ clientEventId, status }],
+        days: [],
+      }));
 
-    await syncCheckIns(store, ['maya']);
+      await syncCheckIns(store, ['maya']);
 
-    expect(selectQueuedEventCount(store.getState())).toBe(0);
-  });
+      expect(selectQueuedEventCount(store.getState())).toBe(0);
+    },
+  );
 
   it.each([
     ['a network error', throwNetworkError],
@@ -197,14 +246,19 @@ describe('sync', () => {
     ['JSON without results', {}],
     ['results for no event', { results: [], days: [] }],
     ['a server error', createErrorResponse(500, 'internal_error')],
-  ])('keeps the event and counts a try after %s', async (_description, response) => {
-    const { store } = createDesk(response);
+  ])(
+    'keeps the event and counts a try after %s',
+    async (_description, response) => {
+      const { store } = createDesk(response);
 
-    checkIn(store);
-    await jest.advanceTimersByTimeAsync(50);
+      checkIn(store);
+      await jest.advanceTimersByTimeAsync(50);
 
-    expect(selectPendingEvents(store.getState())).toMatchObject([{ tries: 1 }]);
-  });
+      expect(selectPendingEvents(store.getState())).toMatchObject([
+        { tries: 1 },
+      ]);
+    },
+  );
 
   it('doubles the retry delay up to 30 seconds', async () => {
     const startTimeMs = Date.now();
@@ -234,7 +288,11 @@ describe('sync', () => {
   it('moves a rejected event to the rejected list without blocking the next', async () => {
     const { store } = createDesk(({ events: [first, second] }) => ({
       results: [
-        { clientEventId: first.clientEventId, status: 'rejected', code: 'unknown_student' },
+        {
+          clientEventId: first.clientEventId,
+          status: 'rejected',
+          code: 'unknown_student',
+        },
         { clientEventId: second.clientEventId, status: 'applied' },
       ],
       days: [],
@@ -243,7 +301,9 @@ describe('sync', () => {
     await syncCheckIns(store, ['deleted', 'maya']);
 
     expect(listQueuedEvents(store)).toEqual([]);
-    expect(selectRejectedEvents(store.getState())).toMatchObject([{ studentName: 'deleted', code: 'unknown_student' }]);
+    expect(selectRejectedEvents(store.getState())).toMatchObject([
+      { studentName: 'deleted', code: 'unknown_student' },
+    ]);
   });
 
   it('rejects only the event that makes a batch invalid', async () => {
@@ -256,6 +316,8 @@ describe('sync', () => {
     await syncCheckIns(store, ['maya', 'invalid', 'leo']);
 
     expect(listQueuedEvents(store)).toEqual([]);
-    expect(selectRejectedEvents(store.getState())).toMatchObject([{ studentName: 'invalid' }]);
+    expect(selectRejectedEvents(store.getState())).toMatchObject([
+      { studentName: 'invalid' },
+    ]);
   });
 });

@@ -1,5 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { CHECKED_IN, createDay, createGuardian, createStudent, READY } from '../../../test/desk';
+import {
+  CHECKED_IN,
+  createDay,
+  createGuardian,
+  createStudent,
+  READY,
+} from '../../../test/desk';
 import { pressText, renderDeskScreen } from '../../../test/desk-screens';
 import { createProfile } from '../../../test/profiles';
 import * as avatarModule from '../../components/images/Avatar';
@@ -7,25 +13,44 @@ import type { StudentSchema } from '../../redux/api/generated-api';
 import { DeskScreen } from './DeskScreen';
 
 const MAYA = 'Maya Okafor';
-const STUDENTS = ['Zoe Tran', 'Sofía Reyes', MAYA, 'Eli Brandt'].map(name => createStudent(name));
+const STUDENTS = ['Zoe Tran', 'Sofía Reyes', MAYA, 'Eli Brandt'].map(name =>
+  createStudent(name),
+);
 
 function listRowNames(): string[] {
-  return screen.queryAllByText(/^(Zoe|Sofía|Maya|Eli) \w+$/).map(element => element.props.children);
+  return screen
+    .queryAllByText(/^(Zoe|Sofía|Maya|Eli) \w+$/)
+    .map(element => element.props.children);
 }
 
 async function searchStudents(query: string) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText('Search students'), query));
+  await act(async () =>
+    fireEvent.changeText(screen.getByLabelText('Search students'), query),
+  );
 }
 
 describe('list', () => {
   it('shows today’s students by name, then everyone else', async () => {
-    await renderDeskScreen(DeskScreen, { students: STUDENTS, days: [createDay('Zoe Tran'), createDay(MAYA)] });
+    await renderDeskScreen(DeskScreen, {
+      students: STUDENTS,
+      days: [createDay('Zoe Tran'), createDay(MAYA)],
+    });
 
-    expect(listRowNames()).toEqual([MAYA, 'Zoe Tran', 'Eli Brandt', 'Sofía Reyes']);
+    expect(listRowNames()).toEqual([
+      MAYA,
+      'Zoe Tran',
+      'Eli Brandt',
+      'Sofía Reyes',
+    ]);
   });
 
   it('leaves out an inactive student', async () => {
-    await renderDeskScreen(DeskScreen, { students: [createStudent(MAYA), createStudent('Zoe Tran', { active: false })] });
+    await renderDeskScreen(DeskScreen, {
+      students: [
+        createStudent(MAYA),
+        createStudent('Zoe Tran', { active: false }),
+      ],
+    });
 
     expect(listRowNames()).toEqual([MAYA]);
   });
@@ -44,13 +69,24 @@ describe('list', () => {
 
     await pressText('Add student');
 
-    expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ name: 'AddStudent', params: { name: 'Priscilla' } }));
+    expect(onNavigate).toHaveBeenCalledWith(
+      expect.objectContaining({
+        name: 'AddStudent',
+        params: { name: 'Priscilla' },
+      }),
+    );
   });
 
   it('tells namesakes apart by grade and guardian', async () => {
-    const namesake = createStudent(MAYA, { id: 'namesake', grade: '5', guardians: [createGuardian('Ada Eze')] });
+    const namesake = createStudent(MAYA, {
+      id: 'namesake',
+      grade: '5',
+      guardians: [createGuardian('Ada Eze')],
+    });
 
-    await renderDeskScreen(DeskScreen, { students: [createStudent(MAYA), namesake] });
+    await renderDeskScreen(DeskScreen, {
+      students: [createStudent(MAYA), namesake],
+    });
 
     expect(screen.getByText('Grade 3 · Dana Okafor')).toBeOnTheScreen();
     expect(screen.getByText('Grade 5 · Ada Eze')).toBeOnTheScreen();
@@ -60,7 +96,9 @@ describe('list', () => {
     ['Peanut allergy', { healthNote: 'Peanut allergy' }],
     ['Pickup restriction', { pickupRestriction: 'Only Dana' }],
   ])('shows “%s” on the row', async (expectedText, safetyFields) => {
-    await renderDeskScreen(DeskScreen, { students: [createStudent(MAYA, safetyFields)] });
+    await renderDeskScreen(DeskScreen, {
+      students: [createStudent(MAYA, safetyFields)],
+    });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -115,7 +153,9 @@ describe('check-in', () => {
   });
 
   it('ignores a double tap on the row that the cleared search reveals', async () => {
-    const { listQueuedEvents } = await renderDeskScreen(DeskScreen, { students: STUDENTS });
+    const { listQueuedEvents } = await renderDeskScreen(DeskScreen, {
+      students: STUDENTS,
+    });
     await searchStudents('maya');
 
     await pressText(MAYA);
@@ -125,7 +165,10 @@ describe('check-in', () => {
   });
 
   it('leaves the row in place under the Due filter', async () => {
-    await renderDeskScreen(DeskScreen, { students: STUDENTS, days: [createDay('Zoe Tran'), createDay(MAYA)] });
+    await renderDeskScreen(DeskScreen, {
+      students: STUDENTS,
+      days: [createDay('Zoe Tran'), createDay(MAYA)],
+    });
     await pressText('Due 2');
 
     await pressText(MAYA);
@@ -133,27 +176,41 @@ describe('check-in', () => {
     expect(listRowNames()).toEqual([MAYA, 'Zoe Tran']);
   });
 
-  it.each([true, false])('re-renders only its own row when isOnline is %s', async isOnline => {
-    // Each render of a row renders its avatar.
-    const renderAvatar = jest.spyOn(avatarModule, 'Avatar');
-    await renderDeskScreen(DeskScreen, { students: STUDENTS, days: STUDENTS.map(({ id }) => createDay(id)), isOnline });
-    await pressText('Zoe Tran');
-    await act(() => jest.advanceTimersByTimeAsync(50));
-    renderAvatar.mockClear();
+  it.each([true, false])(
+    're-renders only its own row when isOnline is %s',
+    async isOnline => {
+      // Each render of a row renders its avatar.
+      const renderAvatar = jest.spyOn(avatarModule, 'Avatar');
+      await renderDeskScreen(DeskScreen, {
+        students: STUDENTS,
+        days: STUDENTS.map(({ id }) => createDay(id)),
+        isOnline,
+      });
+      await pressText('Zoe Tran');
+      await act(() => jest.advanceTimersByTimeAsync(50));
+      renderAvatar.mockClear();
 
-    await pressText(MAYA);
-    await act(() => jest.advanceTimersByTimeAsync(50));
+      await pressText(MAYA);
+      await act(() => jest.advanceTimersByTimeAsync(50));
 
-    const renderedNames = renderAvatar.mock.calls.map(([{ name }]) => name);
-    expect(STUDENTS.filter(({ name }) => renderedNames.includes(name))).toMatchObject([{ name: MAYA }]);
-  });
+      const renderedNames = renderAvatar.mock.calls.map(([{ name }]) => name);
+      expect(
+        STUDENTS.filter(({ name }) => renderedNames.includes(name)),
+      ).toMatchObject([{ name: MAYA }]);
+    },
+  );
 });
 
 describe('check-out', () => {
   async function openCheckOutSheet() {
-    const view = await renderDeskScreen(DeskScreen, { days: [createDay(MAYA, CHECKED_IN)] });
+    const view = await renderDeskScreen(DeskScreen, {
+      days: [createDay(MAYA, CHECKED_IN)],
+    });
     await pressText(MAYA);
-    fireEvent.changeText(screen.getByLabelText('Note for the family'), 'Great reading');
+    fireEvent.changeText(
+      screen.getByLabelText('Note for the family'),
+      'Great reading',
+    );
     return view;
   }
 
@@ -162,7 +219,9 @@ describe('check-out', () => {
 
     await pressText('Ready for pickup');
 
-    expect(listQueuedEvents()).toMatchObject([{ type: 'check_out', note: 'Great reading' }]);
+    expect(listQueuedEvents()).toMatchObject([
+      { type: 'check_out', note: 'Great reading' },
+    ]);
   });
 
   it('adds a common phrase to the note', async () => {
@@ -170,7 +229,9 @@ describe('check-out', () => {
 
     await pressText('Has homework');
 
-    expect(screen.getByLabelText('Note for the family')).toHaveDisplayValue('Great reading. Has homework');
+    expect(screen.getByLabelText('Note for the family')).toHaveDisplayValue(
+      'Great reading. Has homework',
+    );
   });
 
   it('hands over in the same sheet and keeps the note', async () => {
@@ -180,7 +241,9 @@ describe('check-out', () => {
     await pressText('Dana Okafor');
     await pressText('Confirm pickup');
 
-    expect(listQueuedEvents()).toMatchObject([{ type: 'pick_up', note: 'Great reading' }]);
+    expect(listQueuedEvents()).toMatchObject([
+      { type: 'pick_up', note: 'Great reading' },
+    ]);
   });
 });
 
@@ -207,7 +270,9 @@ describe('pickup', () => {
   ])('records the collector “%s”', async (optionText, collector) => {
     const { listQueuedEvents } = await openPickupSheet({
       mayLeaveAlone: true,
-      pickupContacts: [{ id: 'ruth', name: 'Ruth Okafor', relation: null, phone: null }],
+      pickupContacts: [
+        { id: 'ruth', name: 'Ruth Okafor', relation: null, phone: null },
+      ],
     });
 
     await pressText(optionText);
@@ -223,7 +288,9 @@ describe('pickup', () => {
     fireEvent.changeText(screen.getByLabelText('Their full name'), 'Sam Lee');
     await pressText('Confirm pickup');
 
-    expect(listQueuedEvents()).toMatchObject([{ collector: { type: 'other', name: 'Sam Lee' } }]);
+    expect(listQueuedEvents()).toMatchObject([
+      { collector: { type: 'other', name: 'Sam Lee' } },
+    ]);
   });
 
   it('does not offer leaving alone without permission', async () => {
@@ -244,10 +311,13 @@ describe('pickup', () => {
 });
 
 describe('after the trial', () => {
-  const createExpiredProfile = () => createProfile('desk', { trialEndsAt: '2027-01-01T05:00:00Z' });
+  const createExpiredProfile = () =>
+    createProfile('desk', { trialEndsAt: '2027-01-01T05:00:00Z' });
 
   it('disables check-in', async () => {
-    const { listQueuedEvents } = await renderDeskScreen(DeskScreen, { profile: createExpiredProfile() });
+    const { listQueuedEvents } = await renderDeskScreen(DeskScreen, {
+      profile: createExpiredProfile(),
+    });
 
     await pressText(MAYA);
 

@@ -28,7 +28,7 @@ export function DetailLine({
         color={color}
         weight={tone === 'danger' ? 'semibold' : 'regular'}
         numberOfLines={numberOfLines}
-        style={tw`flex-1`}
+        style={tw`shrink`}
       >
         {text}
       </Caption>

@@ -10,7 +10,11 @@ import { EventQueueScreen } from './EventQueueScreen';
 
 function rejectEvents({ events }: AttendanceEventBatchBody) {
   return {
-    results: events.map(({ clientEventId }) => ({ clientEventId, status: 'rejected', code: 'unknown_student' })),
+    results: events.map(({ clientEventId }) => ({
+      clientEventId,
+      status: 'rejected',
+      code: 'unknown_student',
+    })),
     days: [],
   };
 }
@@ -19,7 +23,9 @@ async function renderQueuedCheckOut(respond: unknown) {
   mockApi({ 'POST /attendance/events': respond });
   const store = createTestStore({ profile: createProfile('desk') });
   const subject = { student: createStudent('Maya Okafor'), date: TODAY };
-  store.dispatch(enqueueEvent(subject, { type: 'check_out', note: 'Great reading' }));
+  store.dispatch(
+    enqueueEvent(subject, { type: 'check_out', note: 'Great reading' }),
+  );
   await renderScreen(EventQueueScreen, { store });
 }
 

@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
 import { Badge } from '../../components/feedback/Badge';
-import { Banner } from '../../components/feedback/Banner';
 import { Avatar } from '../../components/images/Avatar';
 import { Card } from '../../components/layout/Card';
 import { ListRow } from '../../components/lists/ListRow';
@@ -25,6 +25,10 @@ const REJECTION_CODES = [
   'event_too_old',
 ] as const;
 
+function getReasonKey(rejectionCode: string) {
+  return REJECTION_CODES.find(code => code === rejectionCode) ?? 'other';
+}
+
 export function QueuedEventCard({
   event,
 }: {
@@ -40,7 +44,7 @@ export function QueuedEventCard({
   const date = getLocalDate(at);
 
   return (
-    <Card style={tw`gap-2 pt-1.5`}>
+    <Card style={tw`gap-1 pt-1.5`}>
       <ListRow
         title={event.studentName}
         subtitle={joinDetails(
@@ -50,7 +54,13 @@ export function QueuedEventCard({
         )}
         leading={<Avatar name={event.studentName} />}
         badge={
-          !isRejected && (
+          isRejected ? (
+            <Badge
+              tone="danger"
+              icon={CircleAlert}
+              label={t('desk.queue.notSaved')}
+            />
+          ) : (
             <Badge
               tone="warning"
               icon={CloudUpload}
@@ -71,18 +81,18 @@ export function QueuedEventCard({
         )}
       </Caption>
       {isRejected && (
-        <Banner
-          tone="danger"
-          icon={CircleAlert}
-          title={t('desk.queue.notSaved')}
-          message={t(
-            `desk.queue.reasons.${REJECTION_CODES.find(code => code === event.code) ?? 'other'}`,
-          )}
-          action={{
-            label: t('desk.queue.dismiss'),
-            onPress: () => dispatch(dismissRejectedEvent(clientEventId)),
-          }}
-        />
+        <>
+          <Caption weight="semibold" color="dangerText">
+            {t(`desk.queue.reasons.${getReasonKey(event.code)}`)}
+          </Caption>
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('desk.queue.dismiss')}
+            onPress={() => dispatch(dismissRejectedEvent(clientEventId))}
+            style={tw`mt-2`}
+          />
+        </>
       )}
     </Card>
   );

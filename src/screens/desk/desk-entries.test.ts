@@ -1,21 +1,49 @@
-import { buildTime, CHECKED_IN, createAttendance, createStudent, READY, TODAY } from '../../../test/desk';
+import {
+  buildTime,
+  CHECKED_IN,
+  createAttendance,
+  createStudent,
+  READY,
+  TODAY,
+} from '../../../test/desk';
 import type { AttendanceSchema } from '../../redux/api/generated-api';
-import { buildDeskEntry, canCheckInAgain, countStudentsInBuilding, groupDeskEntries } from './desk-entries';
+import {
+  buildDeskEntry,
+  canCheckInAgain,
+  countStudentsInBuilding,
+  groupDeskEntries,
+} from './desk-entries';
 
-const STUDENT = { ...createStudent('Maya Okafor'), searchText: 'maya okafor', hasNamesake: false };
-const UNCONFIRMED = { ...READY, status: 'picked_up', pickupMethod: 'automatic' } as const;
+const STUDENT = {
+  ...createStudent('Maya Okafor'),
+  searchText: 'maya okafor',
+  hasNamesake: false,
+};
+const UNCONFIRMED = {
+  ...READY,
+  status: 'picked_up',
+  pickupMethod: 'automatic',
+} as const;
 
 function createClock(time: string) {
   return { now: Date.parse(buildTime(time)), today: TODAY };
 }
 
 function buildEntry(attendance: Partial<AttendanceSchema>, time: string) {
-  return buildDeskEntry(STUDENT, { date: TODAY, attendances: [createAttendance(attendance)] }, createClock(time));
+  return buildDeskEntry(
+    STUDENT,
+    { date: TODAY, attendances: [createAttendance(attendance)] },
+    createClock(time),
+  );
 }
 
 function groupAttendances(...attendances: Partial<AttendanceSchema>[]) {
   const day = { date: TODAY, attendances: attendances.map(createAttendance) };
-  return groupDeskEntries(new Map([[STUDENT.id, STUDENT]]), new Map([[STUDENT.id, day]]), createClock('16:00'));
+  return groupDeskEntries(
+    new Map([[STUDENT.id, STUDENT]]),
+    new Map([[STUDENT.id, day]]),
+    createClock('16:00'),
+  );
 }
 
 it.each([
@@ -36,7 +64,9 @@ it.each([
 });
 
 it('keeps an automatically closed visit under Waiting', () => {
-  expect(groupAttendances(UNCONFIRMED).waiting).toMatchObject([{ status: 'unconfirmed' }]);
+  expect(groupAttendances(UNCONFIRMED).waiting).toMatchObject([
+    { status: 'unconfirmed' },
+  ]);
 });
 
 it('counts a student with two visits once', () => {
@@ -54,6 +84,11 @@ it.each([
   ['checked in', '16:59', false, CHECKED_IN],
   ['checked in', '17:00', true, CHECKED_IN],
   ['expected', '17:00', false, {}],
-])('for a student who is %s at %s, canCheckInAgain is %s', (_status, time, isOffered, attendance) => {
-  expect(canCheckInAgain(buildEntry(attendance, time), createClock(time).now)).toBe(isOffered);
-});
+])(
+  'for a student who is %s at %s, canCheckInAgain is %s',
+  (_status, time, isOffered, attendance) => {
+    expect(
+      canCheckInAgain(buildEntry(attendance, time), createClock(time).now),
+    ).toBe(isOffered);
+  },
+);

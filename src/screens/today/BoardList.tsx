@@ -17,9 +17,14 @@ export interface BoardProps {
 }
 
 type BoardListProps = BoardProps &
-  Pick<AppListProps<BoardItem>, 'data' | 'ref' | 'contentContainerStyle'>;
+  Pick<AppListProps<BoardItem>, 'data' | 'ref'> & { isPadded?: boolean };
 
-export function BoardList({ now, onOpenEntry, ...listProps }: BoardListProps) {
+export function BoardList({
+  now,
+  onOpenEntry,
+  isPadded,
+  ...listProps
+}: BoardListProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
 
@@ -35,6 +40,8 @@ export function BoardList({ now, onOpenEntry, ...listProps }: BoardListProps) {
             {t(`desk.groups.${item.group}.title`)}
           </AppText>
         );
+      case 'spacer':
+        return <View style={tw`h-11`} />;
       case 'empty':
         return (
           <Card variant="filled" style={tw`py-5`}>
@@ -63,6 +70,7 @@ export function BoardList({ now, onOpenEntry, ...listProps }: BoardListProps) {
       keyExtractor={item => item.key}
       getItemType={item => item.type}
       renderItem={renderItem}
+      contentContainerStyle={tw.style(isPadded && 'px-5')}
       {...listProps}
     />
   );

@@ -4,15 +4,19 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppPressable } from '../../components/buttons/AppPressable';
 import { Badge, type BadgeProps } from '../../components/feedback/Badge';
 import { Avatar } from '../../components/images/Avatar';
-import { ListRow } from '../../components/lists/ListRow';
+import { AppText } from '../../components/text/AppText';
+import { useTheme } from '../../themes/ThemeProvider';
 import { MINUTE_MS } from '../../utils/dates';
 import { CallButton } from '../desk/CallButton';
 import { DetailLine } from '../desk/DetailLine';
 import { StatusLine } from '../desk/StatusLine';
 import {
   getParentSignal,
+  hasUnfinishedVisit,
   isFamilyUnreached,
   listContactableGuardians,
   type DeskEntry,
@@ -51,7 +55,7 @@ function useBoardBadge(entry: DeskEntry, now: number): BadgeProps | undefined {
     const duration = formatElapsedTime(attendance.slot.startsAt, now);
     return { tone: 'danger', label: t('desk.status.lateBy', { duration }) };
   }
-  if ((status !== 'here' && status !== 'ready') || isFamilyUnreached(entry)) {
+  if (!hasUnfinishedVisit(entry)) {
     return undefined;
   }
   if (student.pickupRestriction) {
@@ -78,38 +82,45 @@ export const BoardRow = memo(function BoardRowContent({
   ...entry
 }: BoardRowProps) {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   const { describeForBoard, describeIdentity } = useEntryTexts();
   const badge = useBoardBadge(entry, now);
   const { student, status, isPending } = entry;
   const isUnreached = isFamilyUnreached(entry);
-  const needsCall = !badge && (isUnreached || status === 'unconfirmed');
+  const needsCall = isUnreached || status === 'unconfirmed';
   const [guardian] = listContactableGuardians(student);
 
   return (
-    <ListRow
-      title={student.name}
-      subtitle={
-        <>
-          {student.hasNamesake && (
-            <DetailLine text={describeIdentity(student)} />
-          )}
-          <StatusLine
-            text={describeForBoard(entry, now)}
-            isPending={isPending}
-            isFlagged={status === 'unconfirmed' || isWaitLong(entry, now)}
-          />
-          {isUnreached && (
-            <DetailLine tone="danger" text={t('desk.status.notReached')} />
-          )}
-        </>
-      }
-      leading={<Avatar name={student.name} size={40} />}
-      badge={badge && <Badge {...badge} />}
-      action={
-        needsCall &&
-        guardian && <CallButton name={guardian.name} phone={guardian.phone} />
-      }
-      onPress={() => onPress(entry)}
-    />
+    <View style={tw`flex-row items-center gap-2`}>
+      <AppPressable
+        onPress={() => onPress(entry)}
+        style={tw`flex-1 flex-row items-center gap-3 py-2.5`}
+      >
+        <Avatar name={student.name} size={40} />
+        {/* The badge wraps by the width of the row, which on a tablet is a third of the window. */}
+        <View
+          style={tw`flex-1 flex-row flex-wrap items-center justify-between gap-1`}
+        >
+          <View style={tw`max-w-full`}>
+            <AppText weight="semibold">{student.name}</AppText>
+            {student.hasNamesake && (
+              <DetailLine text={describeIdentity(student)} />
+            )}
+            <StatusLine
+              text={describeForBoard(entry, now)}
+              isPending={isPending}
+              isFlagged={status === 'unconfirmed' || isWaitLong(entry, now)}
+            />
+            {isUnreached && (
+              <DetailLine tone="danger" text={t('desk.status.notReached')} />
+            )}
+          </View>
+          {badge && <Badge {...badge} />}
+        </View>
+      </AppPressable>
+      {needsCall && guardian && (
+        <CallButton name={guardian.name} phone={guardian.phone} />
+      )}
+    </View>
   );
 });

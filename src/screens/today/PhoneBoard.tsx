@@ -44,7 +44,7 @@ export function PhoneBoard({
           </View>
         ))}
       </View>
-      <BoardList ref={listRef} data={items} {...boardProps} />
+      <BoardList isPadded ref={listRef} data={items} {...boardProps} />
     </>
   );
 }

@@ -30,7 +30,6 @@ export function TabletBoard({
             <BoardTile group={mainGroup} count={groups[mainGroup].length} />
             <BoardList
               data={buildBoardItems(groups, columnGroups).slice(1)}
-              contentContainerStyle={tw`pb-11`}
               {...boardProps}
             />
           </View>

@@ -1,5 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildTime, CHECKED_IN, createDay, createSlot, createStudent, READY } from '../../../test/desk';
+import {
+  buildTime,
+  CHECKED_IN,
+  createDay,
+  createSlot,
+  createStudent,
+  READY,
+} from '../../../test/desk';
 import { pressText, renderDeskScreen } from '../../../test/desk-screens';
 import { createProfile } from '../../../test/profiles';
 import { createSocketAction } from '../../redux/socket-events';
@@ -21,9 +28,14 @@ it('lists Waiting for pickup, Here and Due next, with a late student first', asy
     createDay('Ready Student', READY),
   ];
 
-  await renderDeskScreen(TodayScreen, { days, students: days.map(day => createStudent(day.studentId)) });
+  await renderDeskScreen(TodayScreen, {
+    days,
+    students: days.map(day => createStudent(day.studentId)),
+  });
 
-  expect(screen.getAllByText(/ Student$/).map(element => element.props.children)).toEqual([
+  expect(
+    screen.getAllByText(/ Student$/).map(element => element.props.children),
+  ).toEqual([
     'Ready Student',
     'Present Student',
     'Late Student',
@@ -41,7 +53,9 @@ it('flags a student as late when the clock reaches 10 minutes into the slot', as
 
 it('starts the next day from the cache while offline', async () => {
   const date = '2027-01-14';
-  await renderDeskScreen(TodayScreen, { days: [createDay(MAYA, { date, slot: createSlot('15:30', '16:30', date) })] });
+  await renderDeskScreen(TodayScreen, {
+    days: [createDay(MAYA, { date, slot: createSlot('15:30', '16:30', date) })],
+  });
 
   await moveClockTo(buildTime('15:00', date));
 
@@ -52,23 +66,31 @@ it.each([
   ['Waiting 14 min', 'textSecondary', '15:46'],
   ['Waiting 16 min', 'dangerText', '15:44'],
 ] as const)('shows “%s” in %s', async (text, colorName, checkOutTime) => {
-  await renderDeskScreen(TodayScreen, { days: [createDay(MAYA, { ...READY, checkOutAt: buildTime(checkOutTime) })] });
+  await renderDeskScreen(TodayScreen, {
+    days: [createDay(MAYA, { ...READY, checkOutAt: buildTime(checkOutTime) })],
+  });
 
-  expect(screen.getByText(text)).toHaveStyle({ color: COLORS_BY_SCHEME.light[colorName] });
+  expect(screen.getByText(text)).toHaveStyle({
+    color: COLORS_BY_SCHEME.light[colorName],
+  });
 });
 
 it.each([
   ['Not reached', { isGuardianUnreached: true }],
   ['Pickup not confirmed', { status: 'picked_up', pickupMethod: 'automatic' }],
 ] as const)('offers a call beside “%s”', async (text, visitFields) => {
-  await renderDeskScreen(TodayScreen, { days: [createDay(MAYA, { ...READY, ...visitFields })] });
+  await renderDeskScreen(TodayScreen, {
+    days: [createDay(MAYA, { ...READY, ...visitFields })],
+  });
 
   expect(screen.getByText(text)).toBeOnTheScreen();
   expect(screen.getByLabelText('Call Dana Okafor')).toBeOnTheScreen();
 });
 
 it('shows an absence that the family reported', async () => {
-  await renderDeskScreen(TodayScreen, { days: [createDay(MAYA, { status: 'absent', isAbsenceReported: true })] });
+  await renderDeskScreen(TodayScreen, {
+    days: [createDay(MAYA, { status: 'absent', isAbsenceReported: true })],
+  });
 
   expect(screen.getByText(/reported by family/)).toBeOnTheScreen();
 });
@@ -76,32 +98,60 @@ it('shows an absence that the family reported', async () => {
 it.each([
   ['Check in', { status: 'absent' }, { type: 'check_in', isNewVisit: false }],
   ['Mark absent', {}, { type: 'mark_absent', slotId: 'slot-16:00' }],
-  ['Undo check-in', CHECKED_IN, { type: 'undo', targetEventId: 'synced-check-in' }],
+  [
+    'Undo check-in',
+    CHECKED_IN,
+    { type: 'undo', targetEventId: 'synced-check-in' },
+  ],
   ['Check in again', READY, { type: 'check_in', isNewVisit: true }],
-] as const)('queues the event of the quick action “%s”', async (label, attendance, expectedEvent) => {
-  const { listQueuedEvents } = await renderDeskScreen(TodayScreen, { days: [createDay(MAYA, attendance)] });
-  await pressText(MAYA);
+] as const)(
+  'queues the event of the quick action “%s”',
+  async (label, attendance, expectedEvent) => {
+    const { listQueuedEvents } = await renderDeskScreen(TodayScreen, {
+      days: [createDay(MAYA, attendance)],
+    });
+    await pressText(MAYA);
 
-  await pressText(label);
+    await pressText(label);
 
-  expect(listQueuedEvents()).toMatchObject([expectedEvent]);
-});
+    expect(listQueuedEvents()).toMatchObject([expectedEvent]);
+  },
+);
 
 it('opens the guardian’s thread from the quick actions', async () => {
-  const { onNavigate } = await renderDeskScreen(TodayScreen, { days: [createDay(MAYA)] });
+  const { onNavigate } = await renderDeskScreen(TodayScreen, {
+    days: [createDay(MAYA)],
+  });
   await pressText(MAYA);
 
   await pressText('Message');
 
-  expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ name: 'Thread', params: { guardianId: 'Dana Okafor' } }));
+  expect(onNavigate).toHaveBeenCalledWith(
+    expect.objectContaining({
+      name: 'Thread',
+      params: { guardianId: 'Dana Okafor' },
+    }),
+  );
 });
 
 it('withdraws Confirm pickup when another desk confirms first', async () => {
-  const { store } = await renderDeskScreen(TodayScreen, { days: [createDay(MAYA, READY)] });
+  const { store } = await renderDeskScreen(TodayScreen, {
+    days: [createDay(MAYA, READY)],
+  });
   await pressText(MAYA);
-  const pickup = { status: 'picked_up', pickupMethod: 'staff', pickedUpAt: buildTime('16:00') } as const;
+  const pickup = {
+    status: 'picked_up',
+    pickupMethod: 'staff',
+    pickedUpAt: buildTime('16:00'),
+  } as const;
 
-  await act(async () => store.dispatch(createSocketAction('attendance:updated')(createDay(MAYA, { ...READY, ...pickup }, 1))));
+  await act(async () =>
+    store.dispatch(
+      createSocketAction('attendance:updated')(
+        createDay(MAYA, { ...READY, ...pickup }, 1),
+      ),
+    ),
+  );
 
   expect(screen.queryByText('Confirm pickup')).not.toBeOnTheScreen();
 });
@@ -116,5 +166,7 @@ it('shows a tutor the health note and no action', async () => {
   await pressText(MAYA);
 
   expect(screen.getByText(/Peanut allergy/)).toBeOnTheScreen();
-  expect(screen.queryByText(/Confirm pickup|Undo|Message|Check in/)).not.toBeOnTheScreen();
+  expect(
+    screen.queryByText(/Confirm pickup|Undo|Message|Check in/),
+  ).not.toBeOnTheScreen();
 });

@@ -11,6 +11,7 @@ export type BoardGroup = Exclude<EntryGroup, 'unscheduled'>;
 
 export type BoardItem =
   | { type: 'heading'; key: string; group: BoardGroup }
+  | { type: 'spacer'; key: string }
   | { type: 'empty'; key: string; group: MainGroup }
   | {
       type: 'row';
@@ -63,7 +64,7 @@ export function buildBoardItems(
   groups: EntriesByGroup,
   groupNames: BoardGroup[],
 ): BoardItem[] {
-  return groupNames.flatMap<BoardItem>(group => {
+  const items = groupNames.flatMap<BoardItem>(group => {
     const heading: BoardItem = { type: 'heading', key: group, group };
     const entries = sortEntries(groups[group], group);
     if (entries.length === 0) {
@@ -80,4 +81,6 @@ export function buildBoardItems(
     }));
     return [heading, ...rows];
   });
+  // An item and not padding, which scrollToIndex ignores, keeps the last row clear of the tab bar.
+  return [...items, { type: 'spacer', key: 'spacer' }];
 }

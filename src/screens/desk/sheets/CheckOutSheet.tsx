@@ -80,10 +80,9 @@ export function CheckOutSheet({ onClose, ...contentProps }: EntrySheetProps) {
         subtitle={describeForSheet(entry, now)}
       />
       <StudentNotices entry={entry} />
+      {isHandingOver && <PickupFields form={pickupForm} />}
       <NoteField value={note} onChange={setNote} />
-      {isHandingOver ? (
-        <PickupFields form={pickupForm} />
-      ) : (
+      {!isHandingOver && (
         <Caption>
           {t(`desk.checkOut.alert.${getAlertOutcome(student, isOnline)}`, {
             name,

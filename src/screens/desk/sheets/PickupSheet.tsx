@@ -34,8 +34,12 @@ export function PickupSheet({ onClose, ...contentProps }: EntrySheetProps) {
       <SheetHeader {...contentProps} />
       <StudentNotices entry={entry} />
       {!isPickedUp && <PickupFields form={form} />}
-      <SecondaryActions {...contentProps} />
-      <CheckInAgainButton {...contentProps} />
+      {(isPickedUp || form.selectedOption?.type !== 'other') && (
+        <>
+          <SecondaryActions {...contentProps} />
+          <CheckInAgainButton {...contentProps} />
+        </>
+      )}
     </FormSheet>
   );
 }
