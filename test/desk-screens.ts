@@ -28,7 +28,8 @@ export async function renderDeskScreen(
   return {
     ...view,
     requests,
-    listQueuedEvents: () => selectPendingEvents(view.store.getState()).map(event => event.body),
+    listQueuedEvents: () =>
+      selectPendingEvents(view.store.getState()).map(event => event.body),
   };
 }
 

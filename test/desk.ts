@@ -24,7 +24,10 @@ export function createSlot(startTime: string, endTime: string, date = TODAY) {
   };
 }
 
-export function createGuardian(name: string, overrides: Partial<GuardianSchema> = {}): GuardianSchema {
+export function createGuardian(
+  name: string,
+  overrides: Partial<GuardianSchema> = {},
+): GuardianSchema {
   return {
     id: name,
     name,
@@ -39,7 +42,10 @@ export function createGuardian(name: string, overrides: Partial<GuardianSchema> 
 }
 
 /** Creates a student whose id is name. */
-export function createStudent(name: string, overrides: Partial<StudentSchema> = {}): StudentSchema {
+export function createStudent(
+  name: string,
+  overrides: Partial<StudentSchema> = {},
+): StudentSchema {
   return {
     id: name,
     name,
@@ -56,9 +62,14 @@ export function createStudent(name: string, overrides: Partial<StudentSchema> = 
   };
 }
 
-export function createAttendance(overrides: Partial<AttendanceSchema> = {}): AttendanceSchema {
+export function createAttendance(
+  overrides: Partial<AttendanceSchema> = {},
+): AttendanceSchema {
   const { slot = createSlot('16:00', '17:00') } = overrides;
-  return { ...createExpectedAttendance('Maya Okafor', TODAY, slot), ...overrides };
+  return {
+    ...createExpectedAttendance('Maya Okafor', TODAY, slot),
+    ...overrides,
+  };
 }
 
 export const CHECKED_IN: Partial<AttendanceSchema> = {
@@ -76,9 +87,18 @@ export const READY: Partial<AttendanceSchema> = {
 };
 
 /** Creates a day with one attendance, which by default is expected at 16:00. */
-export function createDay(studentId: string, overrides: Partial<AttendanceSchema> = {}, version = 0): StudentDaySchema {
+export function createDay(
+  studentId: string,
+  overrides: Partial<AttendanceSchema> = {},
+  version = 0,
+): StudentDaySchema {
   const attendance = createAttendance({ studentId, ...overrides });
-  return { studentId, date: attendance.date, version, attendances: [attendance] };
+  return {
+    studentId,
+    date: attendance.date,
+    version,
+    attendances: [attendance],
+  };
 }
 
 export function createSnapshot(days: StudentDaySchema[]) {
@@ -92,7 +112,12 @@ export function createSnapshot(days: StudentDaySchema[]) {
 /** Answers POST /attendance/events as the server does for check-ins. */
 export function acceptCheckIns({ events }: AttendanceEventBatchBody) {
   return {
-    results: events.map(({ clientEventId }) => ({ clientEventId, status: 'applied' })),
-    days: events.map(({ studentId, at }) => createDay(studentId, { ...CHECKED_IN, checkInAt: at }, 1)),
+    results: events.map(({ clientEventId }) => ({
+      clientEventId,
+      status: 'applied',
+    })),
+    days: events.map(({ studentId, at }) =>
+      createDay(studentId, { ...CHECKED_IN, checkInAt: at }, 1),
+    ),
   };
 }

@@ -5,7 +5,12 @@ import { callApi, createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 import { openSignedIn } from '../support/sign-in';
-import { checkOutStudent, endTrial, getStudentRow, tapStudent } from './desk-actions';
+import {
+  checkOutStudent,
+  endTrial,
+  getStudentRow,
+  tapStudent,
+} from './desk-actions';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
 
@@ -46,7 +51,9 @@ test('Desk, search and check-out', async ({ openDevice }) => {
   await captureScreen(page, 'desk/no-match');
 
   await tapStudent(page, 'Amara Diallo');
-  await page.getByRole('textbox', { name: 'Note for the family' }).fill('Great reading');
+  await page
+    .getByRole('textbox', { name: 'Note for the family' })
+    .fill('Great reading');
   await captureScreen(page, 'desk/check-out');
   await pressButton(page, 'Parent is here: hand over now');
   await captureScreen(page, 'desk/handover');
@@ -85,9 +92,14 @@ test('read-only', async ({ openDevice }) => {
   await captureScreen(page, 'desk/read-only');
 });
 
-test('namesakes with a long name, whose family is not reached', async ({ openDevice }) => {
+test('namesakes with a long name, whose family is not reached', async ({
+  openDevice,
+}) => {
   const center = await createDemoCenter('admin_only');
-  for (const [index, guardianName] of ['Ana Villanueva', 'Tom Featherstonehaugh'].entries()) {
+  for (const [index, guardianName] of [
+    'Ana Villanueva',
+    'Tom Featherstonehaugh',
+  ].entries()) {
     await callApi('POST /students', {
       account: center.admin,
       body: {
@@ -119,7 +131,10 @@ test('loading, error and empty', async ({ page }) => {
   });
   await page.route(daysUrl, async route => {
     await requestsReleased;
-    await route.fulfill({ status: 500, json: { code: 'internal_error', details: {} } });
+    await route.fulfill({
+      status: 500,
+      json: { code: 'internal_error', details: {} },
+    });
   });
   await openSignedIn(page, '/?banners=off', center.admin);
   await captureScreen(page, 'desk/today-loading');
