@@ -76,10 +76,17 @@ test('offline, the queue and a rejected event', async ({ openDevice }) => {
   await pressButton(page, 'View sync queue');
   await captureScreen(page, 'desk/queue');
   await page.context().setOffline(false);
-  await getVisibleText(page, 'Not saved.').waitFor();
+  await getVisibleText(page, 'Not saved').waitFor();
   await captureScreen(page, 'desk/queue-rejected');
   await pressButton(page, 'Dismiss');
   await captureScreen(page, 'desk/queue-empty');
+});
+
+test('a tutor’s Today', async ({ openDevice }) => {
+  const center = await createDemoCenter('full');
+  const page = await openDevice(center.accounts['Marcus Bell']);
+  await getStudentRow(page, 'Maya Okafor').click();
+  await captureScreen(page, 'desk/tutor');
 });
 
 test('read-only', async ({ openDevice }) => {
@@ -147,7 +154,8 @@ test('loading, error and empty', async ({ page }) => {
 
   await page.unroute(daysUrl);
   await pressButton(page, 'Try again');
-  await openTab(page, 'Today');
   await page.getByRole('heading', { name: 'No students yet' }).waitFor();
+  await captureScreen(page, 'desk/empty');
+  await openTab(page, 'Today');
   await captureScreen(page, 'desk/today-empty');
 });

@@ -3,6 +3,7 @@ import {
   buildTime,
   CHECKED_IN,
   createDay,
+  createGuardian,
   createSlot,
   createStudent,
   READY,
@@ -169,4 +170,31 @@ it('shows a tutor the health note and no action', async () => {
   expect(
     screen.queryByText(/Confirm pickup|Undo|Message|Check in/),
   ).not.toBeOnTheScreen();
+});
+
+describe('before an admin has invited a guardian', () => {
+  const students = [
+    createStudent(MAYA, {
+      guardians: [createGuardian('Dana Okafor', { inviteStatus: null })],
+    }),
+  ];
+
+  it('shows the setup checklist in place of an empty board', async () => {
+    await renderDeskScreen(TodayScreen, {
+      students,
+      profile: createProfile('admin'),
+    });
+
+    expect(screen.getByText('Invite parents')).toBeOnTheScreen();
+  });
+
+  it('shows the board once a student is on it', async () => {
+    await renderDeskScreen(TodayScreen, {
+      students,
+      profile: createProfile('admin'),
+      days: [createDay(MAYA)],
+    });
+
+    expect(screen.getByText(MAYA)).toBeOnTheScreen();
+  });
 });

@@ -4,15 +4,28 @@ import { QueryBoundary } from '../../components/feedback/QueryBoundary';
 import { useFormats } from '../../hooks/useFormats';
 import { useMembership } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useToday';
+import type { Role } from '../../redux/api/generated-api';
 import { useWindowSize } from '../../themes/useWindowSize';
+import { SetupChecklist } from '../center/SetupChecklist';
 import { NoStudentsState } from '../desk/NoStudentsState';
 import { countStudentsInBuilding } from '../desk/desk-entries';
-import { useDeskData } from '../desk/useDeskData';
+import { useDeskData, type DeskData } from '../desk/useDeskData';
 import { joinDetails } from '../desk/useEntryTexts';
 import { useSyncBanner } from '../desk/useSyncBanner';
 import { TabScreen } from '../shared/TabScreen';
+import { TrialCountdownBanner } from '../subscription/TrialCountdownBanner';
 import { TodayBoard } from './TodayBoard';
 import { TodaySkeleton } from './TodaySkeleton';
+
+/** Whether first-run content replaces the board. It never hides a student who is on the board. */
+function isSetupIncomplete({ students, days }: DeskData, role: Role): boolean {
+  if (role !== 'admin' || days.size > 0) {
+    return students.size === 0;
+  }
+  return ![...students.values()].some(({ guardians }) =>
+    guardians.some(({ inviteStatus }) => inviteStatus !== null),
+  );
+}
 
 export function TodayScreen() {
   const { t } = useTranslation();
@@ -24,38 +37,51 @@ export function TodayScreen() {
   const deskQuery = useDeskData();
   const { currentData, refetch } = deskQuery;
   const isTutor = role === 'tutor';
-  const isRosterEmpty = currentData?.students.size === 0;
+  const hasBoard = !currentData || !isSetupIncomplete(currentData, role);
 
   const overline = joinDetails(
     isTablet && center.name,
-    formatDate(
-      today,
-      isTablet || isRosterEmpty ? 'weekdayLong' : 'weekdayShort',
-    ),
+    formatDate(today, hasBoard && !isTablet ? 'weekdayShort' : 'weekdayLong'),
     currentData &&
-      !isRosterEmpty &&
+      hasBoard &&
       t('desk.inBuilding', {
         count: countStudentsInBuilding(currentData.groups),
       }),
   );
 
+  function renderContent(data: DeskData) {
+    if (hasBoard) {
+      return <TodayBoard data={data} onRefresh={refetch} />;
+    }
+    return role === 'admin' ? (
+      <SetupChecklist studentCount={data.students.size} />
+    ) : (
+      <NoStudentsState />
+    );
+  }
+
   return (
     <TabScreen
       title={t('common.tabs.today')}
       overline={overline}
-      isFullWidth={isTablet && !isRosterEmpty}
-      isScrollable={isRosterEmpty}
+      isFullWidth={isTablet && hasBoard}
+      isScrollable={!hasBoard}
       hasOfflineNotice={isTutor}
-      pinnedContent={!isTutor && syncBanner && <Banner {...syncBanner} />}
+      pinnedContent={
+        <>
+          {!isTutor && syncBanner && <Banner {...syncBanner} />}
+          <TrialCountdownBanner />
+        </>
+      }
       onRefresh={refetch}
     >
-      {isRosterEmpty ? (
-        <NoStudentsState />
-      ) : (
-        <QueryBoundary isPadded query={deskQuery} skeleton={<TodaySkeleton />}>
-          {data => <TodayBoard data={data} onRefresh={refetch} />}
-        </QueryBoundary>
-      )}
+      <QueryBoundary
+        isPadded={hasBoard}
+        query={deskQuery}
+        skeleton={<TodaySkeleton />}
+      >
+        {renderContent}
+      </QueryBoundary>
     </TabScreen>
   );
 }
