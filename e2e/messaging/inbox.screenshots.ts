@@ -1,0 +1,108 @@
+import { getVisibleText, openTab, pressButton } from '../support/actions';
+import { API_URL } from '../support/addresses';
+import { callApi, createDemoCenter } from '../support/api';
+import { captureScreen } from '../support/capture';
+import { test } from '../support/fixtures';
+import {
+  getGuardianEmail,
+  openThread,
+  sendMessage,
+  startThread,
+} from './support';
+
+const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
+
+test('inbox, search and new message', async ({ openDevice }) => {
+  const page = await openDevice((await createDemoCenter('full')).admin);
+  await openTab(page, 'Inbox');
+  await getVisibleText(page, 'Stuck on the bridge').waitFor();
+  await captureScreen(page, 'messaging/inbox');
+
+  await pressButton(page, 'Search');
+  await page.getByRole('textbox').fill('xylophone');
+  await getVisibleText(page, 'No matches').waitFor();
+  await captureScreen(page, 'messaging/inbox-no-matches');
+
+  await pressButton(page, 'New message');
+  await getVisibleText(page, 'Awa Diallo').waitFor();
+  await captureScreen(page, 'messaging/new-message');
+});
+
+test('inbox without content', async ({ openDevice }) => {
+  const page = await openDevice((await createDemoCenter('admin_only')).admin);
+  await openTab(page, 'Inbox');
+  await getVisibleText(page, 'No messages yet').waitFor();
+  await captureScreen(page, 'messaging/inbox-empty');
+
+  await page.route(`${API_URL}/threads*`, () => {});
+  await page.getByRole('radio', { name: 'Unread' }).click();
+  await captureScreen(page, 'messaging/inbox-loading');
+
+  await page.route(`${API_URL}/threads*`, route =>
+    route.fulfill({
+      status: 503,
+      json: { code: 'service_unavailable', details: {} },
+    }),
+  );
+  await page.getByRole('radio', { name: 'App' }).click();
+  await getVisibleText(page, 'We couldn’t load this').waitFor();
+  await captureScreen(page, 'messaging/inbox-error');
+
+  await pressButton(page, 'New message');
+  await getVisibleText(page, 'No families yet').waitFor();
+  await captureScreen(page, 'messaging/new-message-empty');
+});
+
+test('thread with a failed email', async ({ openDevice }) => {
+  const demo = await createDemoCenter('full');
+  const page = await openDevice(demo.admin);
+  await openThread(page, 'Marisol Reyes');
+  await getVisibleText(page, 'Retry').waitFor();
+  await captureScreen(page, 'messaging/thread');
+
+  await callApi('POST /dev/inbound-email', {
+    body: {
+      sender: await getGuardianEmail(demo, 'Marisol Reyes'),
+      body: 'Here is the signed form.',
+      attachmentName: 'field-trip-form.pdf',
+    },
+  });
+  await callApi('POST /dev/inbound-sms', {
+    body: { sender: demo.accounts['Marisol Reyes'].identifier, body: 'STOP' },
+  });
+  await callApi('PUT /dev/subscription', {
+    account: demo.admin,
+    body: { status: 'canceled' },
+  });
+  await page.getByRole('button', { name: 'Subscribe' }).waitFor();
+  await getVisibleText(page, 'texts turned off').waitFor();
+  await captureScreen(page, 'messaging/thread-read-only');
+});
+
+test('new thread with a long name', async ({ openDevice }) => {
+  const { admin, unusedPhones } = await createDemoCenter('full');
+  await callApi('POST /students', {
+    account: admin,
+    body: {
+      name: 'Bartholomew Villanueva',
+      guardians: [
+        { name: LONG_NAME, phone: unusedPhones[0], email: 'max@example.com' },
+      ],
+    },
+  });
+  const page = await openDevice(admin);
+  await startThread(page, LONG_NAME);
+  await getVisibleText(page, 'No messages yet').waitFor();
+  await captureScreen(page, 'messaging/thread-empty');
+
+  await sendMessage(page, 'Welcome to Maple Street Learning!');
+  await getVisibleText(page, /· Sent$/).waitFor();
+  await page.getByRole('textbox').fill('One more thing');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'messaging/thread-discard');
+
+  await pressButton(page, 'Discard');
+  await page.context().setOffline(true);
+  await getVisibleText(page, 'You’re offline').waitFor();
+  await captureScreen(page, 'messaging/inbox-offline');
+});
