@@ -59,7 +59,9 @@ test('admin composer', async ({ openDevice }) => {
   await page.getByRole('textbox', { name: 'Title' }).fill('Family math night');
   await page
     .getByRole('textbox', { name: 'Message' })
-    .fill('Join us next Thursday at 6 for puzzles and pizza.\n\nBring a friend!');
+    .fill(
+      'Join us next Thursday at 6 for puzzles and pizza.\n\nBring a friend!',
+    );
   await captureScreen(page, 'announcements/composer');
 });
 

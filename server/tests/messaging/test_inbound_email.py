@@ -183,3 +183,11 @@ def test_malformed_email_is_still_stored(client, guardian, desk_client, header, 
     post_email(client, build_raw_email(guardian, header, body))
 
     assert len(list_messages(desk_client, guardian)) == 1
+
+
+def test_deeply_nested_email_is_refused(client, guardian):
+    header = b"Content-Type: message/rfc822"
+
+    response = post_email(client, build_raw_email(guardian, header, (header + b"\n\n") * 2000))
+
+    assert response.json["code"] == "invalid_email"

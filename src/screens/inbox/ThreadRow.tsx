@@ -11,6 +11,8 @@ import { Caption } from '../../components/text/Caption';
 import { useFormats } from '../../hooks/useFormats';
 import { useMembership } from '../../hooks/useMembership';
 import type { ThreadSummarySchema } from '../../redux/api/generated-api';
+import { useAppSelector } from '../../redux/hooks';
+import { selectPendingMessages } from '../../redux/slices/pending-messages-slice';
 import { useTheme } from '../../themes/ThemeProvider';
 import { getFirstName } from '../../utils/names';
 import { CHANNEL_ICONS } from '../messages/channel-icons';
@@ -60,13 +62,17 @@ function LastMessagePreview({ thread }: { thread: ThreadSummarySchema }) {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const membership = useMembership();
+  const unsentMessage = useAppSelector(selectPendingMessages).find(
+    message => message.threadId === thread.id && message.hasFailed,
+  );
 
-  if (thread.deliveryStatus === 'failed') {
+  if (unsentMessage || thread.deliveryStatus === 'failed') {
+    const { channel } = unsentMessage ?? thread;
     return (
       <>
         <Icon icon={CircleAlert} size={16} color="dangerText" />
         <Caption color="dangerText" numberOfLines={1} style={tw`flex-1`}>
-          {t(`messaging.sendFailure.${thread.channel}`)}
+          {t(`messaging.sendFailure.${channel}`)}
         </Caption>
       </>
     );

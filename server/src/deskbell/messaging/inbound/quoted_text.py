@@ -10,12 +10,14 @@ from inscriptis.model.config import ParserConfig
 HTML_CONFIG = ParserConfig(
     css=CSS_PROFILES["strict"], display_links=True, annotation_rules={"blockquote": ["quote"]}
 )
+# Bounds quotequail's time. It exceeds MAX_INBOUND_LENGTH, so a longer reply is marked truncated.
+MAX_SCANNED_LENGTH = 50_000
 BLANK_LINES_PATTERN = re.compile(r"\n{3,}")
 
 
 def remove_quoted_text(text: str, center_name: str) -> str:
     """Return what the sender wrote above, between and below the quoted lines of text."""
-    text = normalize_lines(text)
+    text = normalize_lines(text)[:MAX_SCANNED_LENGTH]
     parts = quotequail.unwrap(text)
     if parts is None:
         return text

@@ -7,7 +7,7 @@ from pydantic import SecretStr
 
 from deskbell.api.access import PUBLIC
 from deskbell.api.router import Router
-from deskbell.errors import UnauthorizedError
+from deskbell.errors import UnauthorizedError, UnprocessableError
 from deskbell.messaging.inbound import email_service, kannel, sms_service
 from deskbell.settings import get_settings
 
@@ -18,7 +18,10 @@ router = Router("webhooks", is_documented=False)
 def receive_email() -> None:
     token = request.authorization.token if request.authorization else None
     verify_secret(token or "", get_settings().inbound_mail_secret)
-    email_service.receive_email(request.get_data())
+    try:
+        email_service.receive_email(request.get_data())
+    except RecursionError as error:
+        raise UnprocessableError("invalid_email", "MIME parts nest too deeply") from error
 
 
 @router.get("/webhooks/sms/inbound", access=PUBLIC, media_type="text/plain")

@@ -1,0 +1,90 @@
+import { mockApi, throwNetworkError } from '../../../test/fake-api';
+import { createFakeServices } from '../../../test/fake-services';
+import {
+  createMessage,
+  createPage,
+  MESSAGES_ROUTE,
+  THREAD_ID,
+} from '../../../test/messaging';
+import { centerDataCleared } from '../actions';
+import { messagingApi } from '../api/messaging-api';
+import {
+  messageSubmitted,
+  selectPendingMessages,
+} from '../slices/pending-messages-slice';
+import { createStore, openStore, type AppStore } from '../store';
+
+const SLOW_RESPONSE_MS = 5000;
+
+async function submitMessage(store: AppStore, clientMessageId: string) {
+  store.dispatch(
+    messageSubmitted({
+      clientMessageId,
+      threadId: THREAD_ID,
+      channel: 'app',
+      body: 'Running late',
+    }),
+  );
+  await jest.advanceTimersByTimeAsync(100);
+}
+
+function mockSlowSend() {
+  return mockApi({
+    'POST /messages': async ({ clientMessageId }) => {
+      await new Promise(resolve => setTimeout(resolve, SLOW_RESPONSE_MS));
+      return createMessage({ clientMessageId });
+    },
+  });
+}
+
+it('keeps a message that was in flight as failed after a restart', async () => {
+  mockSlowSend();
+  const services = createFakeServices();
+  await services.credentials.setSecret('token', 'test-token');
+  await submitMessage(await openStore(services), 'first');
+
+  const restartedStore = await openStore(services);
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(selectPendingMessages(restartedStore.getState())).toMatchObject([
+    { clientMessageId: 'first', body: 'Running late', hasFailed: true },
+  ]);
+});
+
+it('sends a message only after the previous one has an answer', async () => {
+  const requests = mockSlowSend();
+  const store = createStore(createFakeServices());
+
+  await submitMessage(store, 'first');
+  await submitMessage(store, 'second');
+  const requestCountBeforeAnswer = requests.length;
+  await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS);
+
+  expect([requestCountBeforeAnswer, requests.length]).toEqual([1, 2]);
+});
+
+it('does not send a waiting message after sign-out', async () => {
+  const requests = mockSlowSend();
+  const store = createStore(createFakeServices());
+  await submitMessage(store, 'first');
+  await submitMessage(store, 'second');
+
+  store.dispatch(centerDataCleared());
+  await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS);
+
+  expect(requests).toHaveLength(1);
+});
+
+it('drops a failed message that the server turns out to have', async () => {
+  mockApi({
+    'POST /messages': throwNetworkError,
+    [MESSAGES_ROUTE]: createPage([createMessage({ clientMessageId: 'first' })]),
+  });
+  const store = createStore(createFakeServices());
+  await submitMessage(store, 'first');
+
+  store.dispatch(messagingApi.endpoints.listMessagePages.initiate(THREAD_ID));
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(selectPendingMessages(store.getState())).toEqual([]);
+});

@@ -1,0 +1,98 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { mockApi, throwNetworkError } from '../../../test/fake-api';
+import {
+  createMessage,
+  createPage,
+  MESSAGES_ROUTE,
+  THREAD_ID,
+} from '../../../test/messaging';
+import { createProfile } from '../../../test/profiles';
+import { renderScreen } from '../../../test/render';
+import { MessagesScreen } from './MessagesScreen';
+
+function renderMessagesScreen() {
+  return renderScreen(MessagesScreen, { profile: createProfile('guardian') });
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+async function sendMessage(body: string) {
+  fireEvent.changeText(screen.getByLabelText('Message the front desk'), body);
+  await pressButton('Send');
+}
+
+it('separates days in the center’s time zone', async () => {
+  mockApi({
+    [MESSAGES_ROUTE]: createPage([
+      createMessage({ id: '3', sentAt: '2027-01-13T04:59:00Z' }),
+      createMessage({ id: '2', sentAt: '2027-01-12T15:00:00Z' }),
+      createMessage({ id: '1', sentAt: '2027-01-11T15:00:00Z' }),
+    ]),
+  });
+
+  await renderMessagesScreen();
+
+  const separators = screen.getAllByText(/^(Today|Yesterday|Monday)$/);
+  expect(separators.map(({ props }) => props.children)).toEqual([
+    'Yesterday',
+    'Monday',
+  ]);
+});
+
+it('shows a message as sending until the server answers', async () => {
+  mockApi({
+    [MESSAGES_ROUTE]: createPage([]),
+    'POST /messages': () => new Promise(() => {}),
+  });
+  await renderMessagesScreen();
+
+  await sendMessage('Running late');
+
+  expect(screen.getByText('Running late')).toBeOnTheScreen();
+  expect(screen.getByText('Sending…')).toBeOnTheScreen();
+});
+
+it('shows an unsent message even if the thread cannot load', async () => {
+  mockApi({
+    [MESSAGES_ROUTE]: throwNetworkError,
+    'POST /messages': throwNetworkError,
+  });
+  await renderMessagesScreen();
+
+  await sendMessage('Running late');
+
+  expect(screen.getByText('Running late')).toBeOnTheScreen();
+  expect(screen.getByText('Not sent')).toBeOnTheScreen();
+});
+
+it('retries with the same clientMessageId', async () => {
+  const handleSend = jest.fn(throwNetworkError);
+  mockApi({ [MESSAGES_ROUTE]: createPage([]), 'POST /messages': handleSend });
+  await renderMessagesScreen();
+  await sendMessage('Running late');
+
+  await pressButton('Retry');
+
+  const [[firstBody], [secondBody]] = handleSend.mock.calls;
+  expect(secondBody).toEqual(firstBody);
+});
+
+it('marks the thread read up to the newest staff message', async () => {
+  const requests = mockApi({
+    [MESSAGES_ROUTE]: createPage([
+      createMessage({ id: 'own' }),
+      createMessage({ id: 'reply', senderType: 'staff' }),
+    ]),
+  });
+
+  await renderMessagesScreen();
+  await act(() => jest.advanceTimersByTimeAsync(100));
+
+  expect(requests).toContainEqual({
+    route: `PUT /threads/${THREAD_ID}/read`,
+    body: { lastMessageId: 'reply' },
+  });
+});
