@@ -62,7 +62,7 @@ def test_channel_filter_matches_the_last_message(guardian, other_guardian, desk_
     assert list_guardian_names(desk_client, channel="app") == ["Karin Lindqvist"]
 
 
-@pytest.mark.parametrize("search", ["DANA", "sofia", "word list", "that's", "%", "_"])
+@pytest.mark.parametrize("search", ["DANA", "sofia", "Word List", "%", "_"])
 def test_search_matches_names_and_messages_literally(
     center, guardian, other_guardian, desk_client, search
 ):

@@ -6,6 +6,7 @@ import {
   MESSAGES_ROUTE,
   THREAD_ID,
 } from '../../../test/messaging';
+import { saveToken } from '../../services/credentials/stored-session';
 import { centerDataCleared } from '../actions';
 import { messagingApi } from '../api/messaging-api';
 import {
@@ -40,7 +41,7 @@ function mockSlowSend() {
 it('keeps a message that was in flight as failed after a restart', async () => {
   mockSlowSend();
   const services = createFakeServices();
-  await services.credentials.setSecret('token', 'test-token');
+  await saveToken(services, 'test-token');
   await submitMessage(await openStore(services), 'first');
 
   const restartedStore = await openStore(services);

@@ -8,6 +8,8 @@ import {
 } from '../../../test/messaging';
 import { createProfile } from '../../../test/profiles';
 import { renderScreen } from '../../../test/render';
+import { appLocked } from '../../redux/slices/auth-slice';
+import { createSocketAction } from '../../redux/socket-events';
 import { MessagesScreen } from './MessagesScreen';
 
 function renderMessagesScreen() {
@@ -95,4 +97,22 @@ it('marks the thread read up to the newest staff message', async () => {
     route: `PUT /threads/${THREAD_ID}/read`,
     body: { lastMessageId: 'reply' },
   });
+});
+
+it('leaves a message unread while the app is locked', async () => {
+  const page = createPage([createMessage()]);
+  const requests = mockApi({ [MESSAGES_ROUTE]: page });
+  const { store } = await renderMessagesScreen();
+  const reply = createMessage({ id: 'reply', senderType: 'staff' });
+  await act(async () => store.dispatch(appLocked()));
+
+  page.items.unshift(reply);
+  await act(async () =>
+    store.dispatch(createSocketAction('message:new')(reply)),
+  );
+  await act(() => jest.advanceTimersByTimeAsync(100));
+
+  expect(requests.map(({ route }) => route)).not.toContain(
+    `PUT /threads/${THREAD_ID}/read`,
+  );
 });

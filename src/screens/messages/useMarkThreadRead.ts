@@ -3,6 +3,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useMarkThreadReadMutation } from '../../redux/api/generated-api';
 import { useAppSelector } from '../../redux/hooks';
+import { selectAuthStatus } from '../../redux/slices/auth-slice';
 import { selectIsOnline } from '../../redux/slices/connection-slice';
 
 function subscribeToAppState(onChange: () => void): () => void {
@@ -22,17 +23,13 @@ export function useMarkThreadRead(
     subscribeToAppState,
     () => AppState.currentState === 'background',
   );
+  // The lock screen covers the app without unmounting it.
+  const isUnlocked = useAppSelector(selectAuthStatus) === 'active';
+  const isVisible = isFocused && isUnlocked && !isInBackground;
 
   useEffect(() => {
-    if (lastMessageId && isFocused && isOnline && !isInBackground) {
+    if (lastMessageId && isVisible && isOnline) {
       markThreadRead({ id: threadId, threadReadBody: { lastMessageId } });
     }
-  }, [
-    threadId,
-    lastMessageId,
-    isFocused,
-    isOnline,
-    isInBackground,
-    markThreadRead,
-  ]);
+  }, [threadId, lastMessageId, isVisible, isOnline, markThreadRead]);
 }

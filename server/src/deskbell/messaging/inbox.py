@@ -4,12 +4,14 @@ from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
+    FromClause,
     SQLColumnExpression,
     exists,
     func,
     literal_column,
     or_,
     select,
+    true,
     tuple_,
 )
 
@@ -37,6 +39,7 @@ ACCENTS_AND_APOSTROPHES = "[\u0300-\u036f'’]"
 
 def list_threads(staff_member: StaffMember, query: ThreadListQuery) -> ThreadPageSchema:
     is_unread = match_any_message(match_unread_messages(staff_member))
+    last_message = select_last_message()
     statement = (
         select(
             Thread.id,
@@ -44,26 +47,19 @@ def list_threads(staff_member: StaffMember, query: ThreadListQuery) -> ThreadPag
             Guardian.id.label("guardian_id"),
             Guardian.name.label("guardian_name"),
             is_unread.label("is_unread"),
-            func.left(Message.body, PREVIEW_LENGTH).label("preview"),
-            Message.channel,
-            Message.staff_member_id,
-            StaffMember.name.label("staff_name"),
-            func.coalesce(OutboxMessage.status, DeliveryStatus.SENT).label("delivery_status"),
+            last_message,
         )
+        .select_from(Thread)
         .join(Thread.guardian)
-        .join(Message, Message.thread_id == Thread.id)
-        .outerjoin(Message.staff_member)
-        .outerjoin(Message.outbox_message)
-        .where(
-            Thread.center_id == staff_member.center_id, Message.sent_at == Thread.last_message_at
-        )
+        .join(last_message, true())
+        .where(Thread.center_id == staff_member.center_id)
         .order_by(Thread.last_message_at.desc(), Thread.id.desc())
         .limit(query.limit + 1)
     )
     if query.is_unread_only:
         statement = statement.where(is_unread)
     if query.channel:
-        statement = statement.where(Message.channel == query.channel)
+        statement = statement.where(last_message.c.channel == query.channel)
     if query.search:
         statement = statement.where(match_search(query.search))
     if query.cursor:
@@ -77,6 +73,26 @@ def list_threads(staff_member: StaffMember, query: ThreadListQuery) -> ThreadPag
     return ThreadPageSchema(items=items, next_cursor=next_cursor)
 
 
+def select_last_message() -> FromClause:
+    """A lateral subquery, which costs one index lookup for each thread of the page."""
+    return (
+        select(
+            func.left(Message.body, PREVIEW_LENGTH).label("preview"),
+            Message.channel,
+            Message.staff_member_id,
+            StaffMember.name.label("staff_name"),
+            func.coalesce(OutboxMessage.status, DeliveryStatus.SENT).label("delivery_status"),
+        )
+        .select_from(Message)
+        .outerjoin(Message.staff_member)
+        .outerjoin(Message.outbox_message)
+        .where(Message.thread_id == Thread.id)
+        .order_by(Message.sent_at.desc())
+        .limit(1)
+        .lateral()
+    )
+
+
 def match_any_message(condition: ColumnElement[bool]) -> ColumnElement[bool]:
     return exists().where(Message.thread_id == Thread.id, condition).correlate(Thread)
 
@@ -86,16 +102,16 @@ def match_search(search: str) -> ColumnElement[bool]:
         StudentGuardian.guardian_id == Thread.id,
         StudentGuardian.student_id == Student.id,
         Student.deleted_at.is_(None),
-        match_substring(Student.name, search),
+        match_name(Student.name, search),
     )
     return or_(
-        match_substring(Guardian.name, search),
+        match_name(Guardian.name, search),
         has_matching_student,
-        match_any_message(match_substring(Message.body, search)),
+        match_any_message(Message.body.icontains(search, autoescape=True)),
     )
 
 
-def match_substring(column: SQLColumnExpression[str], substring: str) -> ColumnElement[bool]:
+def match_name(column: SQLColumnExpression[str], substring: str) -> ColumnElement[bool]:
     return func.strpos(normalize_search_text(column), normalize_search_text(substring)) > 0
 
 
