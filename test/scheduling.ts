@@ -27,8 +27,16 @@ export const MONDAY_SLOT: SlotSeatsSchema = {
 
 export const THURSDAY_SLOT = { ...MONDAY_SLOT, id: 'thursday', weekday: 4 };
 
-export function createEnrollment(overrides: Partial<EnrollmentSchema> = {}): EnrollmentSchema {
-  return { id: 'enrollment-1', slot: MONDAY_SLOT, startsOn: '2026-09-01', endsOn: null, ...overrides };
+export function createEnrollment(
+  overrides: Partial<EnrollmentSchema> = {},
+): EnrollmentSchema {
+  return {
+    id: 'enrollment-1',
+    slot: MONDAY_SLOT,
+    startsOn: '2026-09-01',
+    endsOn: null,
+    ...overrides,
+  };
 }
 
 export function createStudentSchedule(
@@ -66,6 +74,9 @@ export function createScheduleRequest(
   };
 }
 
-export function createClosure(startsOn: string, endsOn = startsOn): ClosureSchema {
+export function createClosure(
+  startsOn: string,
+  endsOn = startsOn,
+): ClosureSchema {
   return { id: 'closure-1', startsOn, endsOn, reason: null };
 }

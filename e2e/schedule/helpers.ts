@@ -19,7 +19,9 @@ export async function listSlots({ admin }: DemoCenter) {
 
 export async function deleteAllSlots(center: DemoCenter) {
   for (const slot of await listSlots(center)) {
-    await callApi(`DELETE /slots/${slot.id}?unenrollStudents=true`, { account: center.admin });
+    await callApi(`DELETE /slots/${slot.id}?unenrollStudents=true`, {
+      account: center.admin,
+    });
   }
 }
 
@@ -31,7 +33,13 @@ export async function createSlot(
 ) {
   const slot = await callApi('POST /slots', {
     account: admin,
-    body: { weekday, startTime: '16:00', endTime: '17:00', capacity: 4, subject: 'Math' },
+    body: {
+      weekday,
+      startTime: '16:00',
+      endTime: '17:00',
+      capacity: 4,
+      subject: 'Math',
+    },
   });
   for (const name of studentNames) {
     await callApi(`PUT /students/${studentIds[name]}/enrollments/${slot.id}`, {
@@ -43,7 +51,9 @@ export async function createSlot(
 }
 
 export function getSwitchOptions(page: Page) {
-  return page.getByRole('radiogroup', { name: 'Times with a free seat' }).getByRole('radio');
+  return page
+    .getByRole('radiogroup', { name: 'Times with a free seat' })
+    .getByRole('radio');
 }
 
 /** Opens the date field named label and picks the first day of next month. */

@@ -56,18 +56,19 @@ test('no sessions and no free times', async ({ openDevice }) => {
   await captureScreen(page, 'schedule/switch-no-free-times');
 });
 
-test('schedule loading and offline', async ({ openDevice }) => {
+test('schedule loading', async ({ openDevice }) => {
   const { accounts } = await createDemoCenter();
   const page = await openDevice(accounts['Dana Okafor']);
-  const { promise: abortRequested, resolve: requestAbort } = Promise.withResolvers<void>();
-  await page.route('**/student-schedules', async route => {
-    await abortRequested;
-    await route.abort();
-  });
+  await page.route('**/student-schedules', () => {});
   await openTab(page, 'Schedule');
   await captureScreen(page, 'schedule/schedule-loading');
+});
+
+test('schedule offline', async ({ openDevice }) => {
+  const { accounts } = await createDemoCenter();
+  const page = await openDevice(accounts['Dana Okafor']);
   await page.context().setOffline(true);
-  requestAbort();
-  await getVisibleText(page, 'We can’t connect').waitFor();
-  await captureScreen(page, 'schedule/schedule-error');
+  await openTab(page, 'Schedule');
+  await getVisibleText(page, 'We can’t connect').last().waitFor();
+  await captureScreen(page, 'schedule/schedule-offline');
 });

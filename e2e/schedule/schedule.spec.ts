@@ -2,9 +2,16 @@ import { expect } from '@playwright/test';
 import { getVisibleText, openTab, pressButton } from '../support/actions';
 import { createDemoCenter } from '../support/api';
 import { test } from '../support/fixtures';
-import { getSwitchOptions, openClosures, openMoreItem, pickNextMonthStart } from './helpers';
+import {
+  getSwitchOptions,
+  openClosures,
+  openMoreItem,
+  pickNextMonthStart,
+} from './helpers';
 
-test('a parent sees the approval of a switch without refreshing', async ({ openDevice }) => {
+test('a parent sees the approval of a switch without refreshing', async ({
+  openDevice,
+}) => {
   const { accounts } = await createDemoCenter();
   const parentPage = await openDevice(accounts['Karin Lindqvist']);
   await openTab(parentPage, 'Schedule');
@@ -16,10 +23,14 @@ test('a parent sees the approval of a switch without refreshing', async ({ openD
 
   await pressButton(deskPage, 'Approve for Theo Lindqvist');
 
-  await expect(parentPage.getByRole('button', { name: /^Theo: Math to/ })).toContainText('Approved');
+  await expect(
+    parentPage.getByRole('button', { name: /^Theo: Math to/ }),
+  ).toContainText('Approved');
 });
 
-test('an admin adds a session on several weekdays at once', async ({ openDevice }) => {
+test('an admin adds a session on several weekdays at once', async ({
+  openDevice,
+}) => {
   const { admin } = await createDemoCenter('admin_only');
   const page = await openDevice(admin);
   await openMoreItem(page, /^Sessions/);
@@ -43,5 +54,7 @@ test('a new closure offers a drafted announcement', async ({ openDevice }) => {
 
   await pressButton(page, 'Review draft');
 
-  await expect(page.getByRole('textbox').first()).toHaveValue(/^Closed on \w+ 1$/);
+  await expect(page.getByRole('textbox').first()).toHaveValue(
+    /^Closed on \w+ 1$/,
+  );
 });

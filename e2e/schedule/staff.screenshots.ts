@@ -55,7 +55,10 @@ test('session edit and removal', async ({ openDevice }) => {
   await openMoreItem(page, /^Sessions/);
   await pressButton(page, /4 of 4/);
   await pressButton(page, 'Edit');
-  await page.getByRole('radio', { name: /day$/, checked: false }).first().click();
+  await page
+    .getByRole('radio', { name: /day$/, checked: false })
+    .first()
+    .click();
   await page.getByLabel('Seats').fill('3');
   await captureScreen(page, 'schedule/session-edit');
   await pressButton(page, 'Save');
@@ -104,7 +107,10 @@ test('closures', async ({ openDevice }) => {
 
 test('read-only requests', async ({ openDevice }) => {
   const { admin } = await createDemoCenter('full');
-  await callApi('PUT /dev/subscription', { account: admin, body: { status: 'canceled' } });
+  await callApi('PUT /dev/subscription', {
+    account: admin,
+    body: { status: 'canceled' },
+  });
   const page = await openDevice(admin);
   await openMoreItem(page, /^Requests/);
   await captureScreen(page, 'schedule/requests-read-only');

@@ -17,13 +17,13 @@ export function useClosureText() {
       : `${formatDate(startsOn, 'weekdayShort')} – ${formatDate(endsOn, 'weekdayShort')}`;
   }
 
-  /** "on January 18" or "from January 18 through January 19" */
+  /** "on January 18" or "from Jan 18 through Jan 19" */
   function formatPeriod({ startsOn, endsOn }: ClosureSchema): string {
     return startsOn === endsOn
       ? t('schedule.closures.singleDay', { date: formatDate(startsOn) })
       : t('schedule.closures.range', {
-          start: formatDate(startsOn),
-          end: formatDate(endsOn),
+          start: formatDate(startsOn, 'short'),
+          end: formatDate(endsOn, 'short'),
         });
   }
 

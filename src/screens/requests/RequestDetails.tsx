@@ -58,7 +58,7 @@ export function RequestDetails({ request, badge }: RequestDetailsProps) {
         />
       </View>
       <View
-        style={tw`flex-row items-center gap-3 rounded-panel bg-input px-3.5 py-2.5`}
+        style={tw`flex-row items-center gap-3 rounded-panel bg-surface px-3.5 py-2.5`}
       >
         {renderSlot(t('schedule.requests.from'), fromSlot)}
         <Icon icon={ArrowRight} />

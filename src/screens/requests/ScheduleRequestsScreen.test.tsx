@@ -8,7 +8,9 @@ import { usePendingRequestCount } from '../../hooks/usePendingRequestCount';
 import { ScheduleRequestsScreen } from './ScheduleRequestsScreen';
 
 const PENDING_ROUTE = 'GET /schedule-requests/pending';
-const PENDING_LIST = { items: [{ request: createScheduleRequest(), availableSeatCount: 1 }] };
+const PENDING_LIST = {
+  items: [{ request: createScheduleRequest(), availableSeatCount: 1 }],
+};
 
 function PendingCount() {
   return <AppText>{usePendingRequestCount()}</AppText>;
@@ -16,7 +18,9 @@ function PendingCount() {
 
 function renderRequests(routes = {}) {
   mockApi({ [PENDING_ROUTE]: PENDING_LIST, ...routes });
-  return renderScreen(ScheduleRequestsScreen, { profile: createProfile('desk') });
+  return renderScreen(ScheduleRequestsScreen, {
+    profile: createProfile('desk'),
+  });
 }
 
 it('says so when an approval finds the slot full', async () => {
@@ -29,15 +33,26 @@ it('says so when an approval finds the slot full', async () => {
 
   fireEvent.press(await screen.findByLabelText('Approve for Maya Okafor'));
 
-  expect(await screen.findByText('That time filled up, so the request was declined.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText(
+      'That time filled up, so the request was declined.',
+    ),
+  ).toBeOnTheScreen();
 });
 
 it('sends the note with a decline', async () => {
-  const declineRequest = jest.fn(() => createScheduleRequest({ status: 'declined' }));
-  await renderRequests({ 'POST /schedule-requests/request-1/decline': declineRequest });
+  const declineRequest = jest.fn(() =>
+    createScheduleRequest({ status: 'declined' }),
+  );
+  await renderRequests({
+    'POST /schedule-requests/request-1/decline': declineRequest,
+  });
   fireEvent.press(await screen.findByLabelText('Decline for Maya Okafor'));
 
-  fireEvent.changeText(screen.getByLabelText(/Note to the family/), 'Try Friday.');
+  fireEvent.changeText(
+    screen.getByLabelText(/Note to the family/),
+    'Try Friday.',
+  );
   fireEvent.press(screen.getByLabelText('Decline request'));
 
   await screen.findByText('Request declined');

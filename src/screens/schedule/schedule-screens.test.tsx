@@ -41,10 +41,15 @@ describe('Schedule', () => {
       'GET /schedule-requests': () => ({ items: [request], nextCursor: null }),
     });
     await screen.findByText('Sent today');
-    request = createScheduleRequest({ status: 'declined', declineReason: 'slot_full' });
+    request = createScheduleRequest({
+      status: 'declined',
+      declineReason: 'slot_full',
+    });
 
     act(() => {
-      store.dispatch(createSocketAction('cache:invalidated')({ tags: ['scheduleRequests'] }));
+      store.dispatch(
+        createSocketAction('cache:invalidated')({ tags: ['scheduleRequests'] }),
+      );
     });
 
     expect(await screen.findByText('That time filled up')).toBeOnTheScreen();
@@ -54,22 +59,36 @@ describe('Schedule', () => {
     ['2027-01-13', '2027-01-13', /Closed today/],
     ['2027-01-12', '2027-01-15', /Closed through January 15/],
     ['2027-01-18', '2027-01-18', /Closed on January 18/],
-  ])('shows a closure from %s to %s', async (startsOn, endsOn, expectedText) => {
-    await renderAsGuardian(ScheduleScreen, {
-      'GET /closures': { items: [createClosure(startsOn, endsOn)] },
-    });
+  ])(
+    'shows a closure from %s to %s',
+    async (startsOn, endsOn, expectedText) => {
+      await renderAsGuardian(ScheduleScreen, {
+        'GET /closures': { items: [createClosure(startsOn, endsOn)] },
+      });
 
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  });
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 
   it('takes back a reported absence', async () => {
-    const absence = { id: 'absence-1', studentId: STUDENT.id, date: '2027-01-18', reason: null };
+    const absence = {
+      id: 'absence-1',
+      studentId: STUDENT.id,
+      date: '2027-01-18',
+      reason: null,
+    };
     await renderAsGuardian(ScheduleScreen, {
-      'GET /student-schedules': { items: [createStudentSchedule({ absences: [absence] })] },
-      'DELETE /reported-absences/absence-1': new Response(null, { status: 204 }),
+      'GET /student-schedules': {
+        items: [createStudentSchedule({ absences: [absence] })],
+      },
+      'DELETE /reported-absences/absence-1': new Response(null, {
+        status: 204,
+      }),
     });
 
-    fireEvent.press(await screen.findByLabelText('Take back the absence on January 18'));
+    fireEvent.press(
+      await screen.findByLabelText('Take back the absence on January 18'),
+    );
     fireEvent.press(screen.getByLabelText('Take back'));
 
     expect(await screen.findByText('Absence taken back')).toBeOnTheScreen();
@@ -79,7 +98,9 @@ describe('Schedule', () => {
 describe('Request switch', () => {
   it('sends the chosen time, starting tomorrow', async () => {
     const createRequest = jest.fn(() => createScheduleRequest());
-    await renderAsGuardian(RequestSwitchScreen, { 'POST /schedule-requests': createRequest });
+    await renderAsGuardian(RequestSwitchScreen, {
+      'POST /schedule-requests': createRequest,
+    });
 
     await submitSwitchRequest('Swim practice');
 
@@ -109,11 +130,15 @@ describe('Request switch', () => {
       'GET /students/student-1/switch-options': { items: [] },
     });
 
-    expect(await screen.findByRole('button', { name: 'Message the center' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Message the center' }),
+    ).toBeOnTheScreen();
   });
 
   it('offers the times once the pending request is withdrawn', async () => {
-    let schedule = createStudentSchedule({ pendingRequest: createScheduleRequest() });
+    let schedule = createStudentSchedule({
+      pendingRequest: createScheduleRequest(),
+    });
     await renderAsGuardian(RequestSwitchScreen, {
       'GET /student-schedules': () => ({ items: [schedule] }),
       'POST /schedule-requests/request-1/withdraw': () => {
@@ -125,7 +150,9 @@ describe('Request switch', () => {
     fireEvent.press(await screen.findByLabelText('Withdraw request'));
     fireEvent.press(screen.getByLabelText('Withdraw'));
 
-    expect(await screen.findByRole('radio', { name: /Thursdays/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('radio', { name: /Thursdays/ }),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -140,5 +167,8 @@ it('reports an absence on each chosen date', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Report 2 absences' }));
 
   await screen.findByText('2 absences reported');
-  expect(reportAbsences).toHaveBeenCalledWith({ dates: ['2027-01-18', '2027-01-25'], reason: '' });
+  expect(reportAbsences).toHaveBeenCalledWith({
+    dates: ['2027-01-18', '2027-01-25'],
+    reason: '',
+  });
 });

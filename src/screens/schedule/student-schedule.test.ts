@@ -5,13 +5,22 @@ import {
   STUDENT,
   THURSDAY_SLOT,
 } from '../../../test/scheduling';
-import type { ClosureSchema, StudentScheduleSchema } from '../../redux/api/generated-api';
+import type {
+  ClosureSchema,
+  StudentScheduleSchema,
+} from '../../redux/api/generated-api';
 import { listExpectedDays } from './student-schedule';
 
-function listDates(overrides: Partial<StudentScheduleSchema>, closures: ClosureSchema[] = []) {
-  return listExpectedDays(createStudentSchedule(overrides), closures, '2027-01-13', 14).map(
-    day => day.date,
-  );
+function listDates(
+  overrides: Partial<StudentScheduleSchema>,
+  closures: ClosureSchema[] = [],
+) {
+  return listExpectedDays(
+    createStudentSchedule(overrides),
+    closures,
+    '2027-01-13',
+    14,
+  ).map(day => day.date);
 }
 
 it('lists each weekly occurrence', () => {
@@ -23,7 +32,12 @@ it('skips a closed date', () => {
 });
 
 it('skips a date that is already reported', () => {
-  const absence = { id: 'absence-1', studentId: STUDENT.id, date: '2027-01-25', reason: null };
+  const absence = {
+    id: 'absence-1',
+    studentId: STUDENT.id,
+    date: '2027-01-25',
+    reason: null,
+  };
 
   expect(listDates({ absences: [absence] })).toEqual(['2027-01-18']);
 });

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '../../components/buttons/Button';
 
@@ -9,7 +8,6 @@ export function useMessageCenterAction(): ButtonProps {
   const navigation = useNavigation();
   return {
     variant: 'secondary',
-    icon: MessageCircle,
     label: t('schedule.family.messageCenter'),
     onPress: () =>
       navigation.navigate('ParentTabs', { screen: 'Messages' }, { pop: true }),

@@ -44,7 +44,11 @@ export function EnrollInSlotSheet({
   const { requestEnrollment, isEnrolling, overfillSheet } =
     useEnrollAction(onClose);
   const slots = (slotsQuery.currentData?.items ?? []).filter(
-    slot => !enrollments.some(enrollment => enrollment.slot.id === slot.id),
+    slot =>
+      !enrollments.some(
+        enrollment =>
+          enrollment.slot.id === slot.id && enrollment.endsOn === null,
+      ),
   );
 
   return (

@@ -36,7 +36,9 @@ export function EnrollStudentSheet({
     useEnrollAction(onClose);
   const matchesSearch = createSearchMatcher(searchText);
   const enrolledStudentIds = new Set(
-    enrollments.map(({ student }) => student.id),
+    enrollments
+      .filter(({ endsOn }) => endsOn === null)
+      .map(({ student }) => student.id),
   );
 
   const emptyState = searchText ? (

@@ -6,7 +6,7 @@ function getBarColor({ enrolledCount, capacity }: SlotSeatsSchema): ColorName {
   if (enrolledCount > capacity) {
     return 'dangerText';
   }
-  return enrolledCount === capacity ? 'warningText' : 'primary';
+  return enrolledCount === capacity ? 'primaryText' : 'primary';
 }
 
 export function SeatBar({ slot }: { slot: SlotSeatsSchema }) {

@@ -1,7 +1,13 @@
 import { i18n } from '../../i18n/i18n';
 import { createSlotFormSchema, shiftEndTime } from './slot-form';
 
-const VALUES = { subject: 'Math', weekdays: [1], startTime: '16:00', endTime: '16:45', capacity: '6' };
+const VALUES = {
+  subject: 'Math',
+  weekdays: [1],
+  startTime: '16:00',
+  endTime: '16:45',
+  capacity: '6',
+};
 
 it.each([
   ['subject', ' '],
@@ -10,7 +16,10 @@ it.each([
   ['capacity', ''],
   ['capacity', '2.5'],
 ])('rejects %s %j', (field, value) => {
-  const { error } = createSlotFormSchema(i18n.t).safeParse({ ...VALUES, [field]: value });
+  const { error } = createSlotFormSchema(i18n.t).safeParse({
+    ...VALUES,
+    [field]: value,
+  });
 
   expect(error?.issues.map(issue => issue.path)).toEqual([[field]]);
 });

@@ -2,7 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse, mockApi } from '../../../test/fake-api';
 import { createProfile } from '../../../test/profiles';
 import { renderScreen } from '../../../test/render';
-import { createEnrollment, MONDAY_SLOT, STUDENT, THURSDAY_SLOT } from '../../../test/scheduling';
+import {
+  createEnrollment,
+  MONDAY_SLOT,
+  STUDENT,
+  THURSDAY_SLOT,
+} from '../../../test/scheduling';
 import { EditSlotScreen } from './EditSlotScreen';
 import { SlotDetailScreen } from './SlotDetailScreen';
 import { SlotsScreen } from './SlotsScreen';
@@ -14,17 +19,26 @@ function StudentScreen() {
   return <StudentEnrollments studentId={STUDENT.id} />;
 }
 
-function renderSlotScreen(component, { profile = createProfile('admin'), routes = {} } = {}) {
+function renderSlotScreen(
+  component,
+  { profile = createProfile('admin'), routes = {} } = {},
+) {
   mockApi({
     'GET /slots': { items: [MONDAY_SLOT, THURSDAY_SLOT] },
     'GET /slots/monday': {
       slot: MONDAY_SLOT,
       enrollments: [{ ...createEnrollment(), student: STUDENT }],
     },
-    'GET /students/student-1/enrollments': { student: STUDENT, items: [createEnrollment()] },
+    'GET /students/student-1/enrollments': {
+      student: STUDENT,
+      items: [createEnrollment()],
+    },
     ...routes,
   });
-  return renderScreen(component, { profile, params: { slotId: MONDAY_SLOT.id } });
+  return renderScreen(component, {
+    profile,
+    params: { slotId: MONDAY_SLOT.id },
+  });
 }
 
 it('filters the week by weekday', async () => {
@@ -41,7 +55,9 @@ it('gives the desk role no way to change a slot', async () => {
 
   await screen.findByText(STUDENT.name);
 
-  expect(screen.queryAllByRole('button', { name: /Edit|Add|Remove/ })).toEqual([]);
+  expect(screen.queryAllByRole('button', { name: /Edit|Add|Remove/ })).toEqual(
+    [],
+  );
 });
 
 it('disables changes after the subscription has expired', async () => {
@@ -51,7 +67,12 @@ it('disables changes after the subscription has expired', async () => {
 
   await screen.findByText(STUDENT.name);
 
-  expect(screen.queryAllByRole('button', { name: /Edit|Add|Remove/, disabled: false })).toEqual([]);
+  expect(
+    screen.queryAllByRole('button', {
+      name: /Edit|Add|Remove/,
+      disabled: false,
+    }),
+  ).toEqual([]);
 });
 
 it('names the enrolled count before a slot is removed', async () => {
@@ -64,7 +85,13 @@ it('names the enrolled count before a slot is removed', async () => {
 
 it('names the counts before a capacity is lowered below the enrolled count', async () => {
   await renderSlotScreen(EditSlotScreen, {
-    routes: { 'PUT /slots/monday': createErrorResponse(409, 'slot_overfilled', SEAT_COUNTS) },
+    routes: {
+      'PUT /slots/monday': createErrorResponse(
+        409,
+        'slot_overfilled',
+        SEAT_COUNTS,
+      ),
+    },
   });
 
   fireEvent.changeText(await screen.findByLabelText('Seats'), '2');
@@ -93,11 +120,19 @@ it('overfills a slot after a confirmation that names the count', async () => {
 
 it('unenrolls a student after a confirmation', async () => {
   await renderSlotScreen(StudentScreen, {
-    routes: { 'DELETE /students/student-1/enrollments/monday': new Response(null, { status: 204 }) },
+    routes: {
+      'DELETE /students/student-1/enrollments/monday': new Response(null, {
+        status: 204,
+      }),
+    },
   });
 
-  fireEvent.press(await screen.findByLabelText(/^Remove Maya Okafor from Mondays/));
+  fireEvent.press(
+    await screen.findByLabelText(/^Remove Maya Okafor from Mondays/),
+  );
   fireEvent.press(screen.getByLabelText('Remove from session'));
 
-  expect(await screen.findByText('Maya was removed from the session')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Maya was removed from the session'),
+  ).toBeOnTheScreen();
 });

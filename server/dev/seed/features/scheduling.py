@@ -20,7 +20,7 @@ def seed_feature(demo: DemoCenter) -> None:
     leo_request = build_request(
         demo, "Leo Okafor", "current_math", "day_1_math", timedelta(hours=3)
     )
-    leo_request.reason = "Swim practice moved to the same afternoon."
+    leo_request.reason = "Swim practice moved to that day."
     omar_request = build_request(demo, "Omar Haddad", "next_math", "day_6_math", timedelta(hours=1))
     omar_request.reason = "My work hours changed."
 
