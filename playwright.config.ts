@@ -13,7 +13,7 @@ function findChromium() {
   return (
     process.env.CHROMIUM_PATH ??
     execSync(
-      'command -v chromium || command -v chromium-browser || command -v google-chrome',
+      'command -v chromium-headless-shell || command -v chromium || command -v chromium-browser || command -v google-chrome',
     )
       .toString()
       .trim()
