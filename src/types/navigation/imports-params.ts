@@ -1,3 +1,5 @@
 export type ImportsParams = {
   Imports: undefined;
+  ImportJob: { importId: string };
+  ImportSettings: { importId: string };
 };

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
+import { SectionHeader } from '../../../components/headers/SectionHeader';
+import { PhoneField } from '../../../components/inputs/PhoneField';
+import { TextField } from '../../../components/inputs/TextField';
+import { Card } from '../../../components/layout/Card';
+import { useMembership } from '../../../hooks/useMembership';
+import type { ImportRowSchema } from '../../../redux/api/generated-api';
+import { CellIssues } from '../table/CellIssues';
+import { buildGuardianValues } from './row-form';
+import type { RowForm } from './useRowForm';
+
+type GuardianValues = RowForm['values']['guardians'][number];
+
+export function GuardianFields({ row, form }: { row: ImportRowSchema; form: RowForm }) {
+  const { t } = useTranslation();
+  const { countryCode } = useMembership().center;
+  const { value: guardians, onChange: setGuardians } = form.bindField('guardians');
+
+  function bindGuardianField<Name extends keyof GuardianValues>(index: number, name: Name) {
+    const path = `guardians.${index}.${name}`;
+    return {
+      value: guardians[index][name],
+      onChange: (value: GuardianValues[Name]) => form.setFieldValue(path, value),
+      error: form.getFieldError(path),
+    };
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title={t('imports.editor.guardians')}
+        action={{
+          label: t('common.add'),
+          accessibilityLabel: t('imports.editor.addGuardian'),
+          onPress: () => setGuardians([...guardians, buildGuardianValues(countryCode)]),
+        }}
+      />
+      <CellIssues row={row} cell="guardians" />
+      {guardians.map((guardian, index) => (
+        <Card key={index}>
+          <PhoneField label={t('imports.editor.phone')} {...bindGuardianField(index, 'phone')} />
+          <TextField label={t('imports.editor.guardianName')} autoCapitalize="words" autoCorrect={false} {...bindGuardianField(index, 'name')} />
+          <TextField label={t('imports.editor.email')} inputMode="email" autoCapitalize="none" autoCorrect={false} {...bindGuardianField(index, 'email')} />
+          {guardians.length > 1 && (
+            <Button
+              isCompact
+              variant="dangerText"
+              label={t('imports.editor.removeGuardian')}
+              onPress={() => setGuardians(guardians.filter(other => other !== guardian))}
+            />
+          )}
+        </Card>
+      ))}
+    </>
+  );
+}
