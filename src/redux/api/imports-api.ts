@@ -1,6 +1,10 @@
 import { current } from '@reduxjs/toolkit';
 import type { PickedFile } from '../../services/pickers/picker-services';
-import { api, type ImportJobSchema, type ImportListSchema } from './generated-api';
+import {
+  api,
+  type ImportJobSchema,
+  type ImportListSchema,
+} from './generated-api';
 import { CURSOR_PAGING } from './paging';
 
 /** The server reads or writes up to 50,000 rows within one of these requests. */
@@ -9,33 +13,43 @@ const LONG_REQUEST_TIMEOUT_MS = 120_000;
 // A job can be several megabytes, so responses update its cache entry and only the list refetches.
 const LIST_TAG = { type: 'imports', id: 'list' } as const;
 
-export const { useListImportPagesInfiniteQuery, useUploadImportMutation } = api.injectEndpoints({
-  endpoints: build => ({
-    listImportPages: build.infiniteQuery<ImportListSchema, void, string | null>({
-      infiniteQueryOptions: CURSOR_PAGING,
-      query: ({ pageParam }) => ({ url: '/imports', params: { cursor: pageParam ?? undefined } }),
-      providesTags: [LIST_TAG],
+export const { useListImportPagesInfiniteQuery, useUploadImportMutation } =
+  api.injectEndpoints({
+    endpoints: build => ({
+      listImportPages: build.infiniteQuery<
+        ImportListSchema,
+        void,
+        string | null
+      >({
+        infiniteQueryOptions: CURSOR_PAGING,
+        query: ({ pageParam }) => ({
+          url: '/imports',
+          params: { cursor: pageParam ?? undefined },
+        }),
+        providesTags: [LIST_TAG],
+      }),
+      // The generated createImport sends its form as JSON.
+      uploadImport: build.mutation<ImportJobSchema, PickedFile>({
+        query(file) {
+          const body = new FormData();
+          body.append('file', file.formDataPart);
+          return { url: '/imports', method: 'POST', body };
+        },
+        invalidatesTags: [LIST_TAG],
+        async onQueryStarted(_file, { dispatch, queryFulfilled }) {
+          const result = await queryFulfilled.catch(() => null);
+          if (result) {
+            dispatch(cacheJob(result.data));
+          }
+        },
+      }),
     }),
-    // The generated createImport sends its form as JSON.
-    uploadImport: build.mutation<ImportJobSchema, PickedFile>({
-      query(file) {
-        const body = new FormData();
-        body.append('file', file.formDataPart);
-        return { url: '/imports', method: 'POST', body };
-      },
-      invalidatesTags: [LIST_TAG],
-      async onQueryStarted(_file, { dispatch, queryFulfilled }) {
-        const result = await queryFulfilled.catch(() => null);
-        if (result) {
-          dispatch(cacheJob(result.data));
-        }
-      },
-    }),
-  }),
-});
+  });
 
 function cacheJob(job: ImportJobSchema) {
-  return api.util.upsertQueryEntries([{ endpointName: 'getImport', arg: { id: job.id }, value: job }]);
+  return api.util.upsertQueryEntries([
+    { endpointName: 'getImport', arg: { id: job.id }, value: job },
+  ]);
 }
 
 export const {
@@ -47,7 +61,12 @@ export const {
 } = api.enhanceEndpoints({
   endpoints: {
     updateImport: {
-      extraOptions: { timeoutMs: LONG_REQUEST_TIMEOUT_MS },
+      query: ({ id, updateImportBody }) => ({
+        url: `/imports/${id}`,
+        method: 'PATCH',
+        body: updateImportBody,
+        timeout: LONG_REQUEST_TIMEOUT_MS,
+      }),
       invalidatesTags: [LIST_TAG],
       async onQueryStarted(_arg, { dispatch, queryFulfilled }) {
         const result = await queryFulfilled.catch(() => null);
@@ -57,7 +76,6 @@ export const {
       },
     },
     updateImportRow: {
-      extraOptions: { timeoutMs: LONG_REQUEST_TIMEOUT_MS },
       invalidatesTags: [LIST_TAG],
       async onQueryStarted({ id }, { dispatch, queryFulfilled }) {
         const result = await queryFulfilled.catch(() => null);
@@ -70,14 +88,26 @@ export const {
           api.util.updateQueryData('getImport', { id }, job => {
             job.summary = summary;
             job.blockedRowCount = summary.blockedRowCount;
-            job.rows = current(job.rows).map(row => changedRowByKey.get(row.key) ?? row);
+            job.rows = current(job.rows).map(
+              row => changedRowByKey.get(row.key) ?? row,
+            );
           }),
         );
       },
     },
     confirmImport: {
-      extraOptions: { timeoutMs: LONG_REQUEST_TIMEOUT_MS },
-      invalidatesTags: ['imports', 'students', 'slots', 'enrollments', 'attendance'],
+      query: ({ id }) => ({
+        url: `/imports/${id}/confirm`,
+        method: 'POST',
+        timeout: LONG_REQUEST_TIMEOUT_MS,
+      }),
+      invalidatesTags: [
+        'imports',
+        'students',
+        'slots',
+        'enrollments',
+        'attendance',
+      ],
       async onQueryStarted({ id }, { dispatch, queryFulfilled }) {
         const result = await queryFulfilled.catch(() => null);
         if (result) {

@@ -2,7 +2,11 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
-import { Skeleton, SkeletonBlock, SkeletonRow } from '../../components/feedback/Skeleton';
+import {
+  Skeleton,
+  SkeletonBlock,
+  SkeletonRow,
+} from '../../components/feedback/Skeleton';
 import { Card } from '../../components/layout/Card';
 import { useTheme } from '../../themes/ThemeProvider';
 import { StackScreen } from '../shared/StackScreen';
@@ -26,7 +30,10 @@ function JobSkeleton() {
       </View>
       <Card style={tw`gap-6`}>
         {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-          <View key={index} style={tw`flex-row flex-wrap justify-between gap-2.5`}>
+          <View
+            key={index}
+            style={tw`flex-row flex-wrap justify-between gap-2.5`}
+          >
             <SkeletonBlock classes="h-3.5 w-2/5" />
             <SkeletonBlock classes="h-3.5 w-2/5" />
             <SkeletonBlock classes="h-3.5 w-1/2" />
@@ -39,7 +46,9 @@ function JobSkeleton() {
 }
 
 /** The loading and error states of a screen whose job has not arrived. */
-export function JobPlaceholder({ query }: Pick<ComponentProps<typeof QueryBoundary>, 'query'>) {
+export function JobPlaceholder({
+  query,
+}: Pick<ComponentProps<typeof QueryBoundary>, 'query'>) {
   const { t } = useTranslation();
 
   return (

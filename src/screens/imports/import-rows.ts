@@ -1,8 +1,19 @@
-import type { ImportIssueCode, ImportRowSchema } from '../../redux/api/generated-api';
+import type {
+  ImportIssueCode,
+  ImportRowSchema,
+} from '../../redux/api/generated-api';
 
 export type RowCell = 'student' | 'guardians' | 'slots';
 
-export const ROW_FILTERS = ['all', 'blocked', 'flagged', 'new', 'updated', 'unchanged', 'skipped'] as const;
+export const ROW_FILTERS = [
+  'all',
+  'blocked',
+  'flagged',
+  'new',
+  'updated',
+  'unchanged',
+  'skipped',
+] as const;
 
 export type RowFilter = (typeof ROW_FILTERS)[number];
 
@@ -35,17 +46,30 @@ const CELL_BY_ISSUE_CODE: Record<ImportIssueCode, RowCell> = {
   slot_overfilled: 'slots',
 };
 
-const BLOCKING_CODES: ImportIssueCode[] = ['missing_name', 'invalid_name', 'staff_name', 'ambiguous_student', 'missing_phone', 'invalid_phone', 'third_party_phone'];
+const BLOCKING_CODES: ImportIssueCode[] = [
+  'missing_name',
+  'invalid_name',
+  'staff_name',
+  'ambiguous_student',
+  'missing_phone',
+  'invalid_phone',
+  'third_party_phone',
+];
 
 export function listCellIssues(row: ImportRowSchema, cell: RowCell) {
   return row.issues.filter(({ code }) => CELL_BY_ISSUE_CODE[code] === cell);
 }
 
-export function isBlockingIssue(row: ImportRowSchema, code: ImportIssueCode): boolean {
+export function isBlockingIssue(
+  row: ImportRowSchema,
+  code: ImportIssueCode,
+): boolean {
   return row.status === 'blocked' && BLOCKING_CODES.includes(code);
 }
 
-export function groupRowsByFilter(rows: ImportRowSchema[]): Record<RowFilter, ImportRowSchema[]> {
+export function groupRowsByFilter(
+  rows: ImportRowSchema[],
+): Record<RowFilter, ImportRowSchema[]> {
   const rowsByFilter: Record<RowFilter, ImportRowSchema[]> = {
     all: rows,
     blocked: [],
@@ -66,14 +90,28 @@ export function groupRowsByFilter(rows: ImportRowSchema[]): Record<RowFilter, Im
 
 export function listIssues(rows: ImportRowSchema[], code: ImportIssueCode) {
   return rows.flatMap(({ key, studentName, issues }) =>
-    issues.filter(issue => issue.code === code).map(({ value }, index) => ({ key: `${key}:${index}`, studentName, value })),
+    issues
+      .filter(issue => issue.code === code)
+      .map(({ value }, index) => ({
+        key: `${key}:${index}`,
+        studentName,
+        value,
+      })),
   );
 }
 
 /** Whether row is about a person who is not imported, and not a title or a repeat. */
-export function isLeftOut({ status, skipReason, studentName }: ImportRowSchema): boolean {
-  const isImportedElsewhere = skipReason === 'repeat' || skipReason === 'merged';
-  return status === 'blocked' || (status === 'skipped' && studentName !== '' && !isImportedElsewhere);
+export function isLeftOut({
+  status,
+  skipReason,
+  studentName,
+}: ImportRowSchema): boolean {
+  const isImportedElsewhere =
+    skipReason === 'repeat' || skipReason === 'merged';
+  return (
+    status === 'blocked' ||
+    (status === 'skipped' && studentName !== '' && !isImportedElsewhere)
+  );
 }
 
 export function hasSeveralSheets(rows: ImportRowSchema[]): boolean {

@@ -12,16 +12,28 @@ import type { RowForm } from './useRowForm';
 
 type GuardianValues = RowForm['values']['guardians'][number];
 
-export function GuardianFields({ row, form }: { row: ImportRowSchema; form: RowForm }) {
+export function GuardianFields({
+  row,
+  form,
+}: {
+  row: ImportRowSchema;
+  form: RowForm;
+}) {
   const { t } = useTranslation();
   const { countryCode } = useMembership().center;
-  const { value: guardians, onChange: setGuardians } = form.bindField('guardians');
+  const { value: guardians, onChange: setGuardians } =
+    form.bindField('guardians');
 
-  function bindGuardianField<Name extends keyof GuardianValues>(index: number, name: Name) {
+  function bindGuardianField<Name extends keyof GuardianValues>(
+    guardian: GuardianValues,
+    index: number,
+    name: Name,
+  ) {
     const path = `guardians.${index}.${name}`;
     return {
-      value: guardians[index][name],
-      onChange: (value: GuardianValues[Name]) => form.setFieldValue(path, value),
+      value: guardian[name],
+      onChange: (value: GuardianValues[Name]) =>
+        form.setFieldValue(path, value),
       error: form.getFieldError(path),
     };
   }
@@ -33,21 +45,38 @@ export function GuardianFields({ row, form }: { row: ImportRowSchema; form: RowF
         action={{
           label: t('common.add'),
           accessibilityLabel: t('imports.editor.addGuardian'),
-          onPress: () => setGuardians([...guardians, buildGuardianValues(countryCode)]),
+          onPress: () =>
+            setGuardians([...guardians, buildGuardianValues(countryCode)]),
         }}
       />
       <CellIssues row={row} cell="guardians" />
       {guardians.map((guardian, index) => (
         <Card key={index}>
-          <PhoneField label={t('imports.editor.phone')} {...bindGuardianField(index, 'phone')} />
-          <TextField label={t('imports.editor.guardianName')} autoCapitalize="words" autoCorrect={false} {...bindGuardianField(index, 'name')} />
-          <TextField label={t('imports.editor.email')} inputMode="email" autoCapitalize="none" autoCorrect={false} {...bindGuardianField(index, 'email')} />
+          <PhoneField
+            label={t('imports.editor.phone')}
+            {...bindGuardianField(guardian, index, 'phone')}
+          />
+          <TextField
+            label={t('imports.editor.guardianName')}
+            autoCapitalize="words"
+            autoCorrect={false}
+            {...bindGuardianField(guardian, index, 'name')}
+          />
+          <TextField
+            label={t('imports.editor.email')}
+            inputMode="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            {...bindGuardianField(guardian, index, 'email')}
+          />
           {guardians.length > 1 && (
             <Button
               isCompact
               variant="dangerText"
               label={t('imports.editor.removeGuardian')}
-              onPress={() => setGuardians(guardians.filter(other => other !== guardian))}
+              onPress={() =>
+                setGuardians(guardians.filter(other => other !== guardian))
+              }
             />
           )}
         </Card>

@@ -12,8 +12,8 @@ import { useTheme } from '../../../themes/ThemeProvider';
 import { useWindowSize } from '../../../themes/useWindowSize';
 import { CellIssues } from '../table/CellIssues';
 import { GuardianFields } from './GuardianFields';
-import { MAX_GRADE_LENGTH } from './row-form';
 import { SlotFields } from './SlotFields';
+import { MAX_GRADE_LENGTH } from './row-form';
 import { useRowForm } from './useRowForm';
 
 interface RowEditorSheetProps {
@@ -22,7 +22,11 @@ interface RowEditorSheetProps {
   onClose: () => void;
 }
 
-export function RowEditorSheet({ importId, row, onClose }: RowEditorSheetProps) {
+export function RowEditorSheet({
+  importId,
+  row,
+  onClose,
+}: RowEditorSheetProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { isNarrow } = useWindowSize();
@@ -39,10 +43,18 @@ export function RowEditorSheet({ importId, row, onClose }: RowEditorSheetProps) 
           <ErrorText message={form.submitError} isCentered />
           <ButtonRow>
             {!row.skipReason && (
-              <Button variant="secondary" label={t('imports.editor.skip')} isBusy={isSkipping} isDisabled={isReadOnly} onPress={skipRow} />
+              <Button
+                variant="secondary"
+                label={t('imports.editor.skip')}
+                isBusy={isSkipping}
+                isDisabled={isReadOnly}
+                onPress={skipRow}
+              />
             )}
             <Button
-              label={t(row.skipReason ? 'imports.editor.include' : 'common.save')}
+              label={t(
+                row.skipReason ? 'imports.editor.include' : 'common.save',
+              )}
               isBusy={form.isSubmitting}
               isDisabled={isReadOnly}
               onPress={form.submit}
@@ -53,17 +65,28 @@ export function RowEditorSheet({ importId, row, onClose }: RowEditorSheetProps) 
     >
       <View style={tw`rounded-panel bg-surface px-3.5 py-2.5`}>
         <Caption weight="semibold" color="text">
-          {row.skipReason ? t(`imports.skipReasons.${row.skipReason}`) : t('imports.editor.source')}
+          {row.skipReason
+            ? t(`imports.skipReasons.${row.skipReason}`)
+            : t('imports.editor.source')}
         </Caption>
         <Caption>{row.sourceText}</Caption>
       </View>
       <CellIssues row={row} cell="student" />
       <View style={tw.style('gap-3', !isNarrow && 'flex-row')}>
         <View style={!isNarrow && tw`flex-3`}>
-          <TextField label={t('imports.editor.studentName')} autoCapitalize="words" autoCorrect={false} {...form.bindField('studentName')} />
+          <TextField
+            label={t('imports.editor.studentName')}
+            autoCapitalize="words"
+            autoCorrect={false}
+            {...form.bindField('studentName')}
+          />
         </View>
         <View style={!isNarrow && tw`flex-1`}>
-          <TextField label={t('imports.fields.grade')} maxLength={MAX_GRADE_LENGTH} {...form.bindField('grade')} />
+          <TextField
+            label={t('imports.fields.grade')}
+            maxLength={MAX_GRADE_LENGTH}
+            {...form.bindField('grade')}
+          />
         </View>
       </View>
       <GuardianFields row={row} form={form} />

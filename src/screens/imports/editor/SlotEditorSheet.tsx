@@ -8,7 +8,12 @@ import { useForm } from '../../../hooks/useForm';
 import type { ImportSlotSchema } from '../../../redux/api/generated-api';
 import { createSlotSchema, MAX_NAME_LENGTH } from './row-form';
 
-const NEW_SLOT: ImportSlotSchema = { weekday: 1, startTime: '16:00', endTime: '17:00', subject: '' };
+const NEW_SLOT: ImportSlotSchema = {
+  weekday: 1,
+  startTime: '16:00',
+  endTime: '17:00',
+  subject: '',
+};
 
 interface SlotEditorSheetProps {
   slot?: ImportSlotSchema;
@@ -16,7 +21,11 @@ interface SlotEditorSheetProps {
   onClose: () => void;
 }
 
-export function SlotEditorSheet({ slot, onSave, onClose }: SlotEditorSheetProps) {
+export function SlotEditorSheet({
+  slot,
+  onSave,
+  onClose,
+}: SlotEditorSheetProps) {
   const { t } = useTranslation();
   const form = useForm({
     initialValues: slot ?? NEW_SLOT,
@@ -40,9 +49,19 @@ export function SlotEditorSheet({ slot, onSave, onClose }: SlotEditorSheetProps)
         value={[form.values.weekday]}
         onChange={([weekday]) => form.setFieldValue('weekday', weekday)}
       />
-      <TimeField label={t('imports.editor.startTime')} {...form.bindField('startTime')} />
-      <TimeField label={t('imports.editor.endTime')} {...form.bindField('endTime')} />
-      <TextField label={t('imports.editor.subject')} maxLength={MAX_NAME_LENGTH} {...form.bindField('subject')} />
+      <TimeField
+        label={t('imports.editor.startTime')}
+        {...form.bindField('startTime')}
+      />
+      <TimeField
+        label={t('imports.editor.endTime')}
+        {...form.bindField('endTime')}
+      />
+      <TextField
+        label={t('imports.editor.subject')}
+        maxLength={MAX_NAME_LENGTH}
+        {...form.bindField('subject')}
+      />
     </FormSheet>
   );
 }

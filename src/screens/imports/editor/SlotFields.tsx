@@ -13,7 +13,13 @@ import { CellIssues } from '../table/CellIssues';
 import { SlotEditorSheet } from './SlotEditorSheet';
 import type { RowForm } from './useRowForm';
 
-export function SlotFields({ row, form }: { row: ImportRowSchema; form: RowForm }) {
+export function SlotFields({
+  row,
+  form,
+}: {
+  row: ImportRowSchema;
+  form: RowForm;
+}) {
   const { t } = useTranslation();
   const { formatWeekday, formatLocalTimeRange } = useFormats();
   const { value: slots, onChange: setSlots } = form.bindField('slots');
@@ -23,7 +29,11 @@ export function SlotFields({ row, form }: { row: ImportRowSchema; form: RowForm 
     <>
       <SectionHeader
         title={t('imports.editor.slots')}
-        action={{ label: t('common.add'), accessibilityLabel: t('imports.editor.addSlot'), onPress: () => setEditedIndex(slots.length) }}
+        action={{
+          label: t('common.add'),
+          accessibilityLabel: t('imports.editor.addSlot'),
+          onPress: () => setEditedIndex(slots.length),
+        }}
       />
       <CellIssues row={row} cell="slots" />
       {slots.length === 0 ? (
@@ -44,7 +54,9 @@ export function SlotFields({ row, form }: { row: ImportRowSchema; form: RowForm 
                   <IconButton
                     icon={X}
                     label={t('imports.editor.removeSlot', { weekday, times })}
-                    onPress={() => setSlots(slots.filter(other => other !== slot))}
+                    onPress={() =>
+                      setSlots(slots.filter(other => other !== slot))
+                    }
                   />
                 }
               />

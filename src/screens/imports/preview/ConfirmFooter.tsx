@@ -19,7 +19,9 @@ export function ConfirmFooter({ job }: { job: ImportJobSchema }) {
   const [runConfirmation, isConfirming] = useAsyncAction(sendConfirmation);
   const { studentCount, blockedRowCount } = job.summary;
   const notes = [
-    ...(blockedRowCount > 0 ? [t('imports.preview.blockedNote', { count: blockedRowCount })] : []),
+    ...(blockedRowCount > 0
+      ? [t('imports.preview.blockedNote', { count: blockedRowCount })]
+      : []),
     t('imports.preview.unsavedNote'),
   ];
 
@@ -27,12 +29,24 @@ export function ConfirmFooter({ job }: { job: ImportJobSchema }) {
     <>
       <Caption isCentered>{isNarrow ? notes[0] : notes.join('\n')}</Caption>
       <Button
-        label={studentCount > 0 ? t('imports.preview.confirm', { count: studentCount }) : t('imports.preview.nothingToImport')}
+        label={
+          studentCount > 0
+            ? t('imports.preview.confirm', { count: studentCount })
+            : t('imports.preview.nothingToImport')
+        }
         isBusy={isConfirming}
         isDisabled={isReadOnly || studentCount === 0}
-        onPress={() => (needsConsent(job) ? setIsAskingConsent(true) : runConfirmation())}
+        onPress={() =>
+          needsConsent(job) ? setIsAskingConsent(true) : runConfirmation()
+        }
       />
-      {isAskingConsent && <ConsentSheet job={job} onConfirm={sendConfirmation} onClose={() => setIsAskingConsent(false)} />}
+      {isAskingConsent && (
+        <ConsentSheet
+          job={job}
+          onConfirm={sendConfirmation}
+          onClose={() => setIsAskingConsent(false)}
+        />
+      )}
     </>
   );
 }

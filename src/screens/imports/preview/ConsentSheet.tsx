@@ -32,7 +32,10 @@ export function ConsentSheet({ job, ...sheetProps }: ConsentSheetProps) {
   const { t } = useTranslation();
   const invitedLinks = listIssues(job.rows, 'phone_already_invited');
   const warnings = [
-    { name: 'restricted', count: listIssues(job.rows, 'pickup_restricted').length },
+    {
+      name: 'restricted',
+      count: listIssues(job.rows, 'pickup_restricted').length,
+    },
     { name: 'overfilled', count: job.summary.overfilledSlotCount },
     { name: 'ended', count: job.summary.endedEnrollmentCount },
   ] as const;
@@ -42,29 +45,42 @@ export function ConsentSheet({ job, ...sheetProps }: ConsentSheetProps) {
       icon={ShieldAlert}
       title={t('imports.consent.title')}
       description={t('imports.consent.description')}
-      confirmLabel={t('imports.preview.confirm', { count: job.summary.studentCount })}
+      confirmLabel={t('imports.preview.confirm', {
+        count: job.summary.studentCount,
+      })}
       cancelLabel={t('imports.consent.cancel')}
       {...sheetProps}
     >
       {warnings
         .filter(({ count }) => count > 0)
         .map(({ name, count }) => (
-          <Banner key={name} tone="warning" icon={TriangleAlert} message={t(`imports.consent.${name}`, { count })} />
+          <Banner
+            key={name}
+            tone="warning"
+            icon={TriangleAlert}
+            message={t(`imports.consent.${name}`, { count })}
+          />
         ))}
       {invitedLinks.length > 0 && (
         <ListGroup>
-          {invitedLinks.slice(0, MAX_LISTED_LINK_COUNT).map(({ key, studentName, value: guardianName }) => (
-            <ListRow
-              key={key}
-              leading={<Avatar name={guardianName} />}
-              title={guardianName}
-              subtitle={t('imports.consent.invitedLink', { studentName })}
-            />
-          ))}
+          {invitedLinks
+            .slice(0, MAX_LISTED_LINK_COUNT)
+            .map(({ key, studentName, value: guardianName }) => (
+              <ListRow
+                key={key}
+                leading={<Avatar name={guardianName} />}
+                title={guardianName}
+                subtitle={t('imports.consent.invitedLink', { studentName })}
+              />
+            ))}
         </ListGroup>
       )}
       {invitedLinks.length > MAX_LISTED_LINK_COUNT && (
-        <Caption isCentered>{t('imports.consent.moreLinks', { total: invitedLinks.length - MAX_LISTED_LINK_COUNT })}</Caption>
+        <Caption isCentered>
+          {t('imports.consent.moreLinks', {
+            total: invitedLinks.length - MAX_LISTED_LINK_COUNT,
+          })}
+        </Caption>
       )}
     </ConfirmSheet>
   );

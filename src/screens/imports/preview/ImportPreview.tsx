@@ -5,11 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { ChipSelect } from '../../../components/inputs/ChipSelect';
 import { ConfirmSheet } from '../../../components/modals/ConfirmSheet';
-import type { ImportJobSchema, ImportRowSchema } from '../../../redux/api/generated-api';
+import type {
+  ImportJobSchema,
+  ImportRowSchema,
+} from '../../../redux/api/generated-api';
 import { useDeleteImportMutation } from '../../../redux/api/imports-api';
 import { StackScreen } from '../../shared/StackScreen';
 import { RowEditorSheet } from '../editor/RowEditorSheet';
-import { groupRowsByFilter, hasSeveralSheets, ROW_FILTERS, type RowFilter } from '../import-rows';
+import {
+  groupRowsByFilter,
+  hasSeveralSheets,
+  ROW_FILTERS,
+  type RowFilter,
+} from '../import-rows';
 import { RowTable } from '../table/RowTable';
 import { ConfirmFooter } from './ConfirmFooter';
 import { MappingCard } from './MappingCard';
@@ -39,18 +47,40 @@ export function ImportPreview({ job, onRefresh }: ImportPreviewProps) {
     <StackScreen
       title={t('imports.preview.title')}
       isScrollable={false}
-      headerAction={<IconButton icon={Trash} label={t('imports.discard.action')} onPress={() => setIsDiscarding(true)} />}
+      headerAction={
+        <IconButton
+          icon={Trash}
+          label={t('imports.discard.action')}
+          onPress={() => setIsDiscarding(true)}
+        />
+      }
       footer={<ConfirmFooter job={job} />}
     >
-      <RowTable rows={rowsByFilter[filter]} hasSeveralSheets={hasSeveralSheets(job.rows)} onRowPress={setEditedRow} onRefresh={onRefresh}>
+      <RowTable
+        rows={rowsByFilter[filter]}
+        hasSeveralSheets={hasSeveralSheets(job.rows)}
+        onRowPress={setEditedRow}
+        onRefresh={onRefresh}
+      >
         <MappingCard job={job} />
         <ChipSelect
-          options={filters.map(value => ({ value, label: t(`imports.filters.${value}`, { total: rowsByFilter[value].length }) }))}
+          options={filters.map(value => ({
+            value,
+            label: t(`imports.filters.${value}`, {
+              total: rowsByFilter[value].length,
+            }),
+          }))}
           value={filter}
           onChange={setSelectedFilter}
         />
       </RowTable>
-      {editedRow && <RowEditorSheet importId={job.id} row={editedRow} onClose={() => setEditedRow(undefined)} />}
+      {editedRow && (
+        <RowEditorSheet
+          importId={job.id}
+          row={editedRow}
+          onClose={() => setEditedRow(undefined)}
+        />
+      )}
       {isDiscarding && (
         <ConfirmSheet
           isDestructive

@@ -10,7 +10,11 @@ import { AppText } from '../../../components/text/AppText';
 import { Caption } from '../../../components/text/Caption';
 import type { ImportJobSchema } from '../../../redux/api/generated-api';
 import { useTheme } from '../../../themes/ThemeProvider';
-import { describeMapping, listAssumptions, listColumns } from './mapping-summary';
+import {
+  describeMapping,
+  listAssumptions,
+  listColumns,
+} from './mapping-summary';
 
 /** Takes its text as a prop, so that Trans does not parse a file's headers as markup. */
 function ColumnNames({ text }: { text: string }) {
@@ -33,7 +37,8 @@ export function MappingCard({ job }: { job: ImportJobSchema }) {
     t('imports.counts.slots', { count: job.summary.slotCount }),
   ];
   const isColumnMissing = !(student && phone) && job.summary.studentCount === 0;
-  const openSettings = () => navigation.navigate('ImportSettings', { importId: job.id });
+  const openSettings = () =>
+    navigation.navigate('ImportSettings', { importId: job.id });
 
   return (
     <>
@@ -48,7 +53,11 @@ export function MappingCard({ job }: { job: ImportJobSchema }) {
         <Caption color="text">
           {student && phone ? (
             <Trans
-              i18nKey={slots ? 'imports.mapping.withSlots' : 'imports.mapping.withoutSlots'}
+              i18nKey={
+                slots
+                  ? 'imports.mapping.withSlots'
+                  : 'imports.mapping.withoutSlots'
+              }
               components={{
                 student: <ColumnNames text={student} />,
                 phone: <ColumnNames text={phone} />,
@@ -68,18 +77,26 @@ export function MappingCard({ job }: { job: ImportJobSchema }) {
         <Banner
           tone="danger"
           icon={TriangleAlert}
-          message={t(student ? 'imports.mapping.noPhoneColumn' : 'imports.mapping.noStudentColumn')}
+          message={t(
+            student
+              ? 'imports.mapping.noPhoneColumn'
+              : 'imports.mapping.noStudentColumn',
+          )}
           action={{ label: t('common.choose'), onPress: openSettings }}
         />
       )}
-      {!isColumnMissing && listColumns(job).some(column => column.isUncertain) && (
-        <Banner
-          tone="warning"
-          icon={TriangleAlert}
-          message={t('imports.mapping.uncertain')}
-          action={{ label: t('imports.mapping.check'), onPress: openSettings }}
-        />
-      )}
+      {!isColumnMissing &&
+        listColumns(job).some(column => column.isUncertain) && (
+          <Banner
+            tone="warning"
+            icon={TriangleAlert}
+            message={t('imports.mapping.uncertain')}
+            action={{
+              label: t('imports.mapping.check'),
+              onPress: openSettings,
+            }}
+          />
+        )}
     </>
   );
 }

@@ -1,5 +1,9 @@
 import type { TFunction } from 'i18next';
-import type { ImportColumnSchema, ImportField, ImportJobSchema } from '../../../redux/api/generated-api';
+import type {
+  ImportColumnSchema,
+  ImportField,
+  ImportJobSchema,
+} from '../../../redux/api/generated-api';
 
 const MAX_LISTED_COLUMN_COUNT = 3;
 
@@ -13,23 +17,39 @@ export function listColumns(job: ImportJobSchema): ImportColumnSchema[] {
   return job.layout.tables.flatMap(table => table.columns);
 }
 
-export function getColumnLabel(column: ImportColumnSchema, t: TFunction): string {
-  return column.header || t('imports.settings.column', { letter: column.letter });
+export function getColumnLabel(
+  column: ImportColumnSchema,
+  t: TFunction,
+): string {
+  return (
+    column.header || t('imports.settings.column', { letter: column.letter })
+  );
 }
 
-function describeColumns(job: ImportJobSchema, fields: ImportField[], t: TFunction): string {
-  const columns = listColumns(job).filter(({ field }) => fields.includes(field));
+function describeColumns(
+  job: ImportJobSchema,
+  fields: ImportField[],
+  t: TFunction,
+): string {
+  const columns = listColumns(job).filter(({ field }) =>
+    fields.includes(field),
+  );
   const labels = [...new Set(columns.map(column => getColumnLabel(column, t)))];
   const listedLabels = labels.slice(0, MAX_LISTED_COLUMN_COUNT).join(', ');
   return labels.length > MAX_LISTED_COLUMN_COUNT
-    ? t('imports.mapping.moreColumns', { columns: listedLabels, total: labels.length - MAX_LISTED_COLUMN_COUNT })
+    ? t('imports.mapping.moreColumns', {
+        columns: listedLabels,
+        total: labels.length - MAX_LISTED_COLUMN_COUNT,
+      })
     : listedLabels;
 }
 
 /** Names the columns that gave the students, the phones and the slots. A missing role is "". */
 export function describeMapping(job: ImportJobSchema, t: TFunction) {
   return {
-    student: describeColumns(job, FIELDS_BY_ROLE.student, t) || describeColumns(job, ['student_list'], t),
+    student:
+      describeColumns(job, FIELDS_BY_ROLE.student, t) ||
+      describeColumns(job, ['student_list'], t),
     phone: describeColumns(job, FIELDS_BY_ROLE.phone, t),
     slots: describeColumns(job, FIELDS_BY_ROLE.slots, t),
   };
@@ -41,16 +61,33 @@ export function listAssumptions(job: ImportJobSchema, t: TFunction): string[] {
   const notesColumns = describeColumns(job, ['notes'], t);
   const unusedColumns = describeColumns(job, ['unused'], t);
   const sentences = [
-    layout.isSessionLengthAssumed && t('imports.assumptions.sessionLength', { minutes: options.sessionMinutes }),
-    layout.isMeridiemAssumed && t('imports.assumptions.meridiem'),
-    layout.assumedDateOrder && t(`imports.assumptions.dateOrder.${layout.assumedDateOrder}`),
-    summary.newSlotCount > 0 && t('imports.assumptions.capacity', { count: options.slotCapacity }),
-    summary.unlistedEnrollmentCount > 0 &&
-      t(options.replacesSlots ? 'imports.assumptions.slotsReplaced' : 'imports.assumptions.slotsKept', {
-        count: summary.unlistedEnrollmentCount,
+    layout.isSessionLengthAssumed &&
+      t('imports.assumptions.sessionLength', {
+        minutes: options.sessionMinutes,
       }),
-    notesColumns && t(options.keepsNotes ? 'imports.assumptions.notesKept' : 'imports.assumptions.notesOffered', { columns: notesColumns }),
-    unusedColumns && t('imports.assumptions.unused', { columns: unusedColumns }),
+    layout.isMeridiemAssumed && t('imports.assumptions.meridiem'),
+    layout.assumedDateOrder &&
+      t(`imports.assumptions.dateOrder.${layout.assumedDateOrder}`),
+    summary.newSlotCount > 0 &&
+      t('imports.assumptions.capacity', { count: options.slotCapacity }),
+    summary.unlistedEnrollmentCount > 0 &&
+      t(
+        options.replacesSlots
+          ? 'imports.assumptions.slotsReplaced'
+          : 'imports.assumptions.slotsKept',
+        {
+          count: summary.unlistedEnrollmentCount,
+        },
+      ),
+    notesColumns &&
+      t(
+        options.keepsNotes
+          ? 'imports.assumptions.notesKept'
+          : 'imports.assumptions.notesOffered',
+        { columns: notesColumns },
+      ),
+    unusedColumns &&
+      t('imports.assumptions.unused', { columns: unusedColumns }),
   ];
   return sentences.flatMap(sentence => sentence || []);
 }

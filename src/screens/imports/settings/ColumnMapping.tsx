@@ -1,19 +1,43 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/feedback/Badge';
 import { SectionHeader } from '../../../components/headers/SectionHeader';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { ListRow } from '../../../components/lists/ListRow';
 import { OptionSheet } from '../../../components/modals/OptionSheet';
 import { Caption } from '../../../components/text/Caption';
-import { Badge } from '../../../components/feedback/Badge';
-import type { ImportColumnBody, ImportColumnSchema, ImportField, ImportTableSchema } from '../../../redux/api/generated-api';
+import type {
+  ImportColumnBody,
+  ImportColumnSchema,
+  ImportField,
+  ImportTableSchema,
+} from '../../../redux/api/generated-api';
 import type { Tone } from '../../../themes/colors';
 import { getColumnLabel } from '../preview/mapping-summary';
 
 const FIELDS: ImportField[] = [
-  'unused', 'student_name', 'student_first_name', 'student_last_name', 'grade', 'guardian_phone', 'guardian_name',
-  'guardian_first_name', 'guardian_last_name', 'guardian_email', 'schedule', 'weekday', 'date', 'time', 'end_time',
-  'duration', 'subject', 'student_list', 'status', 'notes', 'student_id', 'family_id',
+  'unused',
+  'student_name',
+  'student_first_name',
+  'student_last_name',
+  'grade',
+  'guardian_phone',
+  'guardian_name',
+  'guardian_first_name',
+  'guardian_last_name',
+  'guardian_email',
+  'schedule',
+  'weekday',
+  'date',
+  'time',
+  'end_time',
+  'duration',
+  'subject',
+  'student_list',
+  'status',
+  'notes',
+  'student_id',
+  'family_id',
 ];
 
 interface ColumnMappingProps {
@@ -45,25 +69,51 @@ export function ColumnMapping({ table, value, onChange }: ColumnMappingProps) {
 
   return (
     <>
-      <SectionHeader title={table.sheetName ? t('imports.settings.sheetColumns', { name: table.sheetName }) : t('imports.settings.columns')} />
+      <SectionHeader
+        title={
+          table.sheetName
+            ? t('imports.settings.sheetColumns', { name: table.sheetName })
+            : t('imports.settings.columns')
+        }
+      />
       <ListGroup>
         {columns.map(column => (
           <ListRow
             key={column.key}
             hasChevron
             title={getColumnLabel(column, t)}
-            subtitle={<Caption numberOfLines={1}>{column.sampleValues.join(', ') || t('imports.settings.emptyColumn')}</Caption>}
-            badge={<Badge label={describeField(column)} tone={getFieldTone(column)} />}
+            subtitle={
+              <Caption numberOfLines={1}>
+                {column.sampleValues.join(', ') ||
+                  t('imports.settings.emptyColumn')}
+              </Caption>
+            }
+            badge={
+              <Badge
+                label={describeField(column)}
+                tone={getFieldTone(column)}
+              />
+            }
             onPress={() => setEditedColumn(column)}
           />
         ))}
       </ListGroup>
       {editedColumn && (
         <OptionSheet
-          title={t('imports.settings.chooseField', { column: getColumnLabel(editedColumn, t) })}
-          options={FIELDS.map(field => ({ value: field, label: t(`imports.fields.${field}`) }))}
+          title={t('imports.settings.chooseField', {
+            column: getColumnLabel(editedColumn, t),
+          })}
+          options={FIELDS.map(field => ({
+            value: field,
+            label: t(`imports.fields.${field}`),
+          }))}
           value={editedColumn.field}
-          onChange={field => onChange([...value.filter(({ key }) => key !== editedColumn.key), { key: editedColumn.key, field }])}
+          onChange={field =>
+            onChange([
+              ...value.filter(({ key }) => key !== editedColumn.key),
+              { key: editedColumn.key, field },
+            ])
+          }
           onClose={() => setEditedColumn(undefined)}
         />
       )}

@@ -14,17 +14,32 @@ function ImportSettingsForm({ job }: { job: ImportJobSchema }) {
   const form = useSettingsForm(job);
 
   return (
-    <FormScreen title={t('imports.settings.title')} form={form} submitLabel={t('imports.settings.submit')} isSubmitDisabled={useIsReadOnly()}>
+    <FormScreen
+      title={t('imports.settings.title')}
+      form={form}
+      submitLabel={t('imports.settings.submit')}
+      isSubmitDisabled={useIsReadOnly()}
+    >
       <OptionFields job={job} form={form} />
       {job.layout.tables.map((table, index) => (
-        <ColumnMapping key={index} table={table} {...form.bindField('columns')} />
+        <ColumnMapping
+          key={index}
+          table={table}
+          {...form.bindField('columns')}
+        />
       ))}
     </FormScreen>
   );
 }
 
-export function ImportSettingsScreen({ route }: RootScreenProps<'ImportSettings'>) {
+export function ImportSettingsScreen({
+  route,
+}: RootScreenProps<'ImportSettings'>) {
   const jobQuery = useGetImportQuery({ id: route.params.importId });
 
-  return jobQuery.currentData ? <ImportSettingsForm job={jobQuery.currentData} /> : <JobPlaceholder query={jobQuery} />;
+  return jobQuery.currentData ? (
+    <ImportSettingsForm job={jobQuery.currentData} />
+  ) : (
+    <JobPlaceholder query={jobQuery} />
+  );
 }

@@ -3,16 +3,27 @@ import { SelectField } from '../../../components/inputs/SelectField';
 import { TextField } from '../../../components/inputs/TextField';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { SwitchRow } from '../../../components/lists/SwitchRow';
-import type { DateOrder, ImportJobSchema } from '../../../redux/api/generated-api';
+import type {
+  DateOrder,
+  ImportJobSchema,
+} from '../../../redux/api/generated-api';
 import { listColumns } from '../preview/mapping-summary';
 import type { SettingsForm } from './useSettingsForm';
 
 const DATE_ORDERS: DateOrder[] = ['month_first', 'day_first'];
 
 /** The questions that this file leaves open. */
-export function OptionFields({ job, form }: { job: ImportJobSchema; form: SettingsForm }) {
+export function OptionFields({
+  job,
+  form,
+}: {
+  job: ImportJobSchema;
+  form: SettingsForm;
+}) {
   const { t } = useTranslation();
-  const hasNotes = [...listColumns(job), ...form.values.columns].some(({ field }) => field === 'notes');
+  const hasNotes = [...listColumns(job), ...form.values.columns].some(
+    ({ field }) => field === 'notes',
+  );
   const { newSlotCount, unlistedEnrollmentCount } = job.summary;
 
   return (
@@ -36,14 +47,21 @@ export function OptionFields({ job, form }: { job: ImportJobSchema; form: Settin
       {job.layout.assumedDateOrder && (
         <SelectField
           label={t('imports.settings.dateOrder')}
-          options={DATE_ORDERS.map(value => ({ value, label: t(`imports.settings.dateOrders.${value}`) }))}
+          options={DATE_ORDERS.map(value => ({
+            value,
+            label: t(`imports.settings.dateOrders.${value}`),
+          }))}
           {...form.bindField('dateOrder')}
         />
       )}
       {(hasNotes || unlistedEnrollmentCount > 0) && (
         <ListGroup>
           {hasNotes && (
-            <SwitchRow title={t('imports.settings.keepsNotes')} subtitle={t('imports.settings.keepsNotesHint')} {...form.bindField('keepsNotes')} />
+            <SwitchRow
+              title={t('imports.settings.keepsNotes')}
+              subtitle={t('imports.settings.keepsNotesHint')}
+              {...form.bindField('keepsNotes')}
+            />
           )}
           {unlistedEnrollmentCount > 0 && (
             <SwitchRow

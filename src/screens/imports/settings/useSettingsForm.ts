@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { showToast } from '../../../components/feedback/toast';
 import { useForm } from '../../../hooks/useForm';
-import type { DateOrder, ImportColumnBody, ImportJobSchema } from '../../../redux/api/generated-api';
+import type {
+  DateOrder,
+  ImportColumnBody,
+  ImportJobSchema,
+} from '../../../redux/api/generated-api';
 import { useUpdateImportMutation } from '../../../redux/api/imports-api';
 
 const SESSION_MINUTES_RANGE = { min: 5, max: 600 };
@@ -19,7 +23,11 @@ export function useSettingsForm({ id, options, layout }: ImportJobSchema) {
 
   function createIntegerSchema({ min, max }: { min: number; max: number }) {
     const message = t('imports.settings.outOfRange', { min, max });
-    return z.coerce.number(message).int(message).min(min, message).max(max, message);
+    return z.coerce
+      .number(message)
+      .int(message)
+      .min(min, message)
+      .max(max, message);
   }
 
   return useForm({

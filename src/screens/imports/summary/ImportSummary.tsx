@@ -32,19 +32,44 @@ export function ImportSummary({ job }: { job: ImportJobSchema }) {
         <>
           <Caption isCentered>{t('imports.summary.inviteNote')}</Caption>
           <ButtonRow>
-            <Button variant="secondary" label={t('imports.summary.viewStudents')} onPress={() => navigation.navigate('Students')} />
-            <Button icon={Send} label={t('roster.inviteAll.action')} isDisabled={isReadOnly} onPress={() => setIsInviting(true)} />
+            <Button
+              variant="secondary"
+              label={t('imports.summary.viewStudents')}
+              onPress={() => navigation.navigate('Students')}
+            />
+            <Button
+              icon={Send}
+              label={t('roster.inviteAll.action')}
+              isDisabled={isReadOnly}
+              onPress={() => setIsInviting(true)}
+            />
           </ButtonRow>
         </>
       }
     >
-      <RowTable rows={leftOutRows} hasSeveralSheets={hasSeveralSheets(job.rows)}>
-        <IllustratedHeading icon={CircleCheck} title={t('imports.summary.title')} description={job.fileName} />
-        <Banner tone="primary" icon={ShieldCheck} title={t('imports.summary.verifiedTitle')} message={t('imports.summary.verified')} />
+      <RowTable
+        rows={leftOutRows}
+        hasSeveralSheets={hasSeveralSheets(job.rows)}
+      >
+        <IllustratedHeading
+          icon={CircleCheck}
+          title={t('imports.summary.title')}
+          description={job.fileName}
+        />
+        <Banner
+          tone="primary"
+          icon={ShieldCheck}
+          title={t('imports.summary.verifiedTitle')}
+          message={t('imports.summary.verified')}
+        />
         <SummaryCounts summary={job.summary} />
         {leftOutRows.length > 0 && (
           <>
-            <SectionHeader title={t('imports.summary.leftOut', { count: leftOutRows.length })} />
+            <SectionHeader
+              title={t('imports.summary.leftOut', {
+                count: leftOutRows.length,
+              })}
+            />
             <Caption>{t('imports.summary.leftOutHint')}</Caption>
           </>
         )}

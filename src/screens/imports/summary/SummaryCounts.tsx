@@ -10,13 +10,19 @@ import type { ImportSummarySchema } from '../../../redux/api/generated-api';
 export function SummaryCounts({ summary }: { summary: ImportSummarySchema }) {
   const { t } = useTranslation();
 
-  function describeCounts(totalCount: number, newCount: number, updatedCount = 0) {
+  function describeCounts(
+    totalCount: number,
+    newCount: number,
+    updatedCount = 0,
+  ) {
     const parts = [
       { name: 'added', total: newCount },
       { name: 'updated', total: updatedCount },
       { name: 'existing', total: totalCount - newCount - updatedCount },
     ] as const;
-    const texts = parts.filter(({ total }) => total > 0).map(({ name, total }) => t(`imports.summary.${name}`, { count: total }));
+    const texts = parts
+      .filter(({ total }) => total > 0)
+      .map(({ name, total }) => t(`imports.summary.${name}`, { count: total }));
     return texts.join(' · ') || t('imports.summary.none');
   }
 
@@ -25,12 +31,19 @@ export function SummaryCounts({ summary }: { summary: ImportSummarySchema }) {
       <ListRow
         leading={<IconCircle icon={GraduationCap} tone="accent" />}
         title={t('imports.counts.students', { count: summary.studentCount })}
-        subtitle={describeCounts(summary.studentCount, summary.newStudentCount, summary.updatedStudentCount)}
+        subtitle={describeCounts(
+          summary.studentCount,
+          summary.newStudentCount,
+          summary.updatedStudentCount,
+        )}
       />
       <ListRow
         leading={<IconCircle icon={Users} tone="teal" />}
         title={t('imports.counts.guardians', { count: summary.guardianCount })}
-        subtitle={describeCounts(summary.guardianCount, summary.newGuardianCount)}
+        subtitle={describeCounts(
+          summary.guardianCount,
+          summary.newGuardianCount,
+        )}
       />
       <ListRow
         leading={<IconCircle icon={CalendarDays} tone="info" />}

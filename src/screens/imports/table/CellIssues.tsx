@@ -14,8 +14,14 @@ export function CellIssues({ row, cell }: CellIssuesProps) {
   const { formatPhone } = useFormats();
 
   return listCellIssues(row, cell).map(({ code, value }, index) => (
-    <Caption key={index} weight="semibold" color={isBlockingIssue(row, code) ? 'dangerText' : 'warningText'}>
-      {t(`imports.issues.${code}`, { value: code === 'third_party_phone' ? formatPhone(value) : value })}
+    <Caption
+      key={index}
+      weight="semibold"
+      color={isBlockingIssue(row, code) ? 'dangerText' : 'warningText'}
+    >
+      {t(`imports.issues.${code}`, {
+        value: code === 'third_party_phone' ? formatPhone(value) : value,
+      })}
     </Caption>
   ));
 }

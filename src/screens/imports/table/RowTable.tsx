@@ -21,12 +21,21 @@ interface RowTableProps {
   children: ReactNode;
 }
 
-export function RowTable({ rows, hasSeveralSheets, onRowPress, onRefresh, children }: RowTableProps) {
+export function RowTable({
+  rows,
+  hasSeveralSheets,
+  onRowPress,
+  onRefresh,
+  children,
+}: RowTableProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { isNarrow } = useWindowSize();
-  const maxRowNumber = rows.reduce((max, row) => Math.max(max, row.rowNumber), 0);
+  const maxRowNumber = rows.reduce(
+    (max, row) => Math.max(max, row.rowNumber),
+    0,
+  );
   const numberWidth = String(maxRowNumber).length * DIGIT_WIDTH * fontScale;
   const renderTitle = (title: string) => (
     <Caption weight="semibold" color="text">
@@ -50,18 +59,35 @@ export function RowTable({ rows, hasSeveralSheets, onRowPress, onRefresh, childr
               <TableColumns
                 numberWidth={numberWidth}
                 number={renderTitle('#')}
-                student={renderTitle(t(isNarrow ? 'imports.table.studentAndGuardian' : 'imports.table.student'))}
-                guardians={isNarrow ? undefined : renderTitle(t('imports.table.guardian'))}
+                student={renderTitle(
+                  t(
+                    isNarrow
+                      ? 'imports.table.studentAndGuardian'
+                      : 'imports.table.student',
+                  ),
+                )}
+                guardians={
+                  isNarrow
+                    ? undefined
+                    : renderTitle(t('imports.table.guardian'))
+                }
               />
             </View>
           )}
         </View>
       }
       renderItem={({ item: row, index }) => (
-        <View style={tw.style('overflow-hidden border border-t-0 border-border', index === rows.length - 1 && 'rounded-b-panel')}>
+        <View
+          style={tw.style(
+            'overflow-hidden border border-t-0 border-border',
+            index === rows.length - 1 && 'rounded-b-panel',
+          )}
+        >
           {hasSeveralSheets && row.sheetName !== rows[index - 1]?.sheetName && (
             <View style={tw`border-b border-border bg-surface px-3 py-1.5`}>
-              <Caption weight="semibold">{t('imports.table.sheet', { name: row.sheetName })}</Caption>
+              <Caption weight="semibold">
+                {t('imports.table.sheet', { name: row.sheetName })}
+              </Caption>
             </View>
           )}
           <TableRow row={row} numberWidth={numberWidth} onPress={onRowPress} />

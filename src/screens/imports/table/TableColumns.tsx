@@ -11,7 +11,12 @@ interface TableColumnsProps {
 }
 
 /** The table's three columns. On a narrow screen the guardians go under the student. */
-export function TableColumns({ numberWidth, number, student, guardians }: TableColumnsProps) {
+export function TableColumns({
+  numberWidth,
+  number,
+  student,
+  guardians,
+}: TableColumnsProps) {
   const { tw } = useTheme();
   const { isNarrow } = useWindowSize();
 
@@ -20,7 +25,9 @@ export function TableColumns({ numberWidth, number, student, guardians }: TableC
       <View style={{ minWidth: numberWidth }}>{number}</View>
       <View style={tw.style('flex-1', isNarrow ? 'gap-1' : 'flex-row gap-2')}>
         <View style={!isNarrow && tw`flex-6`}>{student}</View>
-        {guardians ? <View style={!isNarrow && tw`flex-5`}>{guardians}</View> : null}
+        {guardians ? (
+          <View style={!isNarrow && tw`flex-5`}>{guardians}</View>
+        ) : null}
       </View>
     </View>
   );

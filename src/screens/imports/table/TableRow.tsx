@@ -37,7 +37,9 @@ function StudentCell({ row }: { row: ImportRowSchema }) {
       ) : null}
       <CellIssues row={row} cell="student" />
       {row.slots.map(({ weekday, startTime, endTime }, index) => (
-        <Caption key={index}>{`${formatWeekday(weekday, 'short')} ${formatLocalTimeRange(startTime, endTime)}`}</Caption>
+        <Caption
+          key={index}
+        >{`${formatWeekday(weekday, 'short')} ${formatLocalTimeRange(startTime, endTime)}`}</Caption>
       ))}
       <CellIssues row={row} cell="slots" />
       {row.changes.map(change => (
@@ -68,7 +70,10 @@ function GuardiansCell({ row }: { row: ImportRowSchema }) {
 export function TableRow({ row, numberWidth, onPress }: TableRowProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const style = tw.style(row.issues.length > 0 && 'bg-warningSurface', row.status === 'blocked' && 'bg-dangerSurface');
+  const style = tw.style(
+    row.issues.length > 0 && 'bg-warningSurface',
+    row.status === 'blocked' && 'bg-dangerSurface',
+  );
   const columns = (
     <TableColumns
       numberWidth={numberWidth}
@@ -79,7 +84,11 @@ export function TableRow({ row, numberWidth, onPress }: TableRowProps) {
   );
 
   return onPress ? (
-    <AppPressable accessibilityHint={t('imports.table.editHint')} onPress={() => onPress(row)} style={style}>
+    <AppPressable
+      accessibilityHint={t('imports.table.editHint')}
+      onPress={() => onPress(row)}
+      style={style}
+    >
       {columns}
     </AppPressable>
   ) : (

@@ -9,7 +9,10 @@ import { PagedList } from '../../../components/lists/PagedList';
 import { ConfirmSheet } from '../../../components/modals/ConfirmSheet';
 import { getErrorMessage } from '../../../i18n/error-messages';
 import type { ImportListItemSchema } from '../../../redux/api/generated-api';
-import { useDeleteImportMutation, useListImportPagesInfiniteQuery } from '../../../redux/api/imports-api';
+import {
+  useDeleteImportMutation,
+  useListImportPagesInfiniteQuery,
+} from '../../../redux/api/imports-api';
 import { useTheme } from '../../../themes/ThemeProvider';
 import { StackScreen } from '../../shared/StackScreen';
 import { ImportSteps } from './ImportSteps';
@@ -31,17 +34,28 @@ export function ImportsScreen() {
       <PagedList
         query={importsQuery}
         keyExtractor={job => job.id}
-        renderItem={({ item }) => <PastImportRow job={item} onShowFailure={setFailedJob} />}
+        renderItem={({ item }) => (
+          <PastImportRow job={item} onShowFailure={setFailedJob} />
+        )}
         ListHeaderComponent={
           <View style={tw`gap-6 pb-3 pt-2`}>
             <View aria-live="polite" style={tw`gap-3`}>
               <UploadPanel {...upload} />
             </View>
-            <SectionHeader title={t(isHistoryEmpty ? 'imports.steps.title' : 'imports.history.title')} />
+            <SectionHeader
+              title={t(
+                isHistoryEmpty
+                  ? 'imports.steps.title'
+                  : 'imports.history.title',
+              )}
+            />
           </View>
         }
         ListEmptyComponent={
-          <QueryBoundary query={importsQuery} skeleton={<ListSkeleton rowCount={3} />}>
+          <QueryBoundary
+            query={importsQuery}
+            skeleton={<ListSkeleton rowCount={3} />}
+          >
             {() => <ImportSteps />}
           </QueryBoundary>
         }

@@ -25,7 +25,11 @@ export function PastImportRow({ job, onShowFailure }: PastImportRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateFrom, getLocalDate } = useFormats();
-  const date = formatDateFrom(getLocalDate(job.confirmedAt ?? job.createdAt), useToday(), 'short');
+  const date = formatDateFrom(
+    getLocalDate(job.confirmedAt ?? job.createdAt),
+    useToday(),
+    'short',
+  );
   const outcome =
     job.status === 'confirmed'
       ? t('imports.counts.students', { count: job.summary.studentCount })
@@ -37,7 +41,11 @@ export function PastImportRow({ job, onShowFailure }: PastImportRowProps) {
       leading={<IconCircle {...ICON_BY_STATUS[job.status]} />}
       title={job.fileName}
       subtitle={`${date} · ${outcome}`}
-      onPress={() => (job.status === 'failed' ? onShowFailure(job) : navigation.navigate('ImportJob', { importId: job.id }))}
+      onPress={() =>
+        job.status === 'failed'
+          ? onShowFailure(job)
+          : navigation.navigate('ImportJob', { importId: job.id })
+      }
     />
   );
 }

@@ -20,8 +20,17 @@ export function UploadPanel({ state, pickFile, uploadFile }: ImportUpload) {
   if (state.status === 'idle') {
     return (
       <>
-        <IllustratedHeading icon={FileSpreadsheet} title={t('imports.upload.title')} description={t('imports.upload.description')} />
-        <Button icon={Upload} label={t('imports.upload.choose')} isDisabled={isReadOnly} onPress={pickFile} />
+        <IllustratedHeading
+          icon={FileSpreadsheet}
+          title={t('imports.upload.title')}
+          description={t('imports.upload.description')}
+        />
+        <Button
+          icon={Upload}
+          label={t('imports.upload.choose')}
+          isDisabled={isReadOnly}
+          onPress={pickFile}
+        />
         <Caption isCentered>{t('imports.upload.formats')}</Caption>
       </>
     );
@@ -31,8 +40,16 @@ export function UploadPanel({ state, pickFile, uploadFile }: ImportUpload) {
   if (state.status === 'uploading') {
     return (
       <>
-        <IllustratedHeading icon={FileSearch} title={t('imports.upload.readingTitle')} description={t('imports.upload.readingDescription')} />
-        <Button isBusy label={t('imports.upload.readingTitle')} onPress={pickFile} />
+        <IllustratedHeading
+          icon={FileSearch}
+          title={t('imports.upload.readingTitle')}
+          description={t('imports.upload.readingDescription')}
+        />
+        <Button
+          isBusy
+          label={t('imports.upload.readingTitle')}
+          onPress={pickFile}
+        />
         <Caption isCentered>{fileName}</Caption>
       </>
     );
@@ -44,10 +61,20 @@ export function UploadPanel({ state, pickFile, uploadFile }: ImportUpload) {
       <IllustratedHeading
         icon={isUnreachable ? CloudOff : FileX}
         tone={isUnreachable ? 'neutral' : 'danger'}
-        title={t(isUnreachable ? 'imports.upload.notSentTitle' : 'imports.upload.refusedTitle')}
+        title={t(
+          isUnreachable
+            ? 'imports.upload.notSentTitle'
+            : 'imports.upload.refusedTitle',
+        )}
         description={getErrorMessage(state.error)}
       />
-      {isUnreachable && <Button icon={RotateCw} label={t('common.tryAgain')} onPress={() => uploadFile(state.file)} />}
+      {isUnreachable && (
+        <Button
+          icon={RotateCw}
+          label={t('common.tryAgain')}
+          onPress={() => uploadFile(state.file)}
+        />
+      )}
       <Button
         icon={Upload}
         variant={isUnreachable ? 'secondary' : 'primary'}

@@ -7,7 +7,11 @@ import type { PickedFile } from '../../../services/pickers/picker-services';
 import type { ApiError } from '../../../utils/api-errors';
 
 const MAX_FILE_BYTES = 10 * 1024 * 1024;
-const FILE_TOO_LARGE_ERROR: ApiError = { status: null, code: 'import_file_too_large', details: {} };
+const FILE_TOO_LARGE_ERROR: ApiError = {
+  status: null,
+  code: 'import_file_too_large',
+  details: {},
+};
 
 type UploadState =
   | { status: 'idle' }
