@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 import { appStarted } from '../src/redux/actions';
 import type { Role } from '../src/redux/api/generated-api';
+import { enqueueEvent } from '../src/redux/desk/event-queue';
 import { profileReceived } from '../src/redux/slices/profile-slice';
 import { createStore } from '../src/redux/store';
 import { saveToken } from '../src/services/credentials/stored-session';
@@ -41,8 +42,8 @@ export function changeAppState(appState: AppStateStatus) {
   act(() => subscriptions.forEach(([, listener]) => listener(appState)));
 }
 
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
+export async function pressButton(label: string) {
+  fireEvent.press(screen.getByText(label));
   await flushAsyncWork();
 }
 
@@ -51,4 +52,9 @@ export async function enterPin(pin: string) {
     fireEvent.press(screen.getByText(digit));
   }
   await flushAsyncWork();
+}
+
+export function enqueueCheckIn() {
+  const student = { id: 'student-1', name: 'Maya Okafor' };
+  return enqueueEvent({ student, date: '2027-01-13' }, { type: 'check_in' });
 }

@@ -11,6 +11,8 @@ export async function createGuardianInvite(invitedPhone?: string) {
   const invitePath = `/guardians/${guardians[0].id}/invite`;
   await callApi(`POST ${invitePath}`, { account: admin });
   return {
+    admin,
+    guardianId: guardians[0].id,
     phone,
     revokeInvite: () => callApi(`DELETE ${invitePath}`, { account: admin }),
   };

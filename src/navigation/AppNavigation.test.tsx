@@ -5,6 +5,7 @@ import { Provider } from 'react-redux';
 import {
   INVALID_PIN,
   VALID_PIN,
+  enqueueCheckIn,
   enterPin,
   flushAsyncWork,
   pressButton,
@@ -208,6 +209,15 @@ describe('lock', () => {
     await enterCode();
 
     expect(screen.getByText('Choose a 6-digit PIN')).toBeOnTheScreen();
+  });
+
+  it('warns about queued events before sign-out', async () => {
+    const store = await renderApp(await startLockedStore('desk'));
+    await act(async () => store.dispatch(enqueueCheckIn()));
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/1 desk update hasn’t synced/)).toBeOnTheScreen();
   });
 
   it('hides an open sheet and toasts', async () => {

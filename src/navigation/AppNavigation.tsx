@@ -15,6 +15,7 @@ import { useServices } from '../hooks/useServices';
 import { useAppSelector } from '../redux/hooks';
 import { selectAuthStatus } from '../redux/slices/auth-slice';
 import { selectAppearance } from '../redux/slices/preferences-slice';
+import { selectMembership } from '../redux/slices/profile-slice';
 import { LockScreen } from '../screens/auth/LockScreen';
 import { ThemeProvider, useTheme } from '../themes/ThemeProvider';
 import type { Theme } from '../themes/theme';
@@ -62,8 +63,11 @@ export function AppNavigation() {
 function ThemedNavigation() {
   const theme = useTheme();
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+  const membership = useAppSelector(selectMembership);
+  // The key discards the routes of the previous membership, whose params name its records.
   return (
     <NavigationContainer
+      key={membership?.id}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >

@@ -22,7 +22,7 @@ export function RootNavigator() {
 
   if (hasBeenActive) {
     return membership ? (
-      <OnboardingGate key={membership.id}>
+      <OnboardingGate>
         <MemberNavigator />
       </OnboardingGate>
     ) : (

@@ -27,6 +27,9 @@ export function LockableWindow({ children }: { children: ReactNode }) {
   const setCountInParent = use(ChildWindowCountContext);
   const [childWindowCount, setChildWindowCount] = useState(0);
   const isLocked = lockScreen !== null;
+  const isTopWindow = childWindowCount === 0;
+  // iOS removes every native view under display: none, which would dismiss a child's modal.
+  const hiddenStyle = isTopWindow ? 'hidden' : 'opacity-0';
 
   useEffect(() => {
     setCountInParent?.(count => count + 1);
@@ -35,12 +38,12 @@ export function LockableWindow({ children }: { children: ReactNode }) {
 
   return (
     <>
-      <View style={tw.style('flex-1', isLocked && 'hidden')}>
+      <View style={tw.style('flex-1', isLocked && hiddenStyle)}>
         <ChildWindowCountContext value={setChildWindowCount}>
           {children}
         </ChildWindowCountContext>
       </View>
-      {isLocked && childWindowCount === 0 && (
+      {isLocked && isTopWindow && (
         <LockScreenContext value={null}>{lockScreen}</LockScreenContext>
       )}
     </>

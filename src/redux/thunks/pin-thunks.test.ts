@@ -1,6 +1,7 @@
 import {
   INVALID_PIN,
   VALID_PIN,
+  enqueueCheckIn,
   startLockedStore,
   startStore,
 } from '../../../test/auth';
@@ -13,6 +14,7 @@ import { createProfile } from '../../../test/profiles';
 import type { Role } from '../api/generated-api';
 import { appLocked, selectAuthStatus } from '../slices/auth-slice';
 import { serverReachabilityChanged } from '../slices/connection-slice';
+import { selectQueuedEventCount } from '../slices/event-queue-slice';
 import type { AppStore } from '../store';
 import { changePin, completeUnlock, unlockWithPin } from './pin-thunks';
 
@@ -128,6 +130,17 @@ it('stays locked out after five offline failures and a restart', async () => {
   const restartedStore = await startStore(services, 'desk');
 
   expect(selectAuthStatus(restartedStore.getState())).toBe('lockedOut');
+});
+
+it('keeps the event queue through a lockout and a restart', async () => {
+  const { store, services } = await unlockOnline('desk');
+  lockInOutage(store);
+  store.dispatch(enqueueCheckIn());
+  await submitInvalidPins(store, 5);
+
+  const restartedStore = await startStore(services, 'desk');
+
+  expect(selectQueuedEventCount(restartedStore.getState())).toBe(1);
 });
 
 it('ignores a biometric unlock that completes after a lockout', async () => {

@@ -1,5 +1,6 @@
 import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
 import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
@@ -11,7 +12,9 @@ import { useServices } from '../../hooks/useServices';
 import { useListMembershipsQuery } from '../../redux/api/generated-api';
 import { useAppSelector } from '../../redux/hooks';
 import { selectUserIdentifier } from '../../redux/slices/profile-slice';
+import { useTheme } from '../../themes/ThemeProvider';
 import type { RootScreenProps } from '../../types/navigation/root-params';
+import { DeleteAccountSheet } from '../settings/DeleteAccountSheet';
 import { InviteCard } from './InviteCard';
 import { NoticeScreen } from './NoticeScreen';
 import { SignOutButton } from './SignOutButton';
@@ -39,7 +42,7 @@ export function NoCenterScreen({ navigation }: RootScreenProps<'NoCenter'>) {
             label={t('auth.noCenter.create')}
             onPress={() => navigation.navigate('CreateCenter')}
           />
-          <SignOutButton />
+          <AccountActions />
         </>
       }
     >
@@ -73,5 +76,26 @@ function InviteRequestCard() {
         onPress={shareRequest}
       />
     </Card>
+  );
+}
+
+/** Settings needs a membership, so these two actions are offered here. */
+function AccountActions() {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
+  return (
+    <View style={tw`flex-row flex-wrap justify-center`}>
+      <SignOutButton />
+      <Button
+        isCompact
+        variant="dangerText"
+        label={t('settings.deletion.label')}
+        onPress={() => setIsDeleteSheetOpen(true)}
+      />
+      {isDeleteSheetOpen && (
+        <DeleteAccountSheet onClose={() => setIsDeleteSheetOpen(false)} />
+      )}
+    </View>
   );
 }

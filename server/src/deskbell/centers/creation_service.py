@@ -1,13 +1,13 @@
 from deskbell.auth.memberships import open_membership
 from deskbell.auth.sessions import lock_user
 from deskbell.billing.trial import compute_trial_end
+from deskbell.centers.service import parse_center_phone
 from deskbell.clock import get_current_time
-from deskbell.errors import FieldValidationError, ForbiddenError
+from deskbell.errors import ForbiddenError
 from deskbell.extensions import db
 from deskbell.models.auth_sessions import AuthSession
 from deskbell.models.centers import Center
 from deskbell.models.memberships import Role, StaffMember
-from deskbell.phones import parse_phone
 
 
 def create_center(
@@ -25,14 +25,11 @@ def create_center(
     user = lock_user(auth_session)
     if user.email is None or auth_session.membership:
         raise ForbiddenError("forbidden", "caller must be a staff user with no membership")
-    e164_phone = parse_phone(phone, country_code) if phone else None
-    if phone and e164_phone is None:
-        raise FieldValidationError("phone", "invalid_phone")
     center = Center(
         name=name,
         timezone=timezone,
         country_code=country_code,
-        phone=e164_phone,
+        phone=parse_center_phone(phone, country_code),
         sms_enabled=sms_enabled,
         trial_ends_at=compute_trial_end(timezone, get_current_time()),
     )
