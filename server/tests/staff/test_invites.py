@@ -5,6 +5,7 @@ import pytest
 from deskbell.gateways.errors import DeliveryError
 from deskbell.localization import Locale
 from deskbell.settings import get_settings
+from tests.auth.steps import create_signed_in_client
 from tests.support import factories
 from tests.support.clients import create_client, run_concurrently
 
@@ -27,6 +28,22 @@ def test_new_staff_member_is_active_and_has_not_accepted(admin_client):
     assert response.status_code == 201
     expected = {"email": EMAIL, "role": "desk", "active": True, "hasAcceptedInvite": False}
     assert response.json.items() >= expected.items()
+
+
+def test_invited_address_signs_in_with_its_role(admin_client, client):
+    invite_staff_member(admin_client)
+
+    invited_client = create_signed_in_client(client, EMAIL)
+
+    assert invited_client.get("/profile").json["membership"]["role"] == "desk"
+
+
+def test_revoked_invite_opens_no_center(admin_client, client, invited_path):
+    admin_client.post(f"{invited_path}/deactivate")
+
+    invited_client = create_signed_in_client(client, EMAIL)
+
+    assert invited_client.get("/profile").json["membership"] is None
 
 
 def test_invite_email_links_to_staff_sign_in_in_both_parts(admin_client, message_gateway):
@@ -106,7 +123,7 @@ def test_accepted_invite_cannot_be_resent(admin_client, tutor):
     assert response.json["code"] == "staff_invite_not_pending"
 
 
-def test_reactivating_a_canceled_invite_sends_it_again(admin_client, invited_path, message_gateway):
+def test_reactivating_a_revoked_invite_sends_it_again(admin_client, invited_path, message_gateway):
     admin_client.post(f"{invited_path}/deactivate")
 
     admin_client.post(f"{invited_path}/reactivate")

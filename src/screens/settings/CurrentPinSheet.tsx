@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { IllustratedHeading } from '../../components/headers/IllustratedHeading';
 import { PinEntry } from '../../components/inputs/PinEntry';
 import { BottomSheet } from '../../components/modals/BottomSheet';
+import { StepHeading } from '../auth/StepHeading';
 
 interface CurrentPinSheetProps {
   description: string;
@@ -19,7 +19,7 @@ export function CurrentPinSheet({
   const title = t('settings.pin.enter');
   return (
     <BottomSheet title={title} isTitleHidden onClose={onClose}>
-      <IllustratedHeading isCompact title={title} description={description} />
+      <StepHeading isCompact title={title} description={description} />
       <PinEntry onSubmit={onSubmit} />
     </BottomSheet>
   );

@@ -83,7 +83,7 @@ function DeviceRow({ device }: { device: DeviceSchema }) {
           icon={LogOut}
           title={t('settings.devices.signOutTitle', { name })}
           description={t('settings.devices.signOutDescription')}
-          confirmLabel={t('auth.signOut.label')}
+          confirmLabel={t('settings.devices.confirmSignOut')}
           onConfirm={handleConfirm}
           onClose={() => setIsConfirming(false)}
         />

@@ -48,7 +48,7 @@ export function NotificationSettings() {
     <>
       <SectionHeader title={t('settings.notifications.title')} />
       <NotificationsOffBanner />
-      <CategorySwitches categories={CATEGORIES_BY_ROLE[role]} />
+      <CategorySwitches role={role} />
       {role === 'guardian' && settings && (
         <>
           <SectionHeader title={t('settings.notifications.whenClosed')} />
@@ -70,11 +70,7 @@ export function NotificationSettings() {
   );
 }
 
-function CategorySwitches({
-  categories,
-}: {
-  categories: NotificationCategory[];
-}) {
+function CategorySwitches({ role }: { role: Role }) {
   const { t } = useTranslation();
   const {
     data: settings,
@@ -83,6 +79,11 @@ function CategorySwitches({
     refetch,
   } = useGetAccountSettingsQuery();
   const [setPreference] = useSetNotificationPreferenceMutation();
+  const categories = CATEGORIES_BY_ROLE[role];
+  const staffHints: Partial<Record<NotificationCategory, string>> = {
+    message: t('settings.notifications.staffHints.message'),
+    schedule: t('settings.notifications.staffHints.schedule'),
+  };
 
   if (!settings) {
     return error && !isFetching ? (
@@ -98,6 +99,7 @@ function CategorySwitches({
           key={category}
           leading={<Icon icon={ICON_BY_CATEGORY[category]} size={22} />}
           title={t(`notifications.categories.${category}`)}
+          subtitle={role === 'guardian' ? undefined : staffHints[category]}
           value={!settings.disabledCategories.includes(category)}
           onChange={enabled =>
             setPreference({ category, preferenceBody: { enabled } })

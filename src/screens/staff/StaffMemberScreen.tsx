@@ -1,9 +1,8 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/buttons/IconButton';
+import { InlineButton } from '../../components/buttons/InlineButton';
 import { Banner } from '../../components/feedback/Banner';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ListSkeleton } from '../../components/feedback/ListSkeleton';
@@ -24,31 +23,47 @@ import { getStaffStatus, isOnlyAdmin } from './staff-status';
 
 export function StaffMemberScreen({ route }: RootScreenProps<'StaffMember'>) {
   const { t } = useTranslation();
+  const isReadOnly = useIsReadOnly();
   const query = useListStaffMembersQuery();
-
-  function renderContent({ items }: { items: StaffMemberSchema[] }) {
-    const staffMember = items.find(
-      ({ id }) => id === route.params.staffMemberId,
-    );
-    return staffMember ? (
-      <StaffMemberDetails
-        staffMember={staffMember}
-        isRequiredAdmin={isOnlyAdmin(staffMember, items)}
-      />
-    ) : (
-      <EmptyState
-        icon={UserX}
-        tone="neutral"
-        title={t('common.errors.not_found')}
-      />
-    );
-  }
+  const [isRenaming, setIsRenaming] = useState(false);
+  const staffMember = query.data?.items.find(
+    ({ id }) => id === route.params.staffMemberId,
+  );
 
   return (
-    <StackScreen title={t('staff.memberTitle')} onRefresh={query.refetch}>
+    <StackScreen
+      onRefresh={query.refetch}
+      headerAction={
+        <InlineButton
+          label={t('common.edit')}
+          accessibilityLabel={t('staff.rename.title')}
+          isDisabled={isReadOnly || !staffMember}
+          onPress={() => setIsRenaming(true)}
+        />
+      }
+    >
       <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={4} />}>
-        {renderContent}
+        {({ items }) =>
+          staffMember ? (
+            <StaffMemberDetails
+              staffMember={staffMember}
+              isRequiredAdmin={isOnlyAdmin(staffMember, items)}
+            />
+          ) : (
+            <EmptyState
+              icon={UserX}
+              tone="neutral"
+              title={t('common.errors.not_found')}
+            />
+          )
+        }
       </QueryBoundary>
+      {isRenaming && staffMember && (
+        <RenameStaffMemberSheet
+          staffMember={staffMember}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
     </StackScreen>
   );
 }
@@ -64,22 +79,12 @@ function StaffMemberDetails({
 }: StaffMemberDetailsProps) {
   const { t } = useTranslation();
   const isReadOnly = useIsReadOnly();
-  const [isRenaming, setIsRenaming] = useState(false);
   const status = getStaffStatus(staffMember);
   return (
     <>
       <PersonHeader
         name={staffMember.name}
         subtitle={staffMember.email ?? undefined}
-        trailing={
-          <IconButton
-            variant="tinted"
-            icon={Pencil}
-            label={t('staff.rename.title')}
-            isDisabled={isReadOnly}
-            onPress={() => setIsRenaming(true)}
-          />
-        }
       />
       {status === 'invited' && <StaffInviteCard staffMember={staffMember} />}
       {status === 'deactivated' && (
@@ -97,12 +102,6 @@ function StaffMemberDetails({
         <Banner tone="info" icon={ShieldCheck} message={t('staff.onlyAdmin')} />
       ) : (
         <StaffAccessButton staffMember={staffMember} />
-      )}
-      {isRenaming && (
-        <RenameStaffMemberSheet
-          staffMember={staffMember}
-          onClose={() => setIsRenaming(false)}
-        />
       )}
     </>
   );

@@ -1,0 +1,40 @@
+import type { Page } from '@playwright/test';
+import {
+  callApi,
+  DEMO_PIN,
+  listSentMessages,
+  type DemoAccount,
+} from '../support/api';
+
+/** Gives page a platform authenticator that approves every request. */
+export async function addVirtualAuthenticator(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('WebAuthn.enable');
+  await session.send('WebAuthn.addVirtualAuthenticator', {
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
+  });
+}
+
+/** Returns guardian with the token of a new auth session named deviceName. */
+export async function signInOnDevice(
+  guardian: DemoAccount,
+  deviceName: string,
+): Promise<DemoAccount> {
+  const phone = guardian.identifier;
+  await callApi('POST /auth/code', { body: { phone } });
+  const [message] = await listSentMessages(phone);
+  const { token } = await callApi('POST /auth/verify', {
+    body: { phone, deviceName, code: message.body.match(/\d{6}/)[0] },
+  });
+  await callApi('POST /auth/pin/unlock', {
+    account: { token },
+    body: { pin: DEMO_PIN },
+  });
+  return { ...guardian, token };
+}

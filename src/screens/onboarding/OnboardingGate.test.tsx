@@ -1,0 +1,139 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { FakePush } from '../../../dev/FakePush';
+import { flushAsyncWork, pressButton } from '../../../test/auth';
+import { createErrorResponse, mockApi } from '../../../test/fake-api';
+import { createFakeServices } from '../../../test/fake-services';
+import { createProfile } from '../../../test/profiles';
+import { createTestStore, renderScreen } from '../../../test/render';
+import { AppText } from '../../components/text/AppText';
+import { signedOut } from '../../redux/slices/auth-slice';
+import {
+  onboardingStarted,
+  onboardingStepChanged,
+  selectOnboardingStep,
+} from '../../redux/slices/preferences-slice';
+import type { BiometricsService } from '../../services/biometrics/biometrics-service';
+import { OnboardingGate } from './OnboardingGate';
+
+const profile = createProfile('guardian');
+const FACE_ID: Partial<BiometricsService> = {
+  getBiometryType: async () => 'faceId',
+};
+
+function GatedHome() {
+  return (
+    <OnboardingGate>
+      <AppText>Home</AppText>
+    </OnboardingGate>
+  );
+}
+
+async function renderOnboarding(
+  biometrics: Partial<BiometricsService> = {},
+  routes = {},
+) {
+  const requests = mockApi({
+    'GET /account/settings': { smsOptIn: false },
+    'PUT /account/sms-opt-in': {},
+    'PUT /account/biometric-key': {},
+    'DELETE /account/biometric-key': {},
+    'POST /auth/biometrics/challenge': { challenge: 'c0ffee' },
+    'POST /auth/biometrics/unlock': profile,
+    ...routes,
+  });
+  const services = createFakeServices({ push: new FakePush('undetermined') });
+  services.biometrics = { ...services.biometrics, ...biometrics };
+  const store = createTestStore({ profile, services });
+  store.dispatch(onboardingStarted());
+  await renderScreen(GatedHome, { store, services });
+  return { requests, services };
+}
+
+it.each([
+  ['Turn on notifications', 'granted'],
+  ['Not now', 'undetermined'],
+])(
+  'opens the app after "%s" with the permission %s',
+  async (label, expectedPermission) => {
+    const { services } = await renderOnboarding();
+
+    await pressButton(label);
+
+    expect(screen.getByText('Home')).toBeOnTheScreen();
+    expect(await services.push.getPermission()).toBe(expectedPermission);
+  },
+);
+
+it('opts in to texts with one tap', async () => {
+  const { requests } = await renderOnboarding();
+
+  fireEvent.press(await screen.findByRole('switch', { name: /Text me too/ }));
+  await flushAsyncWork();
+
+  expect(requests).toContainEqual({
+    route: 'PUT /account/sms-opt-in',
+    body: { enabled: true },
+  });
+});
+
+it('enables biometrics without asking for the PIN again', async () => {
+  await renderOnboarding(FACE_ID);
+  await pressButton('Not now');
+
+  await pressButton('Use Face ID');
+
+  expect(
+    await screen.findByText('You can now unlock with Face ID'),
+  ).toBeOnTheScreen();
+});
+
+it('keeps no key when the first biometric check is canceled', async () => {
+  const { requests } = await renderOnboarding({
+    ...FACE_ID,
+    signChallenge: async () => ({ failure: 'canceled' }),
+  });
+  await pressButton('Not now');
+
+  await pressButton('Use Face ID');
+
+  expect(requests).toContainEqual({ route: 'DELETE /account/biometric-key' });
+});
+
+it('asks for the PIN when the sign-in is no longer recent', async () => {
+  await renderOnboarding(FACE_ID, {
+    'PUT /account/biometric-key': createErrorResponse(
+      403,
+      'current_pin_required',
+    ),
+  });
+  await pressButton('Not now');
+
+  await pressButton('Use Face ID');
+
+  expect(await screen.findByText('Enter your PIN')).toBeOnTheScreen();
+});
+
+describe('after it has been completed', () => {
+  function createOnboardedStore() {
+    const store = createTestStore();
+    store.dispatch(onboardingStepChanged('completed'));
+    return store;
+  }
+
+  it('does not start again for the same user', () => {
+    const store = createOnboardedStore();
+
+    store.dispatch(onboardingStarted());
+
+    expect(selectOnboardingStep(store.getState())).toBe('completed');
+  });
+
+  it('starts again after a sign-out', () => {
+    const store = createOnboardedStore();
+    store.dispatch(signedOut());
+
+    store.dispatch(onboardingStarted());
+
+    expect(selectOnboardingStep(store.getState())).toBe('notifications');
+  });
+});
