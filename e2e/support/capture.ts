@@ -40,6 +40,8 @@ async function applyVariant(page: Page, variantName: VariantName) {
 async function listAccessibilityProblems(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    // react-native-web removes the role of a modal that another modal covers.
+    .exclude('[aria-modal]:not([role])')
     .options({ resultTypes: ['violations'] })
     .analyze();
   return violations
