@@ -8,6 +8,7 @@ import { enterPin, enterSentCode, submitIdentifier } from '../support/sign-in';
 import { createGuardianInvite } from './invites';
 
 const WRONG_PIN = '905172';
+const LONG_CENTER_NAME = 'Northwood Heights Math and Reading Studio';
 
 async function captureAfterText(page: Page, text: string, name: string) {
   await getVisibleText(page, text).first().waitFor();
@@ -85,14 +86,23 @@ test('unlock and lockout', async ({ openDevice }) => {
 
 test('second center', async ({ openDevice }) => {
   const dana = (await createDemoCenter()).accounts['Dana Okafor'];
+  const { admin, revokeInvite } = await createGuardianInvite(dana.identifier);
+  await callApi('PUT /center', {
+    account: admin,
+    body: {
+      name: LONG_CENTER_NAME,
+      timezone: 'UTC',
+      phone: null,
+      smsEnabled: true,
+    },
+  });
   const page = await openDevice(dana);
-  const { revokeInvite } = await createGuardianInvite(dana.identifier);
   await captureAfterText(page, 'Invited you as a parent', 'invite-card');
   await pressButton(page, 'Later');
   await pressButton(page, /switch center/);
   await captureAfterText(page, 'Your centers', 'center-switcher');
   await pressButton(page, /Accept invite/);
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await captureAfterText(page, 'Isla', 'second-center');
   await revokeInvite();
   await captureAfterText(page, 'Your center ended', 'invite-revoked');
 });

@@ -14,7 +14,7 @@ import { NewInviteNotice } from '../auth/NewInviteNotice';
 
 export interface TabHeaderProps {
   title: string;
-  /** The line above the title. Defaults to the center's name. The center switcher replaces it. */
+  /** The line above the title. Defaults to the center's name. */
   overline?: string;
   /** Replaces the avatar that opens Settings. */
   headerAction?: ReactNode;
@@ -26,15 +26,14 @@ export function TabHeader({ title, overline, headerAction }: TabHeaderProps) {
   const navigation = useNavigation();
   const { name, center } = useMembership();
   const memberships = useListMembershipsQuery().data?.items ?? [];
+  const hasSwitcher = memberships.length > 1;
+  const caption = hasSwitcher ? overline : (overline ?? center.name);
   return (
     <>
       <View style={tw`flex-row items-center gap-3`}>
         <View style={tw`flex-1`}>
-          {memberships.length > 1 ? (
-            <CenterSwitcher memberships={memberships} />
-          ) : (
-            <Caption numberOfLines={1}>{overline ?? center.name}</Caption>
-          )}
+          {hasSwitcher && <CenterSwitcher memberships={memberships} />}
+          {caption ? <Caption numberOfLines={1}>{caption}</Caption> : null}
           <AppText
             role="heading"
             variant="title"
