@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { getVisibleText, openTab, pressButton } from '../support/actions';
-import { API_URL } from '../support/addresses';
 import { callApi, createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
+import { holdRequests } from '../support/held-requests';
 
 async function openManageAnnouncements(page: Page) {
   await openTab(page, 'More');
@@ -25,17 +25,11 @@ test('parent list and detail', async ({ openDevice }) => {
 test('parent list without content', async ({ openDevice }) => {
   const { accounts } = await createDemoCenter();
   const page = await openDevice(accounts['Dana Okafor']);
-  const heldRoutes = [];
-  await page.route(`${API_URL}/announcements*`, route => {
-    heldRoutes.push(route);
-  });
+  const failRequests = await holdRequests(page, '/announcements*');
   await openTab(page, 'Announcements');
   await captureScreen(page, 'announcements/list-loading');
 
-  await heldRoutes[0].fulfill({
-    status: 503,
-    json: { code: 'service_unavailable', details: {} },
-  });
+  failRequests();
   await getVisibleText(page, 'We couldn’t load this').waitFor();
   await captureScreen(page, 'announcements/list-error');
 

@@ -3,6 +3,7 @@ import { API_URL } from '../support/addresses';
 import { createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
+import { holdRequests } from '../support/held-requests';
 import { sendMessage } from './support';
 
 test('conversation and unsent messages', async ({ openDevice }) => {
@@ -27,17 +28,11 @@ test('conversation and unsent messages', async ({ openDevice }) => {
 test('loading, error, empty and sending', async ({ openDevice }) => {
   const { accounts } = await createDemoCenter();
   const page = await openDevice(accounts['Dana Okafor']);
-  const heldRoutes = [];
-  await page.route(`${API_URL}/threads/**`, route => {
-    heldRoutes.push(route);
-  });
+  const failRequests = await holdRequests(page, '/threads/**');
   await openTab(page, 'Messages');
   await captureScreen(page, 'messaging/messages-loading');
 
-  await heldRoutes[0].fulfill({
-    status: 503,
-    json: { code: 'service_unavailable', details: {} },
-  });
+  failRequests();
   await getVisibleText(page, 'We couldn’t load this').waitFor();
   await captureScreen(page, 'messaging/messages-error');
 
