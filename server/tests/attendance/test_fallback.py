@@ -1,9 +1,13 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import delete, select
 
 from deskbell.attendance.tasks import send_alert_fallbacks
+from deskbell.extensions import db
 from deskbell.gateways.errors import DeliveryError
+from deskbell.models.attendance import Attendance, AttendanceAlert, AttendanceEvent
+from deskbell.models.centers import Center
 from deskbell.models.memberships import InviteStatus
 from tests.attendance.helpers import (
     build_event,
@@ -219,3 +223,15 @@ def test_signal_after_the_check_out_clears_unreached(desk_client, guardian_clien
     send_signal(guardian_client, student, "late")
 
     assert not is_guardian_unreached(desk_client)
+
+
+def test_deleting_the_center_removes_its_visits_events_and_sent_alerts(desk_client, student, clock):
+    sync_events(desk_client, build_event("check_out", student))
+    run_fallbacks_after(clock)
+
+    db.session.execute(delete(Center))
+
+    rows = [
+        db.session.scalar(select(model)) for model in (Attendance, AttendanceEvent, AttendanceAlert)
+    ]
+    assert rows == [None, None, None]

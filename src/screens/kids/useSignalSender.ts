@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { showErrorToast } from '../../components/feedback/toast';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import {
@@ -31,6 +32,11 @@ export function useSignalSender(kids: KidSummary[] = []) {
       ),
     );
     setFailedVisits(visits.filter((_visit, index) => results[index]?.error));
+    // The card's own notice can be outside the viewport, or on a sibling's card.
+    const failedResult = results.find(result => result.error);
+    if (failedResult) {
+      showErrorToast(failedResult.error);
+    }
   });
 
   function getFailedSignal({ id, signalAt }: AttendanceSchema) {
