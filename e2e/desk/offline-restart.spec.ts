@@ -13,10 +13,9 @@ import {
 
 /** Restarts the app of an offline page. The preview must download its bundle, but reaches no API. */
 async function restartOffline(page: Page) {
-  await page.goto('about:blank');
   await page.route(`${API_URL}/**`, route => route.abort());
   await page.context().setOffline(false);
-  await page.goto('/?banners=off');
+  await page.reload();
   await page.context().setOffline(true);
   await page.unrouteAll();
 }
@@ -27,10 +26,10 @@ test('events queued before an offline restart arrive once, with their real times
   const center = await createDemoCenter();
   const startTimeMs = Date.now();
   const desk = await openDevice(center.accounts['Tomas Rivera']);
-  const sentEvents: { type: string; at: string }[] = [];
-  desk.on('request', request => {
+  const deliveredEvents: { type: string; at: string }[] = [];
+  desk.on('requestfinished', request => {
     if (request.url() === `${API_URL}/attendance/events`) {
-      sentEvents.push(...request.postDataJSON().events);
+      deliveredEvents.push(...request.postDataJSON().events);
     }
   });
   const banner = desk.getByRole('status').filter({ hasText: /synced|queued/ });
@@ -55,7 +54,7 @@ test('events queued before an offline restart arrive once, with their real times
     ...(await listVisits(center, 'Amara Diallo')),
     ...(await listVisits(center, 'Eli Brandt')),
   ];
-  expect(sentEvents.map(event => event.type)).toEqual([
+  expect(deliveredEvents.map(event => event.type)).toEqual([
     'check_in',
     'check_out',
     'check_in',

@@ -10,6 +10,8 @@ import { mockApi } from '../../../test/fake-api';
 import { createFakeServices } from '../../../test/fake-services';
 import { createProfile } from '../../../test/profiles';
 import { createTestStore } from '../../../test/render';
+import { saveToken } from '../../services/credentials/stored-session';
+import type { Services } from '../../services/services';
 import { centerDataCleared } from '../actions';
 import type { StudentDaySchema } from '../api/generated-api';
 import {
@@ -32,6 +34,11 @@ function createDesk(days: StudentDaySchema[]) {
   store.dispatch(rosterReceived([createStudent(MAYA)]));
   store.dispatch(snapshotReceived(createSnapshot(days)));
   return { store, services };
+}
+
+async function restartApp(services: Services) {
+  await saveToken(services, 'test-token');
+  return openStore(services);
 }
 
 function getStatus(
@@ -80,7 +87,7 @@ it.each([
 it('restores the roster after a restart', async () => {
   const { services } = createDesk([]);
 
-  const restartedStore = await openStore(services);
+  const restartedStore = await restartApp(services);
 
   expect(selectRoster(restartedStore.getState())).toEqual([
     createStudent(MAYA),
@@ -90,7 +97,7 @@ it('restores the roster after a restart', async () => {
 it('restores a later day’s expected students after a restart', async () => {
   const { services } = createDesk([createDay(MAYA, { date: '2027-01-19' })]);
 
-  expect(getStatus(await openStore(services), '2027-01-19')).toBe('expected');
+  expect(getStatus(await restartApp(services), '2027-01-19')).toBe('expected');
 });
 
 it('restores a live update after a restart', async () => {
@@ -98,7 +105,7 @@ it('restores a live update after a restart', async () => {
 
   store.dispatch(attendanceUpdated(createDay(MAYA, CHECKED_IN, 1)));
 
-  expect(getStatus(await openStore(services))).toBe('checked_in');
+  expect(getStatus(await restartApp(services))).toBe('checked_in');
 });
 
 it('rewrites neither the roster nor the week for a live update', () => {
@@ -117,7 +124,7 @@ it('removes the stored cache with the center’s data', async () => {
 
   store.dispatch(centerDataCleared());
 
-  expect((await openStore(services)).getState().deskCache).toEqual({
+  expect((await restartApp(services)).getState().deskCache).toEqual({
     roster: null,
     snapshot: null,
     updatedDays: {},

@@ -6,6 +6,7 @@ import {
   SkeletonBlock,
   SkeletonRow,
 } from '../../components/feedback/Skeleton';
+import { useIsTabSelected } from '../../hooks/useIsTabSelected';
 import { useTheme } from '../../themes/ThemeProvider';
 import { TabScreen } from '../shared/TabScreen';
 import { ReadOnlyNotice } from '../subscription/ReadOnlyNotice';
@@ -31,6 +32,7 @@ function DeskSkeleton() {
 
 export function DeskScreen() {
   const { t } = useTranslation();
+  const isTabSelected = useIsTabSelected();
   const deskQuery = useDeskData();
   return (
     <TabScreen
@@ -41,7 +43,11 @@ export function DeskScreen() {
       pinnedContent={<ReadOnlyNotice isProminent />}
     >
       <QueryBoundary isPadded query={deskQuery} skeleton={<DeskSkeleton />}>
-        {data => <DeskContent data={data} onRefresh={deskQuery.refetch} />}
+        {data =>
+          isTabSelected && (
+            <DeskContent data={data} onRefresh={deskQuery.refetch} />
+          )
+        }
       </QueryBoundary>
     </TabScreen>
   );

@@ -75,7 +75,7 @@ function useBoardBadge(entry: DeskEntry, now: number): BadgeProps | undefined {
   return undefined;
 }
 
-/** Memoized, because Today stays mounted and follows every check-in made on Desk. */
+/** Memoized on the fields of its entry, so that a live update re-renders no other row. */
 export const BoardRow = memo(function BoardRowContent({
   now,
   onPress,

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/feedback/Banner';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
 import { useFormats } from '../../hooks/useFormats';
+import { useIsTabSelected } from '../../hooks/useIsTabSelected';
 import { useMembership } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useToday';
 import type { Role } from '../../redux/api/generated-api';
@@ -33,6 +34,7 @@ export function TodayScreen() {
   const { isTablet } = useWindowSize();
   const { formatDate } = useFormats();
   const today = useToday();
+  const isTabSelected = useIsTabSelected();
   const syncBanner = useSyncBanner();
   const deskQuery = useDeskData();
   const { currentData, refetch } = deskQuery;
@@ -51,7 +53,8 @@ export function TodayScreen() {
 
   function renderContent(data: DeskData) {
     if (hasBoard) {
-      return <TodayBoard data={data} onRefresh={refetch} />;
+      // A hidden board would be sorted and rendered again for each check-in on Desk.
+      return isTabSelected && <TodayBoard data={data} onRefresh={refetch} />;
     }
     return role === 'admin' ? (
       <SetupChecklist studentCount={data.students.size} />
