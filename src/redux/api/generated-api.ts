@@ -26,6 +26,12 @@ export const addTagTypes = [
   "scheduleRequests",
   "slots",
   "staffMembers",
+  "availability",
+  "certifications",
+  "coverRequests",
+  "teamPosts",
+  "shifts",
+  "timeOff",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -1061,6 +1067,245 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["staffMembers"],
       }),
+      listAvailability: build.query<
+        ListAvailabilityApiResponse,
+        ListAvailabilityApiArg
+      >({
+        query: () => ({ url: `/availability` }),
+        providesTags: ["availability"],
+      }),
+      replaceAvailability: build.mutation<
+        ReplaceAvailabilityApiResponse,
+        ReplaceAvailabilityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/availability`,
+          method: "PUT",
+          body: queryArg.replaceAvailabilityBody,
+        }),
+        invalidatesTags: ["availability"],
+      }),
+      listCertifications: build.query<
+        ListCertificationsApiResponse,
+        ListCertificationsApiArg
+      >({
+        query: () => ({ url: `/certifications` }),
+        providesTags: ["certifications"],
+      }),
+      createCertification: build.mutation<
+        CreateCertificationApiResponse,
+        CreateCertificationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/certifications`,
+          method: "POST",
+          body: queryArg.createCertificationForm,
+        }),
+        invalidatesTags: ["certifications"],
+      }),
+      updateCertification: build.mutation<
+        UpdateCertificationApiResponse,
+        UpdateCertificationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/certifications/${queryArg.id}`,
+          method: "PUT",
+          body: queryArg.updateCertificationForm,
+        }),
+        invalidatesTags: ["certifications"],
+      }),
+      deleteCertification: build.mutation<
+        DeleteCertificationApiResponse,
+        DeleteCertificationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/certifications/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["certifications"],
+      }),
+      getCertificationPhoto: build.query<
+        GetCertificationPhotoApiResponse,
+        GetCertificationPhotoApiArg
+      >({
+        query: (queryArg) => ({ url: `/certification-photos/${queryArg.id}` }),
+        providesTags: ["certifications"],
+      }),
+      listOpenCoverRequests: build.query<
+        ListOpenCoverRequestsApiResponse,
+        ListOpenCoverRequestsApiArg
+      >({
+        query: () => ({ url: `/cover-requests` }),
+        providesTags: ["coverRequests"],
+      }),
+      createCoverRequest: build.mutation<
+        CreateCoverRequestApiResponse,
+        CreateCoverRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/cover-requests`,
+          method: "POST",
+          body: queryArg.createCoverRequestBody,
+        }),
+        invalidatesTags: ["coverRequests"],
+      }),
+      takeCoverRequest: build.mutation<
+        TakeCoverRequestApiResponse,
+        TakeCoverRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/cover-requests/${queryArg.id}/take`,
+          method: "POST",
+        }),
+        invalidatesTags: ["coverRequests"],
+      }),
+      cancelCoverRequest: build.mutation<
+        CancelCoverRequestApiResponse,
+        CancelCoverRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/cover-requests/${queryArg.id}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["coverRequests"],
+      }),
+      listTeamPosts: build.query<ListTeamPostsApiResponse, ListTeamPostsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/team-posts`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["teamPosts"],
+        },
+      ),
+      createTeamPost: build.mutation<
+        CreateTeamPostApiResponse,
+        CreateTeamPostApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/team-posts`,
+          method: "POST",
+          body: queryArg.createTeamPostBody,
+        }),
+        invalidatesTags: ["teamPosts"],
+      }),
+      deleteTeamPost: build.mutation<
+        DeleteTeamPostApiResponse,
+        DeleteTeamPostApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/team-posts/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["teamPosts"],
+      }),
+      listShifts: build.query<ListShiftsApiResponse, ListShiftsApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts`,
+          params: {
+            startsOn: queryArg.startsOn,
+          },
+        }),
+        providesTags: ["shifts"],
+      }),
+      createShift: build.mutation<CreateShiftApiResponse, CreateShiftApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts`,
+          method: "POST",
+          body: queryArg.createShiftBody,
+        }),
+        invalidatesTags: ["shifts"],
+      }),
+      listOwnShifts: build.query<ListOwnShiftsApiResponse, ListOwnShiftsApiArg>(
+        {
+          query: () => ({ url: `/me/shifts` }),
+          providesTags: ["shifts"],
+        },
+      ),
+      listShiftConflicts: build.query<
+        ListShiftConflictsApiResponse,
+        ListShiftConflictsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shift-conflicts`,
+          params: {
+            staffId: queryArg.staffId,
+            start: queryArg.start,
+            end: queryArg.end,
+            repeatUntil: queryArg.repeatUntil,
+            shiftId: queryArg.shiftId,
+            includesFollowing: queryArg.includesFollowing,
+          },
+        }),
+        providesTags: ["shifts"],
+      }),
+      updateShift: build.mutation<UpdateShiftApiResponse, UpdateShiftApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts/${queryArg.id}`,
+          method: "PUT",
+          body: queryArg.updateShiftBody,
+        }),
+        invalidatesTags: ["shifts"],
+      }),
+      deleteShift: build.mutation<DeleteShiftApiResponse, DeleteShiftApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts/${queryArg.id}`,
+          method: "DELETE",
+          params: {
+            includesFollowing: queryArg.includesFollowing,
+          },
+        }),
+        invalidatesTags: ["shifts"],
+      }),
+      listTimeOff: build.query<ListTimeOffApiResponse, ListTimeOffApiArg>({
+        query: () => ({ url: `/time-off` }),
+        providesTags: ["timeOff"],
+      }),
+      createTimeOff: build.mutation<
+        CreateTimeOffApiResponse,
+        CreateTimeOffApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/time-off`,
+          method: "POST",
+          body: queryArg.createTimeOffBody,
+        }),
+        invalidatesTags: ["timeOff"],
+      }),
+      withdrawTimeOff: build.mutation<
+        WithdrawTimeOffApiResponse,
+        WithdrawTimeOffApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/time-off/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["timeOff"],
+      }),
+      approveTimeOff: build.mutation<
+        ApproveTimeOffApiResponse,
+        ApproveTimeOffApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/time-off/${queryArg.id}/approve`,
+          method: "POST",
+          body: queryArg.approveTimeOffBody,
+        }),
+        invalidatesTags: ["timeOff"],
+      }),
+      declineTimeOff: build.mutation<
+        DeclineTimeOffApiResponse,
+        DeclineTimeOffApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/time-off/${queryArg.id}/decline`,
+          method: "POST",
+        }),
+        invalidatesTags: ["timeOff"],
+      }),
       connectSocket: build.query<ConnectSocketApiResponse, ConnectSocketApiArg>(
         {
           query: () => ({ url: `/socket.io/` }),
@@ -1555,6 +1800,117 @@ export type DeactivateStaffMemberApiArg = {
 export type ReactivateStaffMemberApiResponse =
   /** status 200 OK */ StaffMemberSchema;
 export type ReactivateStaffMemberApiArg = {
+  id: string;
+};
+export type ListAvailabilityApiResponse =
+  /** status 200 OK */ AvailabilityListSchema;
+export type ListAvailabilityApiArg = void;
+export type ReplaceAvailabilityApiResponse =
+  /** status 200 OK */ AvailabilityListSchema;
+export type ReplaceAvailabilityApiArg = {
+  replaceAvailabilityBody: ReplaceAvailabilityBody;
+};
+export type ListCertificationsApiResponse =
+  /** status 200 OK */ CertificationListSchema;
+export type ListCertificationsApiArg = void;
+export type CreateCertificationApiResponse =
+  /** status 201 Created */ CertificationSchema;
+export type CreateCertificationApiArg = {
+  createCertificationForm: CreateCertificationForm;
+};
+export type UpdateCertificationApiResponse =
+  /** status 200 OK */ CertificationSchema;
+export type UpdateCertificationApiArg = {
+  id: string;
+  updateCertificationForm: UpdateCertificationForm;
+};
+export type DeleteCertificationApiResponse = unknown;
+export type DeleteCertificationApiArg = {
+  id: string;
+};
+export type GetCertificationPhotoApiResponse = /** status 200 OK */ string;
+export type GetCertificationPhotoApiArg = {
+  id: string;
+};
+export type ListOpenCoverRequestsApiResponse =
+  /** status 200 OK */ CoverRequestListSchema;
+export type ListOpenCoverRequestsApiArg = void;
+export type CreateCoverRequestApiResponse =
+  /** status 201 Created */ CoverRequestSchema;
+export type CreateCoverRequestApiArg = {
+  createCoverRequestBody: CreateCoverRequestBody;
+};
+export type TakeCoverRequestApiResponse =
+  /** status 200 OK */ CoverRequestSchema;
+export type TakeCoverRequestApiArg = {
+  id: string;
+};
+export type CancelCoverRequestApiResponse =
+  /** status 200 OK */ CoverRequestSchema;
+export type CancelCoverRequestApiArg = {
+  id: string;
+};
+export type ListTeamPostsApiResponse = /** status 200 OK */ TeamPostPageSchema;
+export type ListTeamPostsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateTeamPostApiResponse =
+  /** status 201 Created */ TeamPostSchema;
+export type CreateTeamPostApiArg = {
+  createTeamPostBody: CreateTeamPostBody;
+};
+export type DeleteTeamPostApiResponse = unknown;
+export type DeleteTeamPostApiArg = {
+  id: string;
+};
+export type ListShiftsApiResponse = /** status 200 OK */ ShiftListSchema;
+export type ListShiftsApiArg = {
+  startsOn?: string | null;
+};
+export type CreateShiftApiResponse = /** status 201 Created */ ShiftSchema;
+export type CreateShiftApiArg = {
+  createShiftBody: CreateShiftBody;
+};
+export type ListOwnShiftsApiResponse = /** status 200 OK */ ShiftListSchema;
+export type ListOwnShiftsApiArg = void;
+export type ListShiftConflictsApiResponse =
+  /** status 200 OK */ ShiftConflictListSchema;
+export type ListShiftConflictsApiArg = {
+  staffId: string;
+  start: string;
+  end: string;
+  repeatUntil?: string | null;
+  shiftId?: string | null;
+  includesFollowing?: boolean;
+};
+export type UpdateShiftApiResponse = /** status 200 OK */ ShiftSchema;
+export type UpdateShiftApiArg = {
+  id: string;
+  updateShiftBody: UpdateShiftBody;
+};
+export type DeleteShiftApiResponse = unknown;
+export type DeleteShiftApiArg = {
+  id: string;
+  includesFollowing?: boolean;
+};
+export type ListTimeOffApiResponse = /** status 200 OK */ TimeOffListSchema;
+export type ListTimeOffApiArg = void;
+export type CreateTimeOffApiResponse = /** status 201 Created */ TimeOffSchema;
+export type CreateTimeOffApiArg = {
+  createTimeOffBody: CreateTimeOffBody;
+};
+export type WithdrawTimeOffApiResponse = unknown;
+export type WithdrawTimeOffApiArg = {
+  id: string;
+};
+export type ApproveTimeOffApiResponse = /** status 200 OK */ TimeOffSchema;
+export type ApproveTimeOffApiArg = {
+  id: string;
+  approveTimeOffBody: ApproveTimeOffBody;
+};
+export type DeclineTimeOffApiResponse = /** status 200 OK */ TimeOffSchema;
+export type DeclineTimeOffApiArg = {
   id: string;
 };
 export type ConnectSocketApiResponse = unknown;
@@ -2527,6 +2883,146 @@ export type UpdateStaffMemberBody = {
   name?: string | null;
   role?: StaffRole | null;
 };
+export type AvailabilitySchema = {
+  id: string;
+  staffId: string;
+  weekday: number;
+  start: string;
+  end: string;
+};
+export type AvailabilityListSchema = {
+  items: AvailabilitySchema[];
+};
+export type AvailabilityRangeBody = {
+  weekday: number;
+  start: string;
+  end: string;
+};
+export type ReplaceAvailabilityBody = {
+  items: AvailabilityRangeBody[];
+};
+export type CertificationStatus = "valid" | "expiring" | "expired";
+export type CertificationSchema = {
+  id: string;
+  staffId: string;
+  staffName: string;
+  name: string;
+  expiresOn: string;
+  status: CertificationStatus;
+  fileUrl: string | null;
+};
+export type CertificationListSchema = {
+  items: CertificationSchema[];
+};
+export type CreateCertificationForm = {
+  name: string;
+  expiresOn: string;
+  photo?: Blob;
+  staffId?: string;
+};
+export type UpdateCertificationForm = {
+  name: string;
+  expiresOn: string;
+  photo?: Blob;
+  removesPhoto?: boolean;
+};
+export type ShiftStatus = "assigned" | "cover_open" | "covered";
+export type ShiftSummarySchema = {
+  id: string;
+  staffId: string | null;
+  staffName: string | null;
+  start: string;
+  end: string;
+  status: ShiftStatus;
+};
+export type CoverStatus = "open" | "taken" | "canceled";
+export type ShiftConflict =
+  "time_off_overlap" | "shift_overlap" | "outside_availability";
+export type CoverRequestSchema = {
+  id: string;
+  shiftId: string;
+  shift: ShiftSummarySchema;
+  requestedBy: string | null;
+  takenBy: string | null;
+  takenAt: string | null;
+  status: CoverStatus;
+  callerConflict: ShiftConflict | null;
+};
+export type CoverRequestListSchema = {
+  items: CoverRequestSchema[];
+};
+export type CreateCoverRequestBody = {
+  shiftId: string;
+};
+export type TeamPostSchema = {
+  id: string;
+  authorId: string;
+  authorName: string;
+  body: string;
+  createdAt: string;
+};
+export type TeamPostPageSchema = {
+  items: TeamPostSchema[];
+  nextCursor: string | null;
+};
+export type CreateTeamPostBody = {
+  body: string;
+};
+export type ShiftSchema = {
+  id: string;
+  staffId: string | null;
+  staffName: string | null;
+  start: string;
+  end: string;
+  status: ShiftStatus;
+  seriesId: string | null;
+  openCoverRequestId: string | null;
+  conflicts: ShiftConflict[];
+};
+export type ShiftListSchema = {
+  items: ShiftSchema[];
+};
+export type CreateShiftBody = {
+  staffId: string | null;
+  start: string;
+  end: string;
+  repeatUntil?: string | null;
+};
+export type DatedShiftConflictSchema = {
+  date: string;
+  conflict: ShiftConflict;
+};
+export type ShiftConflictListSchema = {
+  items: DatedShiftConflictSchema[];
+};
+export type UpdateShiftBody = {
+  staffId: string | null;
+  start: string;
+  end: string;
+  includesFollowing?: boolean;
+};
+export type TimeOffStatus = "pending" | "approved" | "declined";
+export type TimeOffSchema = {
+  id: string;
+  staffId: string;
+  staffName: string;
+  from: string;
+  to: string;
+  reason: string | null;
+  status: TimeOffStatus;
+  overlappingShifts: ShiftSummarySchema[];
+};
+export type TimeOffListSchema = {
+  items: TimeOffSchema[];
+};
+export type CreateTimeOffBody = {
+  from: string;
+  to: string;
+  reason?: string | null;
+};
+export type ApproveTimeOffBody = {
+  requestsCovers?: boolean;
+};
 export type AttendanceUpdateSchema = {
   studentId: string;
   date: string;
@@ -2711,6 +3207,40 @@ export const {
   useResendStaffInviteMutation,
   useDeactivateStaffMemberMutation,
   useReactivateStaffMemberMutation,
+  useListAvailabilityQuery,
+  useLazyListAvailabilityQuery,
+  useReplaceAvailabilityMutation,
+  useListCertificationsQuery,
+  useLazyListCertificationsQuery,
+  useCreateCertificationMutation,
+  useUpdateCertificationMutation,
+  useDeleteCertificationMutation,
+  useGetCertificationPhotoQuery,
+  useLazyGetCertificationPhotoQuery,
+  useListOpenCoverRequestsQuery,
+  useLazyListOpenCoverRequestsQuery,
+  useCreateCoverRequestMutation,
+  useTakeCoverRequestMutation,
+  useCancelCoverRequestMutation,
+  useListTeamPostsQuery,
+  useLazyListTeamPostsQuery,
+  useCreateTeamPostMutation,
+  useDeleteTeamPostMutation,
+  useListShiftsQuery,
+  useLazyListShiftsQuery,
+  useCreateShiftMutation,
+  useListOwnShiftsQuery,
+  useLazyListOwnShiftsQuery,
+  useListShiftConflictsQuery,
+  useLazyListShiftConflictsQuery,
+  useUpdateShiftMutation,
+  useDeleteShiftMutation,
+  useListTimeOffQuery,
+  useLazyListTimeOffQuery,
+  useCreateTimeOffMutation,
+  useWithdrawTimeOffMutation,
+  useApproveTimeOffMutation,
+  useDeclineTimeOffMutation,
   useConnectSocketQuery,
   useLazyConnectSocketQuery,
 } = injectedRtkApi;

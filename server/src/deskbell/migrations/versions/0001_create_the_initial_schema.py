@@ -692,6 +692,47 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "availabilities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("weekday", sa.Integer(), nullable=False),
+        sa.Column("start", sa.Time(), nullable=False),
+        sa.Column("end", sa.Time(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint('start < "end"', name=op.f("ck_availabilities_time_order")),
+        sa.CheckConstraint("weekday BETWEEN 0 AND 6", name=op.f("ck_availabilities_weekday_range")),
+        sa.ForeignKeyConstraint(
+            ["staff_id"],
+            ["staff_members.id"],
+            name=op.f("fk_availabilities_staff_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_availabilities")),
+        sa.UniqueConstraint(
+            "staff_id", "weekday", "start", name=op.f("uq_availabilities_staff_id_weekday_start")
+        ),
+    )
+    op.create_table(
+        "certifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("expires_on", sa.Date(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["staff_id"],
+            ["staff_members.id"],
+            name=op.f("fk_certifications_staff_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_certifications")),
+        sa.UniqueConstraint("file_id", name=op.f("uq_certifications_file_id")),
+    )
+    op.create_index(
+        op.f("ix_certifications_staff_id"), "certifications", ["staff_id"], unique=False
+    )
+    op.create_table(
         "enrollments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("student_id", sa.Uuid(), nullable=False),
@@ -981,6 +1022,45 @@ def upgrade() -> None:
         postgresql_where=sa.text("decided_at IS NULL"),
     )
     op.create_table(
+        "shifts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=True),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "assigned",
+                "cover_open",
+                "covered",
+                name="shiftstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "staff_id IS NOT NULL OR status = 'cover_open'",
+            name=op.f("ck_shifts_unassigned_is_open"),
+        ),
+        sa.CheckConstraint('start < "end"', name=op.f("ck_shifts_time_order")),
+        sa.ForeignKeyConstraint(
+            ["center_id"], ["centers.id"], name=op.f("fk_shifts_center_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["staff_members.id"], name=op.f("fk_shifts_staff_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shifts")),
+    )
+    op.create_index(
+        op.f("ix_shifts_center_id_start"), "shifts", ["center_id", "start"], unique=False
+    )
+    op.create_index(op.f("ix_shifts_series_id"), "shifts", ["series_id"], unique=False)
+    op.create_index(op.f("ix_shifts_staff_id_end"), "shifts", ["staff_id", "end"], unique=False)
+    op.create_table(
         "student_guardians",
         sa.Column("student_id", sa.Uuid(), nullable=False),
         sa.Column("guardian_id", sa.Uuid(), nullable=False),
@@ -1002,6 +1082,32 @@ def upgrade() -> None:
         op.f("ix_student_guardians_guardian_id"), "student_guardians", ["guardian_id"], unique=False
     )
     op.create_table(
+        "team_posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("char_length(body) <= 2000", name=op.f("ck_team_posts_body_length")),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["staff_members.id"],
+            name=op.f("fk_team_posts_author_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["center_id"], ["centers.id"], name=op.f("fk_team_posts_center_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_team_posts")),
+    )
+    op.create_index(op.f("ix_team_posts_author_id"), "team_posts", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_team_posts_center_id_created_at_id"),
+        "team_posts",
+        ["center_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "threads",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("center_id", sa.Uuid(), nullable=False),
@@ -1020,6 +1126,38 @@ def upgrade() -> None:
         "threads",
         ["center_id", "last_message_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "time_off",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_on", sa.Date(), nullable=False),
+        sa.Column("ends_on", sa.Date(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "declined",
+                name="timeoffstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("starts_on <= ends_on", name=op.f("ck_time_off_date_order")),
+        sa.ForeignKeyConstraint(
+            ["staff_id"],
+            ["staff_members.id"],
+            name=op.f("fk_time_off_staff_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_time_off")),
+    )
+    op.create_index(
+        op.f("ix_time_off_staff_id_ends_on"), "time_off", ["staff_id", "ends_on"], unique=False
     )
     op.create_table(
         "announcement_reads",
@@ -1156,6 +1294,59 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "auth_session_id", "purpose", name=op.f("uq_challenges_auth_session_id_purpose")
         ),
+    )
+    op.create_table(
+        "cover_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("requested_by_id", sa.Uuid(), nullable=True),
+        sa.Column("taken_by_id", sa.Uuid(), nullable=True),
+        sa.Column("taken_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("open", "taken", "canceled", name="coverstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'taken') = (taken_at IS NOT NULL)",
+            name=op.f("ck_cover_requests_taken_at_presence"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["requested_by_id"],
+            ["staff_members.id"],
+            name=op.f("fk_cover_requests_requested_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id"], ["shifts.id"], name=op.f("fk_cover_requests_shift_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["taken_by_id"],
+            ["staff_members.id"],
+            name=op.f("fk_cover_requests_taken_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cover_requests")),
+    )
+    op.create_index(
+        op.f("ix_cover_requests_requested_by_id"),
+        "cover_requests",
+        ["requested_by_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_cover_requests_shift_id"), "cover_requests", ["shift_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_cover_requests_taken_by_id"), "cover_requests", ["taken_by_id"], unique=False
+    )
+    op.create_index(
+        "uq_cover_requests_open",
+        "cover_requests",
+        ["shift_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
     )
     op.create_table(
         "invite_deliveries",
@@ -1314,6 +1505,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_invite_deliveries_outbox_message_id"), table_name="invite_deliveries")
     op.drop_index(op.f("ix_invite_deliveries_guardian_id"), table_name="invite_deliveries")
     op.drop_table("invite_deliveries")
+    op.drop_index(
+        "uq_cover_requests_open",
+        table_name="cover_requests",
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.drop_index(op.f("ix_cover_requests_taken_by_id"), table_name="cover_requests")
+    op.drop_index(op.f("ix_cover_requests_shift_id"), table_name="cover_requests")
+    op.drop_index(op.f("ix_cover_requests_requested_by_id"), table_name="cover_requests")
+    op.drop_table("cover_requests")
     op.drop_table("challenges")
     op.drop_table("biometric_keys")
     op.drop_index(op.f("ix_attendance_alerts_outbox_message_id"), table_name="attendance_alerts")
@@ -1327,10 +1527,19 @@ def downgrade() -> None:
     op.drop_table("attendance_alerts")
     op.drop_index(op.f("ix_announcement_reads_guardian_id"), table_name="announcement_reads")
     op.drop_table("announcement_reads")
+    op.drop_index(op.f("ix_time_off_staff_id_ends_on"), table_name="time_off")
+    op.drop_table("time_off")
     op.drop_index(op.f("ix_threads_center_id_last_message_at_id"), table_name="threads")
     op.drop_table("threads")
+    op.drop_index(op.f("ix_team_posts_center_id_created_at_id"), table_name="team_posts")
+    op.drop_index(op.f("ix_team_posts_author_id"), table_name="team_posts")
+    op.drop_table("team_posts")
     op.drop_index(op.f("ix_student_guardians_guardian_id"), table_name="student_guardians")
     op.drop_table("student_guardians")
+    op.drop_index(op.f("ix_shifts_staff_id_end"), table_name="shifts")
+    op.drop_index(op.f("ix_shifts_series_id"), table_name="shifts")
+    op.drop_index(op.f("ix_shifts_center_id_start"), table_name="shifts")
+    op.drop_table("shifts")
     op.drop_index(
         "uq_schedule_requests_pending",
         table_name="schedule_requests",
@@ -1367,6 +1576,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_enrollments_student_id"), table_name="enrollments")
     op.drop_index(op.f("ix_enrollments_slot_id"), table_name="enrollments")
     op.drop_table("enrollments")
+    op.drop_index(op.f("ix_certifications_staff_id"), table_name="certifications")
+    op.drop_table("certifications")
+    op.drop_table("availabilities")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_staff_member_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_guardian_id"), table_name="auth_sessions")

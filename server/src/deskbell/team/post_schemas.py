@@ -1,0 +1,26 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from deskbell.api.fields import Text
+from deskbell.api.schemas import ResponseSchema, Schema
+from deskbell.models.team import MAX_POST_LENGTH
+
+
+class CreateTeamPostBody(Schema):
+    body: Annotated[Text, Field(min_length=1, max_length=MAX_POST_LENGTH)]
+
+
+class TeamPostSchema(ResponseSchema):
+    id: UUID
+    author_id: UUID
+    author_name: str
+    body: str
+    created_at: datetime
+
+
+class TeamPostPageSchema(ResponseSchema):
+    items: list[TeamPostSchema]
+    next_cursor: str | None
