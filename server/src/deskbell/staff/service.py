@@ -12,6 +12,7 @@ from deskbell.models.centers import Center
 from deskbell.models.memberships import Role, StaffMember
 from deskbell.staff.events import emit_staff_member_change
 from deskbell.staff.invites import send_invite
+from deskbell.team.shift_service import release_shifts
 
 
 def list_staff_members(center_id: UUID) -> list[StaffMember]:
@@ -77,6 +78,7 @@ def update_staff_member(staff_member: StaffMember, name: str | None, role: Role 
 def deactivate_staff_member(staff_member: StaffMember) -> None:
     validate_other_admin_exists(staff_member)
     staff_member.active = False
+    release_shifts(staff_member)
     end_membership_auth_sessions(staff_member, TerminationReason.STAFF_DEACTIVATED)
     emit_staff_member_change(staff_member)
 
