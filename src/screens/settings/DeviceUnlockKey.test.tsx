@@ -1,5 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { flushAsyncWork, pressButton } from '../../../test/auth';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { flushAsyncWork } from '../../../test/auth';
 import { createErrorResponse, mockApi } from '../../../test/fake-api';
 import { createFakeServices } from '../../../test/fake-services';
 import { createProfile } from '../../../test/profiles';
@@ -71,7 +71,8 @@ it('prompts again when its key is pressed', async () => {
   const signChallenge = jest.fn().mockResolvedValue({ failure: 'canceled' });
   await renderUnlockKey({ signChallenge });
 
-  await pressButton('Unlock with Face ID');
+  fireEvent.press(screen.getByLabelText('Unlock with Face ID'));
+  await flushAsyncWork();
 
   expect(signChallenge).toHaveBeenCalledTimes(2);
 });

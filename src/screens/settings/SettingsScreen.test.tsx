@@ -117,7 +117,7 @@ describe('SettingsScreen', () => {
       'PUT /account/contact-email': confirmEmail,
     });
     await renderScreen(SettingsScreen, { profile });
-    await pressButton(/^Email/);
+    await pressButton('Email');
     await pressButton('Email me a code');
 
     fireEvent.changeText(
@@ -190,7 +190,7 @@ describe('PasskeysAndDevicesScreen', () => {
       mockApi({ ...ROUTES, [route]: handleRequest });
       await renderScreen(PasskeysAndDevicesScreen, { profile });
 
-      await pressButton(label);
+      fireEvent.press(screen.getByLabelText(label));
       await pressButton(confirmLabel);
 
       expect(handleRequest).toHaveBeenCalledTimes(1);
