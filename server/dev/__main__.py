@@ -5,6 +5,7 @@ import logging
 import signal
 from threading import Thread
 
+import structlog
 from celery import Celery
 from celery.beat import Scheduler
 from celery.beat import Service as BeatService
@@ -49,6 +50,7 @@ def main() -> None:
     logging.basicConfig(level=logging.WARNING, format="%(message)s")
     logging.getLogger("dev").setLevel(settings.dev_log_level)
     logging.getLogger("werkzeug").setLevel(logging.ERROR)
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING))
     signal.signal(signal.SIGTERM, signal.default_int_handler)
 
     if arguments.temporary_database:

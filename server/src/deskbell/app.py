@@ -7,6 +7,7 @@ from flask_openapi import OpenAPI
 from sqlalchemy import make_url
 
 from deskbell.api.error_handlers import register_error_handlers, render_validation_error
+from deskbell.api.request_logging import register_request_logging
 from deskbell.api.schemas import ErrorSchema
 from deskbell.auth.authorization import authorize_request
 from deskbell.auth.sockets import register_socket_handlers
@@ -53,6 +54,8 @@ def create_app(
     app.extensions["settings"] = settings
     app.extensions["gateways"] = gateways
 
+    # First, so that a request that another hook refuses has an id too.
+    register_request_logging(app)
     import_modules("deskbell.models")
     db.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))

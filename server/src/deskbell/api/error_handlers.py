@@ -4,7 +4,7 @@ import math
 import time
 from http import HTTPStatus
 
-from flask import Flask, Response, jsonify
+from flask import Flask, Response, g, jsonify
 from flask_limiter import RateLimitExceeded
 from pydantic import JsonValue, ValidationError
 from werkzeug.exceptions import HTTPException
@@ -22,6 +22,7 @@ def register_error_handlers(app: Flask) -> None:
 
 
 def render_api_error(error: ApiError) -> Response:
+    g.error_code = error.code
     response = jsonify(code=error.code, message=error.message, details=error.details)
     response.status_code = error.status
     response.headers.update(error.headers)
