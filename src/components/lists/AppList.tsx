@@ -39,7 +39,8 @@ export function AppList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={useRefreshControl(onRefresh)}
       ItemSeparatorComponent={SEPARATORS[separator]}
-      contentContainerStyle={tw`px-5 pb-11`}
+      ListEmptyComponentStyle={tw`grow`}
+      contentContainerStyle={tw`grow px-5 pb-11`}
       {...listProps}
     />
   );

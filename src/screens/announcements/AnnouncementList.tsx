@@ -3,12 +3,10 @@ import { QueryBoundary } from '../../components/feedback/QueryBoundary';
 import { PagedList } from '../../components/lists/PagedList';
 import { useToday } from '../../hooks/useToday';
 import { useListAnnouncementPagesInfiniteQuery } from '../../redux/api/announcements-api';
-import { useTheme } from '../../themes/ThemeProvider';
 import { AnnouncementCard } from './AnnouncementCard';
 import { AnnouncementSkeleton } from './AnnouncementSkeleton';
 
 export function AnnouncementList({ emptyState }: { emptyState: ReactElement }) {
-  const { tw } = useTheme();
   const today = useToday();
   const query = useListAnnouncementPagesInfiniteQuery();
   return (
@@ -26,8 +24,6 @@ export function AnnouncementList({ emptyState }: { emptyState: ReactElement }) {
             <AnnouncementCard announcement={item} today={today} />
           )}
           ListEmptyComponent={emptyState}
-          ListEmptyComponentStyle={tw`grow`}
-          contentContainerStyle={tw`grow px-5 pb-11`}
         />
       )}
     </QueryBoundary>
