@@ -13,7 +13,7 @@ PLAN_SETTINGS = PlanSettings(
 
 
 def plan_file(content, country_code="US"):
-    records = parse_file(content, ParseSettings(country_code)).records
+    records = parse_file(content, ParseSettings(country_code, "America/New_York")).records
     return build_plan(records, RosterSnapshot(), PLAN_SETTINGS)
 
 

@@ -2334,6 +2334,7 @@ export type ImportField =
   | "guardian_last_name"
   | "guardian_phone"
   | "guardian_email"
+  | "guardian_relation"
   | "schedule"
   | "weekday"
   | "date"

@@ -6,8 +6,16 @@ from functools import cache, partial
 
 from deskbell.imports.cells.contacts import find_phones, has_phone
 from deskbell.imports.files.file_reader import read_sheets
-from deskbell.imports.files.grid import ImportFileError, Sheet
-from deskbell.imports.layout.columns import DAY_FIELDS, STUDENT_FIELDS, Column, ImportField
+from deskbell.imports.files.grid import ImportFileError, Sheet, validate_table_count
+from deskbell.imports.layout.columns import (
+    DAY_FIELDS,
+    GUARDIAN_NAME_FIELDS,
+    STUDENT_FIELDS,
+    Column,
+    ImportField,
+    filter_columns,
+)
+from deskbell.imports.layout.headers import Owner
 from deskbell.imports.layout.mapping import is_spanish_table, map_columns
 from deskbell.imports.layout.tables import find_tables
 from deskbell.imports.records import linking
@@ -70,6 +78,7 @@ def map_tables(
     mapped_tables: list[MappedTable] = []
     for sheet_index, sheet in enumerate(sheets):
         for table in find_tables(sheet):
+            validate_table_count(len(mapped_tables) + 1)
             is_spanish = is_spanish_table(table)
             columns = map_columns(table, is_spanish)
             for column in columns:
@@ -99,9 +108,10 @@ def read_records(tables: list[MappedTable]) -> list[Record]:
             records = ListReader(table).read_records()
             if table.has_field(ImportField.DATE):
                 mark_one_time_appointments(records)
-            (
-                contact_records if table.has_field(ImportField.GUARDIAN_PHONE) else schedule_records
-            ).extend(records)
+            if table.has_field(ImportField.GUARDIAN_PHONE):
+                contact_records += records
+            else:
+                schedule_records += records
 
     linking.copy_omitted_guardians(contact_records)
     linking.share_guardians_by_student_id(contact_records)
@@ -115,17 +125,16 @@ def read_records(tables: list[MappedTable]) -> list[Record]:
 def detect_table_skip_reason(table: MappedTable) -> ImportSkipReason | None:
     if table.table.sheet.is_hidden:
         return ImportSkipReason.HIDDEN_SHEET
-    has_labeled_students = any(
-        column.field in STUDENT_FIELDS and not column.is_uncertain for column in table.columns
-    )
-    has_scheduled_students = table.has_field(*STUDENT_FIELDS) and table.has_field(
-        *DAY_FIELDS, ImportField.TIME
-    )
-    if (
-        has_labeled_students
-        or has_scheduled_students
-        or table.has_field(ImportField.STUDENT_LIST, ImportField.GUARDIAN_PHONE)
-    ):
+    student_columns = filter_columns(table.columns, *STUDENT_FIELDS, ImportField.STUDENT_LIST)
+    if any(not column.is_uncertain for column in student_columns):
+        return None
+    cites_students = student_columns or table.has_field(ImportField.STUDENT_ID)
+    if cites_students and table.has_field(*DAY_FIELDS, ImportField.TIME):
+        return None
+    is_about_staff = any(column.header.owner is Owner.THIRD_PARTY for column in table.columns[:1])
+    if is_about_staff and not (student_columns or table.has_field(*GUARDIAN_NAME_FIELDS)):
+        return ImportSkipReason.STAFF
+    if table.has_field(ImportField.GUARDIAN_PHONE):
         return None
     return table.initial_section.skip_reason or ImportSkipReason.NO_STUDENT
 

@@ -3,7 +3,8 @@ from typing import Annotated, Self
 from uuid import UUID
 
 from flask_openapi import FileStorage
-from pydantic import AfterValidator, Field, model_validator
+from pydantic import AfterValidator, Field, field_validator, model_validator
+from werkzeug import datastructures
 
 from deskbell.api.fields import MAX_NAME_LENGTH, Email, LocalTime, Text, Weekday, normalize_name
 from deskbell.api.schemas import ErrorSchema, IdPath, ResponseSchema, Schema
@@ -21,6 +22,14 @@ OptionalName = Annotated[Text, Field(max_length=MAX_NAME_LENGTH), AfterValidator
 
 class CreateImportForm(Schema):
     file: FileStorage
+
+    @field_validator("file")
+    @classmethod
+    def validate_upload(cls, value: FileStorage) -> FileStorage:
+        # FileStorage itself also accepts a text field of the same name.
+        if not isinstance(value, datastructures.FileStorage):
+            raise ValueError("file must be an uploaded file")
+        return value
 
 
 class ImportColumnBody(Schema):

@@ -90,7 +90,9 @@ def parse_job(job: ImportJob, content: bytes) -> list[PlannedRow]:
     """Parse content with the job's options and edits, and store the preview."""
     options = ImportOptionsSchema.model_validate(job.options)
     country_code = job.center.country_code
-    settings = ParseSettings(country_code, options.session_minutes, options.date_order)
+    settings = ParseSettings(
+        country_code, job.center.timezone, options.session_minutes, options.date_order
+    )
     parsed_file = parse_file(content, settings, options.field_by_column_key)
     records = [
         apply_edit(record, UpdateImportRowBody.model_validate(job.edits[record.key]), country_code)

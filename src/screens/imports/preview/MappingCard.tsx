@@ -16,6 +16,8 @@ import {
   listColumns,
 } from './mapping-summary';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Takes its text as a prop, so that Trans does not parse a file's headers as markup. */
 function ColumnNames({ text }: { text: string }) {
   return (
@@ -47,7 +49,11 @@ export function MappingCard({ job }: { job: ImportJobSchema }) {
           <IconCircle icon={FileSpreadsheet} />
           <View style={tw`flex-1`}>
             <AppText weight="semibold">{job.fileName}</AppText>
-            <Caption>{counts.join(' · ')}</Caption>
+            <Caption>
+              {counts
+                .map(count => count.replaceAll(' ', NO_BREAK_SPACE))
+                .join(' · ')}
+            </Caption>
           </View>
         </View>
         <Caption color="text">

@@ -26,6 +26,7 @@ const FIELDS: ImportField[] = [
   'guardian_first_name',
   'guardian_last_name',
   'guardian_email',
+  'guardian_relation',
   'schedule',
   'weekday',
   'date',

@@ -20,7 +20,10 @@ export function CellIssues({ row, cell }: CellIssuesProps) {
       color={isBlockingIssue(row, code) ? 'dangerText' : 'warningText'}
     >
       {t(`imports.issues.${code}`, {
-        value: code === 'third_party_phone' ? formatPhone(value) : value,
+        value:
+          code === 'third_party_phone'
+            ? formatPhone(value)
+            : value || row.sourceText,
       })}
     </Caption>
   ));

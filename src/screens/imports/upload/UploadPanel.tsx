@@ -5,13 +5,28 @@ import FileX from 'lucide-react-native/icons/file-x';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
-import { IllustratedHeading } from '../../../components/headers/IllustratedHeading';
+import {
+  IllustratedHeading,
+  type IllustratedHeadingProps,
+} from '../../../components/headers/IllustratedHeading';
 import { Caption } from '../../../components/text/Caption';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { getErrorMessage } from '../../../i18n/error-messages';
+import { useTheme } from '../../../themes/ThemeProvider';
 import { getErrorCode, SERVER_UNREACHABLE } from '../../../utils/api-errors';
 import type { ImportUpload } from './useImportUpload';
+
+function PanelHeading(props: IllustratedHeadingProps) {
+  const { tw } = useTheme();
+
+  return (
+    <View style={tw`mb-2`}>
+      <IllustratedHeading {...props} />
+    </View>
+  );
+}
 
 export function UploadPanel({ state, pickFile, uploadFile }: ImportUpload) {
   const { t } = useTranslation();
@@ -20,7 +35,7 @@ export function UploadPanel({ state, pickFile, uploadFile }: ImportUpload) {
   if (state.status === 'idle') {
     return (
       <>
-        <IllustratedHeading
+        <PanelHeading
           icon={FileSpreadsheet}
           title={t('imports.upload.title')}
           description={t('imports.upload.description')}
@@ -40,7 +55,7 @@ export function UploadPanel({ state, pickFile, uploadFile }: ImportUpload) {
   if (state.status === 'uploading') {
     return (
       <>
-        <IllustratedHeading
+        <PanelHeading
           icon={FileSearch}
           title={t('imports.upload.readingTitle')}
           description={t('imports.upload.readingDescription')}
@@ -58,7 +73,7 @@ export function UploadPanel({ state, pickFile, uploadFile }: ImportUpload) {
   const isUnreachable = getErrorCode(state.error) === SERVER_UNREACHABLE;
   return (
     <>
-      <IllustratedHeading
+      <PanelHeading
         icon={isUnreachable ? CloudOff : FileX}
         tone={isUnreachable ? 'neutral' : 'danger'}
         title={t(

@@ -12,7 +12,7 @@ from deskbell.phones import parse_phone
 
 PHONE_PATTERN = re.compile(r"[+(]{0,2}\d(?:[ ().\u2010-\u2015-]{0,3}\d){6,14}")
 NOT_PHONE_PATTERN = re.compile(
-    r"\b(?:19|20)\d\d[-.]\d\d?[-.]\d\d?\b|\b\d\d?[-.]\d\d?[-.](?:19|20)\d\d\b"  # dates
+    r"\b(?:19|20)\d\d[-.]\d\d?[-.]\d\d?(?!\d)|\b\d\d?[-.]\d\d?[-.](?:19|20)\d\d\b"  # dates
     r"|\d\d?/\d\d?/\d+|\d\d?:\d\d"
     r"|(?<![\d.])\d\d?\.\d\d ?[-–] ?\d\d?\.\d\d(?![\d.])"  # 16.00-17.00
     r"|^\D*(?:[012]?\d[0-5][05] ?[-–] ?[012]?\d[0-5][05]|20\d\d ?[-–] ?20\d\d)\D*$"
@@ -20,7 +20,7 @@ NOT_PHONE_PATTERN = re.compile(
 PLAIN_PHONE_PATTERN = re.compile(r"[\d+(). -]{1,20}")
 EMAIL_PATTERN = re.compile(r"[\w.+'-]{1,64}@[\w-]+(?:\.[\w-]+)+")
 EXTENSION_PATTERN = re.compile(r"(?<=\d),? ?(?:x|ext\.?|#) ?\d{1,5}\b", re.IGNORECASE)
-FLOAT_PATTERN = re.compile(r"\d+\.0+|\d\.\d+[eE]\+?\d\d?")
+FLOAT_PATTERN = re.compile(r"\d+\.0+|\d(?:\.\d+)?[eE]\+?\d\d?")
 SEPARATOR_PATTERN = re.compile(r"[\n;/|,&]|\b(?:or|and|o|y)\b")
 PUNCTUATION_PATTERN = re.compile(r"[()\[\]<>:;/|=\"]|(?<!\w)[-–—]|[-–—](?!\w)")
 
@@ -30,13 +30,14 @@ THIRD_PARTY_WORDS = build_word_set("""
     emergencias urgencia urgencias medico pediatra ninera vecino vecina autorizado autorizada
     autorizados autorizadas urgence notfall notfallkontakt
 """)
+NOT_FAMILY_WORDS = STAFF_WORDS | THIRD_PARTY_WORDS
 MOBILE_WORDS = build_word_set("""
     cell cellphone cellular mobile mob text sms whatsapp celular cel movil portable handy telemovel
     cellulare
 """)
-LANDLINE_WORDS = build_word_set(
-    "home landline work office business evening daytime casa fijo trabajo oficina fixe festnetz"
-)
+HOME_WORDS = build_word_set("home landline evening casa fijo fixe festnetz")
+WORK_WORDS = build_word_set("work office business daytime trabajo oficina")
+LANDLINE_WORDS = HOME_WORDS | WORK_WORDS
 LABEL_WORDS = (
     MOBILE_WORDS
     | LANDLINE_WORDS
@@ -55,12 +56,18 @@ class LabeledPhone:
 
     @property
     def is_third_party(self) -> bool:
-        words = split_words(self.label)
-        return any(word in STAFF_WORDS or word in THIRD_PARTY_WORDS for word in words)
+        return is_third_party_label(self.label)
 
     @property
     def is_landline(self) -> bool:
         return any(word in LANDLINE_WORDS or word in ("h", "w") for word in split_words(self.label))
+
+
+def is_third_party_label(text: str) -> bool:
+    """Return whether text, beside a phone, says that it is not the family's."""
+    words = set(split_words(text))
+    # A Spanish "tutor legal" is a guardian.
+    return not words.isdisjoint(NOT_FAMILY_WORDS) and "legal" not in words
 
 
 def has_phone(text: str) -> bool:

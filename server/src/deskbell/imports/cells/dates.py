@@ -2,8 +2,9 @@
 
 import re
 from collections.abc import Iterable
-from datetime import date, timedelta
+from datetime import date, datetime, timedelta
 from enum import StrEnum
+from zoneinfo import ZoneInfo
 
 from babel.dates import get_month_names
 
@@ -31,6 +32,7 @@ DATE_PATTERNS = [
         rf"\b(?P<day>\d\d?)-(?P<month>{MONTH})-(?P<year>\d{{4}}|\d\d)\b",
     )
 ]
+INSTANT_PATTERN = re.compile(r"20\d\d-\d\d-\d\d[T ]\d\d:\d\d(?:Z|:[\d.]+(?:Z| ?[+-]\d\d:?\d\d))")
 SERIAL_DATE_PATTERN = re.compile(r"[45]\d{4}")
 
 
@@ -51,6 +53,17 @@ def remove_date(text: str) -> str:
     """Return the folded text around its date, or text itself if it has none."""
     match = search_date(fold_text(text))
     return match.re.sub(" ", match.string).strip() if match else text
+
+
+def localize_instant(text: str, timezone: str) -> str:
+    """Return an ISO 8601 instant as the date and time in timezone, and other text as is."""
+    if not INSTANT_PATTERN.fullmatch(text.upper()):
+        return text
+    try:
+        instant = datetime.fromisoformat(text.upper())
+    except ValueError:
+        return text
+    return f"{instant.astimezone(ZoneInfo(timezone)):%Y-%m-%d %I:%M %p}"
 
 
 def parse_date(text: str, date_order: DateOrder) -> date | None:

@@ -1,5 +1,6 @@
 """Names of people."""
 
+import html
 import re
 
 from deskbell.imports.cells.text import fold_case, has_letter, is_placeholder, split_words
@@ -23,7 +24,9 @@ def build_loose_name_key(name: str) -> str:
 
 
 def remove_annotations(text: str) -> str:
-    return DECORATION_PATTERN.sub("", ANNOTATION_PATTERN.sub(" ", text)).strip()
+    return DECORATION_PATTERN.sub(
+        "", ANNOTATION_PATTERN.sub(" ", html.unescape(text) if ";" in text else text)
+    ).strip()
 
 
 def extract_annotations(text: str) -> str:
@@ -80,8 +83,9 @@ def parse_names(text: str, *, is_list: bool = False) -> list[str]:
 
 
 def split_lines(text: str, is_list: bool) -> list[str]:
-    lines = text.splitlines()
-    return lines if is_list or all(" " in line.strip() for line in lines) else [text]
+    # Below a capitalized name, a line in lowercase is a remark.
+    lines = [line for line in text.splitlines() if text.islower() or not line.islower()]
+    return lines if is_list or all(" " in line.strip() for line in lines) else [" ".join(lines)]
 
 
 def split_at_commas(text: str, is_list: bool) -> list[str]:

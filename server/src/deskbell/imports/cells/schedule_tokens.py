@@ -21,14 +21,16 @@ TEACHER_TITLE = rf"(?:{HONORIFIC}|teacher|tutor|instructor|coach|prof[a-z]*|maes
 NOISE_PATTERN = re.compile(
     r"\b(?:room|rm|table|grades?|gr|ages?|level|group|week|period|aula|sala|salon|grupo|nivel)"
     r"\.? ?#?(?:\d+(?:-\d+)?[a-d]?|k-\d+|[a-z])\b(?![:.-]\d| ?[ap]m)"
-    r"|\b(?:session|sesion|class|clase|slot|option|day|dia) ?#?\d(?=[:)] | - \D|$)"
+    r"|\b(?:session|sesion|class|clase|slot|lesson|option|day|dia) ?#?\d\b"
+    r"(?![:.]\d| ?- ?\d\d?\b(?!:)| ?[ap]\.?m| to \d)"
     r"|\b\d+ ?(?:students?|kids|seats?|spots?|alumnos?)\b|\(\d\d?\)|\$ ?\d+|\b\d+(?:st|nd|rd|th)\b"
     r"|\b\d ?(?:x|times|days|veces)(?: ?(?:/|a|per|por) ?(?:week|wk|semana))?\b"
     rf"|\b(?:with |con |w/ )(?:{TEACHER_TITLE}\b\.? ?)?[a-z'-]{{3,}}|\b{TEACHER_TITLE}\b[.:]? ?"
-    rf"(?:{HONORIFIC}\b\.? ?)?[a-z'-]+|-feira"
+    rf"(?:{HONORIFIC}\b\.? ?)?[a-z'-]+|-feira|\bk-\d+"
 )
 PARTIAL_DATE_PATTERN = re.compile(
     rf"(?<![\d:.-])\d\d?/\d\d?(?![\d:.-]| ?[ap]m)|\b(?!mart?\b)(?:{MONTH})\.? \d\d?\b(?![:-])"
+    rf"|(?<![\d:.-])\d\d? (?:de )?(?!mart?\b)(?:{MONTH})\b"
 )
 REPLACEMENTS = [
     (re.compile(pattern), replacement)
@@ -50,6 +52,7 @@ FILLER_WORDS = build_word_set("""
     classes lesson lessons time times schedule list roster students afternoon afternoons morning
     mornings evening evenings am pm y e de del las la los el en cada todos desde por clase clases
     sesion horario tarde manana alumnos et le und von um das est edt cst cdt mst pst pdt pt ct
+    day days dia dias
 """)
 
 
@@ -69,6 +72,13 @@ class Token:
     text: str = ""
     weekdays: tuple[int, ...] = ()
     time_range: TimeRange | None = None
+
+
+def remove_partial_date(text: str) -> str:
+    """Return folded text without a date that has no year, such as "1/6" or "Jan 6"."""
+    # "Mar" is martes at the start of a date, and March after its weekday.
+    folded_text = re.sub(r"(?<=.)\bmar\b", "march", fold_text(remove_date(text)))
+    return PARTIAL_DATE_PATTERN.sub(" ", folded_text).strip()
 
 
 def tokenize_schedule(text: str, is_spanish: bool) -> list[Token]:

@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass, field
+from itertools import groupby
 
 from deskbell.imports.cells.schedule_tokens import Token, TokenKind, tokenize_schedule
 from deskbell.imports.cells.text import WORD_PATTERN, build_word_set, fold_text
@@ -15,6 +16,7 @@ from deskbell.imports.cells.vocabulary import (
 from deskbell.imports.cells.weekdays import expand_weekday_range
 
 MAX_SCHEDULE_LENGTH = 600
+MAX_REMARK_WORD_COUNT = 2
 ALL_SUBJECT_WORDS = SUBJECT_WORDS | AMBIGUOUS_SUBJECT_WORDS
 # With one of these, the weekdays and times in the text are not a weekly commitment.
 CONDITION_WORDS = build_word_set("""
@@ -48,6 +50,10 @@ class Schedule:
     def has_time(self) -> bool:
         return any(part.time_range for part in self.parts)
 
+    @property
+    def has_time_range(self) -> bool:
+        return any(part.time_range and part.time_range.end for part in self.parts)
+
 
 @dataclass
 class Clause:
@@ -63,6 +69,14 @@ class Clause:
     def words(self) -> list[str]:
         return [token.text for token in self.tokens if token.kind is TokenKind.WORD]
 
+    @property
+    def subject_words(self) -> list[str]:
+        """The first unbroken run of words that names a subject."""
+        runs = (
+            Clause(list(run)).words for _, run in groupby(self.tokens, lambda token: token.kind)
+        )
+        return next((words for words in runs if not ALL_SUBJECT_WORDS.isdisjoint(words)), [])
+
 
 def has_explicit_time(text: str) -> bool:
     """Return whether text has a time that cannot be an ordinary number."""
@@ -74,31 +88,34 @@ def parse_schedule(text: str, is_spanish: bool = False) -> Schedule:
     if len(text) > MAX_SCHEDULE_LENGTH:
         return Schedule(unknown_text=text)
     tokens = tokenize_schedule(text, is_spanish)
-    if is_conditional(tokens):
-        return Schedule(unknown_text=text)
-
     parts: list[SlotPart] = []
     unknown_words = []
     is_ambiguous = False
     for clause in split_clauses(tokens):
-        subject = ""
-        if ALL_SUBJECT_WORDS.isdisjoint(clause.words):
-            unknown_words += clause.words
-        else:
-            subject = restore_spelling(clause.words, text)
+        subject_words, time_ranges = clause.subject_words, clause.time_ranges
+        unknown_words += [word for word in clause.words if word not in subject_words]
         weekdays, has_ambiguous_weekdays = list_weekdays(clause.tokens)
-        time_ranges = clause.time_ranges
-        is_ambiguous |= has_ambiguous_weekdays or (len(weekdays) > 1 and len(time_ranges) > 1)
-        parts += combine_clause(weekdays, time_ranges, subject)
-
-    # In prose, "we" and "do" are words and not weekday codes.
-    if unknown_words and any(token.kind is TokenKind.WEEKDAY_CODE for token in tokens[1:]):
-        is_prose = tokens[0].kind is TokenKind.WORD or len(unknown_words) > 2
-        if is_prose:
-            return Schedule(unknown_text=text)
+        is_ambiguous |= has_ambiguous_weekdays or are_times_ambiguous(time_ranges, len(weekdays))
+        parts += combine_clause(weekdays, time_ranges, restore_spelling(subject_words, text))
+    if is_conditional(tokens) or is_prose(tokens, len(unknown_words)):
+        return Schedule(unknown_text=text)
     return Schedule(
         tuple(dict.fromkeys(parts)), restore_spelling(unknown_words, text), is_ambiguous
     )
+
+
+def are_times_ambiguous(time_ranges: list[TimeRange], weekday_count: int) -> bool:
+    """Two times can be one for each weekday, or a start and an end without a dash."""
+    return len(time_ranges) > 1 and (
+        weekday_count > 1 or not all(time_range.end for time_range in time_ranges)
+    )
+
+
+def is_prose(tokens: list[Token], unknown_word_count: int) -> bool:
+    """Return whether a weekday code such as "we" or "do" is more likely an ordinary word."""
+    if not any(token.kind is TokenKind.WEEKDAY_CODE for token in tokens[1:]):
+        return False
+    return unknown_word_count > (0 if tokens[0].kind is TokenKind.WORD else MAX_REMARK_WORD_COUNT)
 
 
 def is_conditional(tokens: list[Token]) -> bool:

@@ -19,8 +19,9 @@ SUBJECT_WORDS = build_word_set("""
 AMBIGUOUS_SUBJECT_WORDS = build_word_set("art frances viola act")
 TEACHER_WORDS = build_word_set("""
     teacher teachers tutor tutors instructor instructors coach coaches staff employee employees
-    faculty educator director directora principal coordinator manager receptionist assistant aide
+    faculty educator director directora principal coordinator manager receptionist assistant
     volunteer volunteers admin administrator therapist mentor substitute facilitator provider
+    host organizer
     profesor profesora profesores profesorado profe prof maestro maestra maestros maestras docente
     docentes instructora monitor monitora coordinador coordinadora empleados professor professora
     professeur enseignant lehrer lehrerin lehrkraft insegnante
@@ -42,6 +43,11 @@ ACTIVE_PATTERN = re.compile(
     r"|(?:inscrit|matriculad|confirmad|programad|completad|nuev|ativ)[oa]s?)\b"
 )
 ONE_TIME_PATTERN = re.compile(r"\b(?:make[ -]?up|one[ -](?:time|off)|recuperacion|reposicion)\b")
+VACANCY_WORDS = build_word_set("""
+    closed lunch break open free available empty holiday vacant no class classes session sessions
+    slot spot seat x room group cerrado almuerzo descanso recreo libre disponible festivo sin clase
+    table mesa aula sala
+""")
 HONORIFIC = r"(?:mr|mrs|ms|miss|mx|dr|dra|sr|sra|srta|mme|herr|frau)"
 HONORIFIC_PATTERN = re.compile(rf"{HONORIFIC}(?:\.\s*|\s+)\w")
 
@@ -70,3 +76,8 @@ def is_active_label(text: str) -> bool:
 
 def is_one_time_label(text: str) -> bool:
     return ONE_TIME_PATTERN.search(fold_text(text)) is not None
+
+
+def is_vacancy_label(text: str) -> bool:
+    """Return whether text, found where a student is expected, says that there is none."""
+    return all(word in VACANCY_WORDS or word.isdigit() for word in split_words(text))

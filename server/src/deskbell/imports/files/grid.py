@@ -11,6 +11,7 @@ MAX_ROW_COUNT = 50_000
 HEADER_ROW_ALLOWANCE = 1
 MAX_COLUMN_COUNT = 200
 MAX_CELL_LENGTH = 5_000
+MAX_TABLE_COUNT = 500
 
 
 @dataclass(slots=True)
@@ -20,6 +21,8 @@ class Row:
     number: int
     cells: list[str]
     struck_column_indexes: tuple[int, ...] = ()
+    # The cells that are part of a merged range that starts on an earlier row.
+    continued_column_indexes: frozenset[int] = frozenset()
 
     def get_cell(self, column_index: int) -> str:
         return self.cells[column_index] if column_index < len(self.cells) else ""
@@ -46,6 +49,15 @@ def validate_row_count(row_count: int) -> None:
             "import_too_many_rows",
             f"file has more than {MAX_ROW_COUNT} rows",
             {"limit": MAX_ROW_COUNT},
+        )
+
+
+def validate_table_count(table_count: int) -> None:
+    if table_count > MAX_TABLE_COUNT:
+        raise ImportFileError(
+            "import_too_many_tables",
+            f"file has more than {MAX_TABLE_COUNT} tables",
+            {"limit": MAX_TABLE_COUNT},
         )
 
 

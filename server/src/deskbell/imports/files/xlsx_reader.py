@@ -162,3 +162,5 @@ def fill_merged_ranges(rows: list[Row], sheet_xml: bytes) -> None:
         for row in rows[start_index:end_index]:
             row.cells += [""] * (last_index - len(row.cells))
             row.cells[first_index:last_index] = [value] * (last_index - first_index)
+            if row is not rows[start_index]:
+                row.continued_column_indexes |= frozenset(range(first_index, last_index))

@@ -1,9 +1,10 @@
 """A table's columns, and the fields that they can be mapped to."""
 
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 from enum import StrEnum, auto
 
+from deskbell.imports.cells.text import is_placeholder
 from deskbell.imports.files.grid import Row
 from deskbell.imports.layout.contents import Content
 from deskbell.imports.layout.headers import Header
@@ -21,6 +22,8 @@ class ImportField(StrEnum):
     GUARDIAN_LAST_NAME = auto()
     GUARDIAN_PHONE = auto()
     GUARDIAN_EMAIL = auto()
+    # Read only to leave out a contact such as a neighbor or a teacher.
+    GUARDIAN_RELATION = auto()
     SCHEDULE = auto()
     WEEKDAY = auto()
     DATE = auto()
@@ -43,6 +46,7 @@ GUARDIAN_FIELDS = (
     ImportField.GUARDIAN_LAST_NAME,
     ImportField.GUARDIAN_PHONE,
     ImportField.GUARDIAN_EMAIL,
+    ImportField.GUARDIAN_RELATION,
 )
 DAY_FIELDS = (ImportField.SCHEDULE, ImportField.WEEKDAY, ImportField.DATE)
 SLOT_FIELDS = (
@@ -63,6 +67,18 @@ class Column:
     field: ImportField = ImportField.UNUSED
     # The field is a guess that the admin should check.
     is_uncertain: bool = False
+
+    def has_mostly(self, predicate: Callable[[str], bool]) -> bool:
+        return sum(map(predicate, self.sample_values)) * 2 > len(self.sample_values)
+
+
+def list_values(row: Row, columns: list[Column]) -> list[str]:
+    """Return the cells of row in columns, without blanks and placeholders."""
+    return [
+        text
+        for column in columns
+        if (text := row.get_cell(column.index)) and not is_placeholder(text)
+    ]
 
 
 def filter_columns(columns: Iterable[Column], *fields: ImportField) -> list[Column]:

@@ -6,7 +6,7 @@ A guardian's phone grants access to the student, so another person's column stay
 from deskbell.imports.files.grid import Row
 from deskbell.imports.layout.columns import Column, ImportField, count_distinct_values
 from deskbell.imports.layout.contents import Content
-from deskbell.imports.layout.header_vocabulary import GUARDIAN_WORDS
+from deskbell.imports.layout.header_vocabulary import CONTACT_LABEL_WORDS, GUARDIAN_WORDS
 from deskbell.imports.layout.headers import NAME_TOPICS, Owner, Topic
 
 NOT_CONTACT_CONTENTS = (Content.CHECKBOX, Content.TIME, Content.DATE, Content.WEEKDAY)
@@ -56,13 +56,16 @@ def find_third_party_column(column: Column, columns: list[Column]) -> Column | N
 
 def is_labeled_as_guardian(column: Column, columns: list[Column]) -> bool:
     header = column.header
-    if header.owner is Owner.STUDENT:
-        return False
+    if header.words & GUARDIAN_WORDS:
+        return True
     if header.owner is Owner.GUARDIAN and not header.words & {"contact", "contacto"}:
         return True
-    is_labeled = header.topic is not None or header.phone_rank != 1
-    names_guardian = bool(header.words & GUARDIAN_WORDS)
-    return names_guardian or (is_labeled and find_third_party_column(column, columns) is None)
+    is_plain_label = header.topic is not None and header.words <= CONTACT_LABEL_WORDS
+    return (
+        is_plain_label
+        and header.owner is not Owner.STUDENT
+        and find_third_party_column(column, columns) is None
+    )
 
 
 def guess_guardian_columns(

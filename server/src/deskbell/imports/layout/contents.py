@@ -24,6 +24,8 @@ GRADE_PATTERN = re.compile(
     r"(?:grade|gr\.?|year|grado) ?(?:\d\d?|k)|\d\d?(?:st|nd|rd|th|\.?o|°|ro|do|to)(?: \w+)?"
     r"|k|tk|pre-?k|kinder(?:garten)?"
 )
+# An identifier such as "F12" or "3A", which is not Friday at 12 or 3 AM.
+CODE_PATTERN = re.compile(r"[A-Za-z]{1,3}-?\d+|\d[A-Z]")
 LIST_SEPARATOR_PATTERN = re.compile(r"[\n,;/]")
 RELATION_WORDS = build_word_set("""
     mother father mom dad parent guardian grandmother grandfather madre padre mama papa male female
@@ -92,6 +94,8 @@ def classify_value(text: str, is_spanish: bool = False) -> Content:
 
 def classify_schedule(text: str, is_spanish: bool) -> Content | None:
     schedule = parse_schedule(text, is_spanish)
+    if CODE_PATTERN.fullmatch(text):
+        return None
     if schedule.has_weekday and schedule.has_time:
         return Content.SCHEDULE
     if schedule.has_weekday and not schedule.unknown_text:

@@ -1,7 +1,8 @@
 """Header words, in English and Spanish, and the commonest in French, Portuguese and German."""
 
-from deskbell.imports.cells.contacts import MOBILE_WORDS
+from deskbell.imports.cells.contacts import LANDLINE_WORDS, MOBILE_WORDS
 from deskbell.imports.cells.text import build_word_set
+from deskbell.imports.cells.vocabulary import TEACHER_WORDS
 
 PLURAL_STUDENT_WORDS = build_word_set("""
     students children kids pupils learners participants attendees siblings names alumnos alumnas
@@ -60,11 +61,21 @@ SPANISH_WORDS = build_word_set("""
 IGNORED_WORDS = build_word_set("""
     birth birthday birthdate dob born age gender sex address street city zip postal fee fees tuition
     price rate cost amount balance paid payment invoice due total timestamp submitted created
-    updated modified joined since signed signature consent agree permission relationship relation
+    updated modified joined since signed signature consent agree permission
     nickname middle username employer occupation language shirt hear remaining completion nacimiento
     edad sexo genero direccion domicilio ciudad cuota precio pago importe mensualidad marca
-    parentesco relacion firma apodo naissance nascimento geburtsdatum
+    firma apodo naissance nascimento geburtsdatum
 """)
+# Columns about times at which the student does not regularly attend.
+IRREGULAR_WORDS = build_word_set("""
+    makeup make unavailable absent absences call previous old former not cannot conflicts
+    recuperacion anterior
+""")
+RANK_WORDS = build_word_set("choice preference option alternate alternative backup opcion")
+PREFERENCE_WORDS = RANK_WORDS | build_word_set(
+    "preferred requested available availability preferido disponibilidad"
+)
+RELATION_WORDS = build_word_set("relationship relation parentesco relacion")
 EMAIL_WORDS = build_word_set("email emails mail correo courriel")
 PHONE_WORDS = MOBILE_WORDS | build_word_set("""
     phone phones telephone tel ph phn telefono telefonos tlf tfno telf fono telefone telefon
@@ -125,3 +136,16 @@ PERSON_LABEL_WORDS = (
     | frozenset(NUMBER_BY_WORD)
     | build_word_set("or and o y a b in de del la el st nd rd up legal holder party")
 )
+# A phone or email header with any other word, such as "Host phone", may be a stranger's.
+CONTACT_LABEL_WORDS = (
+    PHONE_WORDS
+    | EMAIL_WORDS
+    | ID_WORDS
+    | LANDLINE_WORDS
+    | NAME_WORDS
+    | PERSON_LABEL_WORDS
+    | build_word_set(
+        "best preferred billing info details address e electronico direccion day to for"
+    )
+)
+CAPTION_WORDS = WEEKDAY_WORDS | TIME_WORDS | SUBJECT_HEADER_WORDS | PLACE_WORDS | TEACHER_WORDS

@@ -2,21 +2,21 @@
 
 import re
 from dataclasses import dataclass, field, replace
-from enum import Enum, auto
+from enum import Enum, IntEnum, auto
 
 from deskbell.clock import get_weekday
-from deskbell.imports.cells.contacts import LANDLINE_WORDS, MOBILE_WORDS, THIRD_PARTY_WORDS
+from deskbell.imports.cells.contacts import HOME_WORDS, MOBILE_WORDS, THIRD_PARTY_WORDS, WORK_WORDS
 from deskbell.imports.cells.dates import DateOrder, parse_date
+from deskbell.imports.cells.schedule_tokens import remove_partial_date
 from deskbell.imports.cells.schedules import (
     Schedule,
     SlotPart,
-    complete_parts,
     has_explicit_time,
     parse_schedule,
 )
 from deskbell.imports.cells.text import fold_text, is_placeholder, split_words
 from deskbell.imports.cells.vocabulary import TEACHER_WORDS
-from deskbell.imports.cells.weekdays import ENGLISH_NAMES, WEEKDAY_BY_FULL_NAME
+from deskbell.imports.cells.weekdays import has_full_weekday_name
 from deskbell.imports.layout import header_vocabulary as vocabulary
 
 MAX_LABEL_WORD_COUNT = 4
@@ -24,8 +24,13 @@ CAMEL_CASE_PATTERN = re.compile(r"(?<=[a-z]{2})(?=[A-Z][a-z]|ID)")
 POSSESSIVE_PATTERN = re.compile(r"['’]s\b", re.IGNORECASE)
 OPTIONAL_PLURAL_PATTERN = re.compile(r"\((s|ren|es)\)", re.IGNORECASE)
 EXAMPLE_PATTERN = re.compile(r"\b(?:e\.g\.|ex:|example|ej\.|ejemplo).*", re.IGNORECASE | re.DOTALL)
+# "Which number can our staff text?" asks for the guardian's phone.
+CENTER_REFERENCE_PATTERN = re.compile(
+    r"\b(?:can|should|may|will) (?:our |the |a )?(?:front )?(?:staff|teachers?|tutors?|desk|office)"
+    r"|\b(?:staff|teachers?|tutors?|desk|office) (?:can|should|may|will|to)\b",
+    re.IGNORECASE,
+)
 GUARDIAN_CODE_PATTERN = re.compile(r"^(?:p/?g|[pg](?=\d))(?![a-z])", re.IGNORECASE)
-WEEKDAY_INITIALS = ("mtwtfss", "lmmjvsd")
 
 
 class Owner(Enum):
@@ -35,12 +40,22 @@ class Owner(Enum):
     THIRD_PARTY = auto()
 
 
+class PhoneKind(IntEnum):
+    """In order of preference. A mobile phone can receive a sign-in code."""
+
+    MOBILE = auto()
+    UNSPECIFIED = auto()
+    HOME = auto()
+    WORK = auto()
+
+
 class Topic(Enum):
     NAME = auto()
     FIRST_NAME = auto()
     LAST_NAME = auto()
     PHONE = auto()
     EMAIL = auto()
+    RELATION = auto()
     ID = auto()
     GRADE = auto()
     STATUS = auto()
@@ -56,10 +71,12 @@ class Topic(Enum):
 
 
 NAME_TOPICS = (Topic.NAME, Topic.FIRST_NAME, Topic.LAST_NAME)
+SLOT_DETAIL_TOPICS = (Topic.TIME, Topic.END, Topic.DURATION, Topic.SUBJECT)
 # The first entry that shares a word with the header applies.
 TOPIC_WORDS = (
     (Topic.PHONE, vocabulary.PHONE_WORDS),
     (Topic.EMAIL, vocabulary.EMAIL_WORDS),
+    (Topic.RELATION, vocabulary.RELATION_WORDS),
     (Topic.IGNORED, vocabulary.IGNORED_WORDS),
     (Topic.NOTES, vocabulary.NOTES_WORDS),
     (Topic.DATE, vocabulary.DATE_WORDS),
@@ -80,6 +97,10 @@ TOPIC_BY_PHRASE = {
     "drop off": Topic.TIME,
     "to": Topic.END,
     "time to": Topic.END,
+    "check in": Topic.TIME,
+    "pickup time": Topic.END,
+    "pick up time": Topic.END,
+    "contact type": Topic.RELATION,
     "a": Topic.END,
     "family name": Topic.LAST_NAME,
     "nom de famille": Topic.LAST_NAME,
@@ -108,78 +129,13 @@ class Header:
         return self.topic is not None or self.is_slot
 
     @property
-    def phone_rank(self) -> int:
-        """0 for a mobile phone, which can receive a sign-in code, and 2 for a landline."""
-        if self.words & MOBILE_WORDS:
-            return 0
-        return 2 if self.words & LANDLINE_WORDS else 1
-
-
-def is_spanish_header_row(cells: list[str]) -> bool:
-    return not vocabulary.SPANISH_WORDS.isdisjoint(split_words(" ".join(cells))) or {
-        "L",
-        "J",
-    } <= set(cells)
-
-
-def parse_headers(cells: list[str], group_cells: list[str] | None = None) -> list[Header]:
-    """Parse a header row. group_cells is the row of group names above it, if there is one."""
-    all_cells = cells + (group_cells or [])
-    is_spanish = is_spanish_header_row(all_cells)
-    # A Spanish "tutor" is the guardian, unless the parents have columns of their own.
-    is_tutor_guardian = is_spanish and not any(
-        words & vocabulary.GUARDIAN_WORDS and not words & vocabulary.SPANISH_GUARDIAN_WORDS
-        for words in (set(split_words(cell)) for cell in all_cells)
-    )
-    headers = [
-        parse_header(cell, is_spanish, is_tutor_guardian) for cell in expand_weekday_initials(cells)
-    ]
-    if not group_cells:
-        return headers
-
-    headers += [Header()] * (len(group_cells) - len(headers))
-    group = Header()
-    for index, header in enumerate(headers):
-        if index < len(group_cells) and group_cells[index]:
-            group = parse_header(group_cells[index], is_spanish, is_tutor_guardian)
-        elif not header.text:
-            group = Header()
-        headers[index] = apply_group(header, group)
-    return headers
-
-
-def expand_weekday_initials(cells: list[str]) -> list[str]:
-    """Spell out a run such as M T W T F, in which only the position identifies a weekday."""
-    initials = "".join(fold_text(cell)[:1] or " " if len(cell) == 1 else " " for cell in cells)
-    for week in WEEKDAY_INITIALS:
-        for length in range(len(week), 3, -1):
-            if (start_index := initials.find(week[:length])) >= 0:
-                names = [ENGLISH_NAMES[(offset + 1) % 7].title() for offset in range(length)]
-                if initials[:start_index].endswith(week[-1]):
-                    return [
-                        *cells[: start_index - 1],
-                        "Sunday",
-                        *names,
-                        *cells[start_index + length :],
-                    ]
-                return [*cells[:start_index], *names, *cells[start_index + length :]]
-    return cells
-
-
-def apply_group(header: Header, group: Header) -> Header:
-    if header.text in ("", group.text):
-        return group
-    is_owner_inherited = header.owner in (None, group.owner) or group.owner is Owner.THIRD_PARTY
-    parts = complete_parts(header.schedule.parts, group.schedule.parts) or group.schedule.parts
-    return replace(
-        header,
-        text=f"{group.text} {header.text}".strip(),
-        owner=group.owner
-        if is_owner_inherited and header.owner is not Owner.STUDENT
-        else header.owner,
-        person_key=header.person_key or group.person_key,
-        schedule=Schedule(parts),
-    )
+    def phone_kind(self) -> PhoneKind:
+        kinds = (
+            (PhoneKind.MOBILE, MOBILE_WORDS),
+            (PhoneKind.HOME, HOME_WORDS),
+            (PhoneKind.WORK, WORK_WORDS),
+        )
+        return next((kind for kind, words in kinds if self.words & words), PhoneKind.UNSPECIFIED)
 
 
 def parse_header(text: str, is_spanish: bool = False, is_tutor_guardian: bool = False) -> Header:
@@ -187,15 +143,19 @@ def parse_header(text: str, is_spanish: bool = False, is_tutor_guardian: bool = 
         return Header(text)
     label = OPTIONAL_PLURAL_PATTERN.sub(r"\1", EXAMPLE_PATTERN.sub("", text))
     label = GUARDIAN_CODE_PATTERN.sub("parent ", POSSESSIVE_PATTERN.sub("", label))
+    label = CENTER_REFERENCE_PATTERN.sub("", label)
     word_list = split_words(CAMEL_CASE_PATTERN.sub(" ", label.replace("WhatsApp", "whatsapp")))
     words = frozenset(word_list)
+    person_key = detect_person_key(word_list)
     phrase = " ".join(word for word in word_list if not word.isdigit())
     if phrase in TOPIC_BY_PHRASE:
-        return Header(text, TOPIC_BY_PHRASE[phrase], words=words)
+        return Header(text, TOPIC_BY_PHRASE[phrase], None, person_key, words)
     owner = detect_owner(words, is_tutor_guardian)
     topic = detect_topic(words, owner)
     schedule = parse_header_schedule(label, topic, is_spanish)
-    return Header(text, topic, owner, detect_person_key(word_list), words, schedule)
+    if schedule.has_weekday and len(word_list) == 1:
+        return Header(text, words=words, schedule=schedule)
+    return Header(text, topic, owner, person_key, words, schedule)
 
 
 def detect_owner(words: frozenset[str], is_tutor_guardian: bool) -> Owner | None:
@@ -255,23 +215,18 @@ def parse_header_schedule(label: str, topic: Topic | None, is_spanish: bool) -> 
     # "Sex" and "Segunda clase" are not the Portuguese Friday and Monday.
     if topic is Topic.IGNORED or (topic and fold_text(label).startswith("segunda")):
         return Schedule()
-    schedule = parse_schedule(label, is_spanish)
-    if (
-        not schedule.has_weekday
-        and label[:4].isdigit()
-        and (date := parse_date(label, DateOrder.MONTH_FIRST))
-    ):
-        return Schedule((SlotPart(get_weekday(date)),))
-    has_time = has_explicit_time(label) or any(
-        part.time_range and part.time_range.end for part in schedule.parts
+    schedule = parse_schedule(remove_partial_date(label) if "/" in label else label, is_spanish)
+    iso_date = parse_date(label, DateOrder.MONTH_FIRST) if label[:4].isdigit() else None
+    if iso_date and not schedule.has_weekday:
+        return Schedule((SlotPart(get_weekday(iso_date)),))
+
+    # The number in "Day 1" is not a time.
+    has_time = has_explicit_time(label) or schedule.has_time_range
+    is_weekday_certain = has_full_weekday_name(label) or (
+        schedule.has_weekday and (has_time or topic in SLOT_DETAIL_TOPICS)
     )
-    has_full_name = not WEEKDAY_BY_FULL_NAME.keys().isdisjoint(split_words(label))
-    is_schedule_label = (
-        topic in (Topic.TIME, Topic.END, Topic.SUBJECT, Topic.DURATION) and schedule.has_weekday
-    )
-    if schedule.unknown_text and not (
-        has_full_name or is_schedule_label or (has_time and schedule.has_weekday)
-    ):
+    is_time_certain = has_explicit_time(label) and topic is not Topic.TIME
+    if schedule.unknown_text and not (is_weekday_certain or is_time_certain):
         return Schedule()
     parts = (part if has_time else replace(part, time_range=None) for part in schedule.parts)
     return Schedule(tuple(part for part in parts if part != SlotPart()))

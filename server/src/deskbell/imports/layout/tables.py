@@ -6,15 +6,16 @@ from statistics import median_high
 
 from deskbell.imports.cells.contacts import find_emails, has_phone
 from deskbell.imports.cells.text import fold_text, is_placeholder
-from deskbell.imports.files.grid import Row, Sheet, build_row
+from deskbell.imports.files.grid import Row, Sheet, build_row, validate_table_count
 from deskbell.imports.layout.contents import Content, classify_value
+from deskbell.imports.layout.header_rows import parse_headers
+from deskbell.imports.layout.header_vocabulary import CAPTION_WORDS
 from deskbell.imports.layout.headers import (
     EXAMPLE_PATTERN,
     NAME_TOPICS,
     Header,
     Owner,
     Topic,
-    parse_headers,
 )
 
 MAX_TITLE_ROW_COUNT = 30
@@ -39,6 +40,9 @@ class Table:
     header_rows: list[Row] = field(default_factory=list)
     headers: list[Header] = field(default_factory=list)
     body_rows: list[Row] = field(default_factory=list)
+
+    def get_header(self, column_index: int) -> Header:
+        return self.headers[column_index] if column_index < len(self.headers) else Header()
 
 
 def find_tables(sheet: Sheet) -> list[Table]:
@@ -67,6 +71,7 @@ def split_vertically(sheet: Sheet, rows: list[Row], column_offset: int) -> list[
             row, is_first=not table.body_rows or not table.headers
         ):
             tables.append(start_table(table, row))
+            validate_table_count(len(tables))
             header_cells = row.cells
         else:
             table.body_rows.append(row)
@@ -76,11 +81,21 @@ def split_vertically(sheet: Sheet, rows: list[Row], column_offset: int) -> list[
 
 
 def can_start_table(table: Table, rows: list[Row], row_index: int) -> bool:
-    """A header is near the top of the sheet, or follows a blank row, a heading or a header."""
+    """A header is near the top of the sheet, or follows a blank row, a caption or a header."""
     if not table.body_rows or (not table.headers and row_index < MAX_TITLE_ROW_COUNT):
         return True
     previous_row = rows[row_index - 1]
-    return rows[row_index].number > previous_row.number + 1 or len(previous_row.list_texts()) == 1
+    return rows[row_index].number > previous_row.number + 1 or is_title_row(previous_row)
+
+
+def is_title_row(row: Row) -> bool:
+    texts = row.list_texts()
+    return len(texts) == 1 or is_caption(texts)
+
+
+def is_caption(texts: list[str]) -> bool:
+    """Return whether texts are a label and its value, such as "Day:" and "Tuesday"."""
+    return texts[0].endswith(":") or (len(texts) == 2 and fold_text(texts[0]) in CAPTION_WORDS)
 
 
 def has_contact_details(row: Row) -> bool:
@@ -112,9 +127,9 @@ def is_header_row(row: Row, *, is_first: bool) -> bool:
     has_name_label = any(
         header.topic in NAME_TOPICS and not header.text[-1].isdigit() for header in labels
     )
-    is_grid = headers[0].topic is Topic.TIME
+    has_time_label = any(header.topic in (Topic.TIME, Topic.SCHEDULE) for header in labels)
     has_majority = len(labels) > unknown_count * (1 if is_first else 2)
-    return (has_name_label or is_grid) and has_majority and not slot_headers
+    return (has_name_label or has_time_label) and has_majority and not slot_headers
 
 
 def is_slot_series(slot_headers: list[Header]) -> bool:
@@ -146,7 +161,7 @@ def start_table(previous_table: Table, header_row: Row) -> Table:
         not previous_table.headers
         and sum(map(is_data_row, rows_above)) <= MAX_TITLE_ROWS_WITH_CONTACTS
     )
-    while rows_above and (are_all_titles or len(rows_above[-1].list_texts()) == 1):
+    while rows_above and (are_all_titles or is_title_row(rows_above[-1])):
         table.title_rows.append(rows_above.pop())
     table.title_rows.reverse()
     return table
@@ -157,20 +172,18 @@ def is_data_row(row: Row) -> bool:
 
 
 def is_group_row(row: Row, header_row: Row) -> bool:
+    """Return whether row has group names, such as "Mother" above "Name" and "Phone"."""
     texts = row.list_texts()
     if row.number != header_row.number - 1 or has_contact_details(row):
         return False
     groups = [header for header in parse_headers(texts) if header.is_recognized]
     if len(texts) == 1:
-        return not row.cells[0] and any(
-            group.owner in (Owner.GUARDIAN, Owner.THIRD_PARTY) and len(group.words) <= 2
-            for group in groups
-        )
-    # "Teacher:, Ms. Lee" and "Monday, 4:00 PM" describe the whole table.
-    is_caption = any(text.endswith(":") for text in texts) or (
-        row.cells == texts != header_row.cells[: len(texts)] and all(header_row.cells[: len(texts)])
-    )
-    return len(groups) >= 2 and not is_caption
+        names_adult = any(group.owner in (Owner.GUARDIAN, Owner.THIRD_PARTY) for group in groups)
+        return names_adult and not row.cells[0] and len(texts[0].split()) <= 2
+    # Adjacent cells such as "Monday" and "4:00 PM" describe the whole table.
+    spans_columns = row.cells != texts or not all(header_row.cells[: len(texts)])
+    has_merged_label = row.cells[0] == header_row.cells[0]
+    return len(groups) >= 2 and (spans_columns or has_merged_label) and not is_caption(texts)
 
 
 def extract_titles_and_header(table: Table) -> None:

@@ -1,8 +1,7 @@
 """Reads a row's guardians."""
 
-from collections import Counter, defaultdict
 from collections.abc import Callable
-from dataclasses import dataclass, replace
+from dataclasses import replace
 from itertools import zip_longest
 
 from email_validator import EmailNotValidError, validate_email
@@ -12,74 +11,24 @@ from deskbell.imports.cells.contacts import (
     LabeledPhone,
     find_emails,
     has_phone,
+    is_third_party_label,
     remove_contact_details,
 )
-from deskbell.imports.cells.names import is_name_like, join_name, parse_name, parse_names
-from deskbell.imports.cells.text import is_placeholder
+from deskbell.imports.cells.names import (
+    extract_annotations,
+    is_name_like,
+    join_name,
+    parse_name,
+    parse_names,
+    remove_annotations,
+)
 from deskbell.imports.cells.vocabulary import has_staff_word
 from deskbell.imports.files.grid import Row
-from deskbell.imports.layout.columns import (
-    GUARDIAN_FIELDS,
-    GUARDIAN_NAME_FIELDS,
-    Column,
-    ImportField,
-    filter_columns,
-)
+from deskbell.imports.layout.columns import list_values
+from deskbell.imports.records.guardian_columns import GuardianColumns
 from deskbell.imports.records.record import GuardianValue, ImportIssueCode, Issue
 
 PhoneFinder = Callable[[str], list[LabeledPhone]]
-
-
-@dataclass(frozen=True)
-class GuardianColumns:
-    names: list[Column]
-    last_names: list[Column]
-    # Mobile phones first.
-    phones: list[Column]
-    emails: list[Column]
-
-
-def list_values(row: Row, columns: list[Column]) -> list[str]:
-    return [
-        text
-        for column in columns
-        if (text := row.get_cell(column.index)) and not is_placeholder(text)
-    ]
-
-
-def group_guardian_columns(columns: list[Column]) -> list[GuardianColumns]:
-    """Group by the person that a header names. Otherwise the nth phone goes with the nth name."""
-    person_keys = [
-        column.header.person_key for column in filter_columns(columns, *GUARDIAN_NAME_FIELDS)
-    ]
-    occurrence_counts: Counter[tuple[ImportField, int]] = Counter()
-    columns_by_person: dict[int | str, list[Column]] = defaultdict(list)
-    for column in filter_columns(columns, *GUARDIAN_FIELDS):
-        person_key = column.header.person_key
-        kind = (column.field, column.header.phone_rank)
-        if person_key is None:
-            person: int | str = occurrence_counts[kind]
-        elif person_key in person_keys:
-            person = person_keys.index(person_key)
-        else:
-            person = int(person_key) - 1 if person_key.isdigit() else person_key
-        is_counted = person_key is None or column.field in GUARDIAN_NAME_FIELDS
-        occurrence_counts[kind] += is_counted and (
-            column.header.phone_rank < 2 or len(person_keys) > 1
-        )
-        columns_by_person[person].append(column)
-    return [
-        GuardianColumns(
-            filter_columns(group, *GUARDIAN_NAME_FIELDS),
-            filter_columns(group, ImportField.GUARDIAN_LAST_NAME),
-            sorted(
-                filter_columns(group, ImportField.GUARDIAN_PHONE),
-                key=lambda column: column.header.phone_rank,
-            ),
-            filter_columns(group, ImportField.GUARDIAN_EMAIL),
-        )
-        for group in columns_by_person.values()
-    ]
 
 
 def read_guardians(
@@ -116,8 +65,11 @@ def read_guardian_group(
             )
         ]
 
-    is_staff = any(map(has_staff_word, name_texts))
-    third_party_phones = [phone for phone in phones if is_staff or phone.is_third_party]
+    relations = list_values(row, columns.relations) + list(map(extract_annotations, name_texts))
+    is_third_party = any(
+        has_staff_word(remove_annotations(text)) for text in name_texts
+    ) or is_third_party_label(" ".join(relations))
+    third_party_phones = [phone for phone in phones if is_third_party or phone.is_third_party]
     issues += [
         Issue(ImportIssueCode.THIRD_PARTY_PHONE, phone.phone) for phone in third_party_phones
     ]

@@ -1,11 +1,12 @@
 """Joins records that have a schedule to the records that have the same student's contacts."""
 
 from collections import defaultdict
+from dataclasses import replace
 from functools import cached_property
 
 from deskbell.imports.cells.names import build_loose_name_key, build_name_key
 from deskbell.imports.cells.text import split_words
-from deskbell.imports.records.record import ImportIssueCode, ImportSkipReason, Record
+from deskbell.imports.records.record import GuardianValue, ImportIssueCode, ImportSkipReason, Record
 
 LookupKey = tuple[str, str]
 
@@ -20,11 +21,7 @@ class ContactDirectory:
     def records_by_key(self) -> dict[LookupKey, list[Record]]:
         records_by_key = defaultdict(list)
         for record in self.records:
-            for key in {
-                *list_student_keys(record),
-                *list_short_name_keys(record.student_name),
-                *list_family_keys(record),
-            }:
+            for key in {*list_citation_keys(record), *list_family_keys(record)}:
                 records_by_key[key].append(record)
         return records_by_key
 
@@ -38,14 +35,22 @@ class ContactDirectory:
 
 
 def list_student_keys(record: Record) -> list[LookupKey]:
+    """Return the keys under which record looks for its student, the most exact first."""
     name_key = build_loose_name_key(record.student_name)
     # An "ID" can be a mere row number, so beside a name it only tells namesakes apart.
-    id_keys = (
-        [("student_id", f"{record.source_student_id} {name_key}")]
-        if record.source_student_id
-        else []
+    return (
+        [("id_and_name", f"{record.source_student_id} {name_key}"), ("name", name_key)]
+        if name_key
+        else [("id", record.source_student_id)]
     )
-    return id_keys + ([("name", name_key)] if name_key else [])
+
+
+def list_citation_keys(record: Record) -> list[LookupKey]:
+    """Return the keys under which other records can find record."""
+    if not record.student_name:
+        return [("guardian_of_id", record.source_student_id)] if record.source_student_id else []
+    keys = list_student_keys(record) + list_short_name_keys(record.student_name)
+    return [*keys, ("id", record.source_student_id)] if record.source_student_id else keys
 
 
 def list_short_name_keys(name: str) -> list[LookupKey]:
@@ -76,16 +81,11 @@ def link_records(schedule_records: list[Record], directory: ContactDirectory) ->
     unmatched_record_by_key: dict[tuple[str, str], Record] = {}
     used_family_records: list[Record] = []
     for record in schedule_records:
-        if record.skip_reason or record.list_phones():
+        if record.skip_reason or record.list_phones() or link_to_student(record, directory):
             continue
-        if link_to_student(record, directory):
-            continue
-        family_records = directory.find_records(list_family_keys(record))
-        if family_records and (record.source_family_id or is_one_family(family_records)):
+        if family_records := find_family_records(record, directory):
             record.guardians = tuple(
-                dict.fromkeys(
-                    guardian for family in family_records for guardian in family.guardians
-                )
+                dict.fromkeys(list_guardians(family_records, record.student_name))
             )
             record.skip_reason = family_records[0].skip_reason
             used_family_records += family_records
@@ -98,6 +98,28 @@ def link_records(schedule_records: list[Record], directory: ContactDirectory) ->
     for family_record in used_family_records:
         if not family_record.student_name:
             family_record.skip_reason = family_record.skip_reason or ImportSkipReason.MERGED
+
+
+def find_family_records(record: Record, directory: ContactDirectory) -> list[Record]:
+    id_keys = [("family_id", record.source_family_id), ("guardian_of_id", record.source_student_id)]
+    if family_records := directory.find_records(id_keys):
+        return family_records
+    # On a sheet of parents' phones, a column headed "Name" can hold the students' names.
+    names = [guardian.name for guardian in record.guardians] or [record.student_name]
+    family_records = directory.find_records(
+        [("guardian", build_loose_name_key(name)) for name in names]
+    )
+    if not record.guardians:
+        family_records = [family for family in family_records if not family.student_name]
+    return family_records if family_records and is_one_family(family_records) else []
+
+
+def list_guardians(family_records: list[Record], student_name: str) -> list[GuardianValue]:
+    return [
+        replace(guardian, name="") if guardian.name == student_name else guardian
+        for family in family_records
+        for guardian in family.guardians
+    ]
 
 
 def link_to_student(record: Record, directory: ContactDirectory) -> bool:
@@ -166,5 +188,12 @@ def share_guardians_by_student_id(records: list[Record]) -> None:
         if record.source_student_id and record.list_phones() and not record.skip_reason:
             key = (record.source_student_id, build_name_key(record.student_name))
             first_record = first_record_by_key.setdefault(key, record)
-            if not is_one_family([first_record, record]):
-                record.guardians += first_record.guardians
+            join_guardians(record, first_record)
+
+
+def join_guardians(record: Record, earlier_record: Record) -> None:
+    """Give two records of one student a guardian in common, which is what identifies a student."""
+    if not is_one_family([earlier_record, record]):
+        record.guardians += tuple(
+            guardian for guardian in earlier_record.guardians if guardian.phone
+        )[:1]

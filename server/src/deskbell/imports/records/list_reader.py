@@ -3,12 +3,11 @@
 from dataclasses import replace
 from itertools import takewhile
 
-from deskbell.imports.cells.contacts import has_phone, restore_integer
-from deskbell.imports.cells.names import is_name_like
+from deskbell.imports.cells.contacts import restore_integer
 from deskbell.imports.cells.schedules import has_explicit_time
-from deskbell.imports.cells.text import has_letter, is_ditto, split_words
-from deskbell.imports.cells.vocabulary import is_inactive_label, is_staff_label, is_subject
-from deskbell.imports.files.grid import Row
+from deskbell.imports.cells.text import is_ditto
+from deskbell.imports.cells.vocabulary import is_inactive_label
+from deskbell.imports.files.grid import Row, validate_row_count
 from deskbell.imports.layout.columns import (
     GUARDIAN_FIELDS,
     SLOT_FIELDS,
@@ -16,17 +15,19 @@ from deskbell.imports.layout.columns import (
     Column,
     ImportField,
     filter_columns,
+    list_values,
 )
-from deskbell.imports.layout.header_vocabulary import PLURAL_STUDENT_WORDS
-from deskbell.imports.records.guardians import group_guardian_columns, list_values, read_guardians
+from deskbell.imports.records.guardian_columns import group_guardian_columns
+from deskbell.imports.records.guardians import read_guardians
+from deskbell.imports.records.linking import join_guardians
 from deskbell.imports.records.mapped_table import MappedTable
 from deskbell.imports.records.record import ImportIssueCode, ImportSkipReason, Issue, Record
+from deskbell.imports.records.row_kinds import RowClassifier
 from deskbell.imports.records.sections import (
     apply_heading,
     detect_skip_reason,
-    is_total_label,
-    parse_heading,
 )
+from deskbell.imports.records.slot_columns import SlotColumns, group_slot_columns
 from deskbell.imports.records.students import (
     StudentColumns,
     apply_grade,
@@ -49,6 +50,14 @@ class ListReader:
         self.name_columns = filter_columns(columns, *STUDENT_FIELDS, ImportField.STUDENT_LAST_NAME)
         self.guardian_columns = filter_columns(columns, *GUARDIAN_FIELDS)
         self.slot_columns = filter_columns(columns, *SLOT_FIELDS)
+        self.slot_groups = group_slot_columns(self.slot_columns)
+        self.classifier = RowClassifier(
+            self.name_columns,
+            self.guardian_columns,
+            self.slot_columns,
+            filter_columns(columns, ImportField.STUDENT_ID),
+            mapped_table.is_spanish,
+        )
         self.columns_by_field = {field: filter_columns(columns, field) for field in ImportField}
         # A day or time left of the names is often typed only on the first row of its group.
         first_name_index = min(
@@ -61,22 +70,31 @@ class ListReader:
         ]
 
     def read_records(self) -> list[Record]:
-        records = []
+        records: list[Record] = []
         previous_row = Row(0, [])
         for source_row in self.mapped_table.table.body_rows:
             row, issues = self.fill_from_above(source_row, previous_row)
-            if skip_reason := self.classify_row(row):
+            if skip_reason := self.classifier.detect_skip_reason(row):
                 records.append(self.mapped_table.create_record(source_row, skip_reason))
                 if skip_reason is ImportSkipReason.TITLE:
                     text = self.mapped_table.slot_reader.replace_date_with_weekday(
-                        " ".join(source_row.list_texts())
+                        " | ".join(source_row.list_texts())
                     )
                     self.section = apply_heading(self.section, text, self.mapped_table.is_spanish)
                 previous_row = row if skip_reason is ImportSkipReason.NO_STUDENT else Row(0, [])
             else:
-                records += self.read_row(row, issues)
+                row_records = self.read_row(row, issues)
+                if records and self.is_same_student(row):
+                    join_guardians(row_records[0], records[-1])
+                records += row_records
+                validate_row_count(len(records))
                 previous_row = row
         return records
+
+    def is_same_student(self, row: Row) -> bool:
+        """Return whether the student's name is a merged range that continues from the row above."""
+        name_indexes = {column.index for column in self.name_columns}
+        return bool(name_indexes) and name_indexes <= row.continued_column_indexes
 
     def fill_from_above(self, row: Row, previous_row: Row) -> tuple[Row, tuple[Issue, ...]]:
         """Return row with its ditto marks, and the cells that it omits as repeats, filled in."""
@@ -86,7 +104,11 @@ class ListReader:
             if 0 < len(text) <= MAX_DITTO_LENGTH and is_ditto(text)
         ]
         issues: tuple[Issue, ...] = ()
-        person_columns = self.name_columns + self.guardian_columns
+        person_columns = (
+            self.name_columns
+            + self.guardian_columns
+            + self.columns_by_field[ImportField.STUDENT_ID]
+        )
         if has_any_cell(row, person_columns):
             omitted_indexes = [
                 column.index
@@ -123,52 +145,6 @@ class ListReader:
             schedule.has_time and any(map(has_explicit_time, row.cells))
         )
 
-    def classify_row(self, row: Row) -> ImportSkipReason | None:
-        """Return why row is not about a student, or None if it is."""
-        texts = row.list_texts()
-        name_text = " ".join(dict.fromkeys(list_values(row, self.name_columns)))
-        guardian_texts = list_values(row, self.guardian_columns)
-        if len(texts) > 1 and any(map(has_phone, guardian_texts)):
-            return (
-                ImportSkipReason.TITLE
-                if has_explicit_time(name_text) and not is_name_like(name_text)
-                else None
-            )
-        if any(map(is_total_label, [*texts[:1], name_text])):
-            return ImportSkipReason.TOTAL
-        if len(texts) == 1:
-            is_merged = sum(map(bool, row.cells)) > 1
-            return ImportSkipReason.TITLE if is_merged or self.is_heading(name_text) else None
-        if not has_letter(name_text) and not any(map(has_letter, guardian_texts)):
-            return (
-                ImportSkipReason.NO_STUDENT
-                if has_any_cell(row, self.slot_columns)
-                else ImportSkipReason.TITLE
-            )
-        first_cell = parse_heading(texts[0], self.mapped_table.is_spanish)
-        is_slot_cell = texts[0] in list_values(row, self.slot_columns)
-        starts_with_slot = first_cell.has_time or (
-            first_cell.has_weekday and len(texts[0].split()) == 1 and len(texts[0]) > 3
-        )
-        return (
-            ImportSkipReason.TITLE
-            if (starts_with_slot and not is_slot_cell) or name_text.endswith(":")
-            else None
-        )
-
-    def is_heading(self, name_text: str) -> bool:
-        """Return whether the text that is alone in a row is a heading, and not a student's name."""
-        heading = parse_heading(name_text, self.mapped_table.is_spanish)
-        return (
-            not is_name_like(name_text)
-            or heading.has_weekday
-            or is_subject(name_text)
-            or is_staff_label(name_text)
-            or detect_skip_reason(name_text) is not None
-            or not PLURAL_STUDENT_WORDS.isdisjoint(split_words(name_text))
-            or is_sentence(name_text)
-        )
-
     def read_row(self, row: Row, row_issues: tuple[Issue, ...]) -> list[Record]:
         guardians, guardian_issues = read_guardians(
             row, self.guardian_groups, self.mapped_table.find_phones
@@ -186,6 +162,7 @@ class ListReader:
             record.student_name = name
             record.guardians = guardians
             record.issues = row_issues + guardian_issues
+            self.read_slots(record, row, columns.slot_groups if columns else self.slot_groups)
             if columns:
                 self.read_student_cells(record, row, columns)
             if sum(other_columns is columns for _, other_columns in students) > 1:
@@ -194,14 +171,14 @@ class ListReader:
             records.append(record)
         return records
 
-    def read_student_cells(self, record: Record, row: Row, columns: StudentColumns) -> None:
-        result = self.mapped_table.slot_reader.read_row(
-            row, columns.slot_groups, self.section.defaults
-        )
+    def read_slots(self, record: Record, row: Row, groups: list[SlotColumns]) -> None:
+        result = self.mapped_table.slot_reader.read_row(row, groups, self.section.defaults)
         record.slots = result.slots
         record.issues += result.issues
-        if self.section.unclear_heading and self.section.defaults and record.slots:
+        if self.section.is_uncertain and self.section.defaults and record.slots:
             record.add_issue(ImportIssueCode.COPIED_SCHEDULE)
+
+    def read_student_cells(self, record: Record, row: Row, columns: StudentColumns) -> None:
         for text in list_values(row, columns.grades)[:1]:
             apply_grade(record, text)
         record.skip_reason = record.skip_reason or detect_name_skip_reason(
@@ -227,8 +204,3 @@ class ListReader:
 
 def has_any_cell(row: Row, columns: list[Column]) -> bool:
     return any(row.get_cell(column.index) for column in columns)
-
-
-def is_sentence(text: str) -> bool:
-    words = text.split()
-    return text.startswith("*") or (len(words) > 2 and words[-1].islower() and not text.islower())

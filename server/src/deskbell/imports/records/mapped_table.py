@@ -4,7 +4,14 @@ from dataclasses import dataclass, replace
 from functools import cached_property
 
 from deskbell.imports.files.grid import Row
-from deskbell.imports.layout.columns import Column, ImportField, filter_columns
+from deskbell.imports.layout.columns import (
+    GUARDIAN_FIELDS,
+    Column,
+    ImportField,
+    filter_columns,
+)
+from deskbell.imports.layout.header_vocabulary import GUARDIAN_WORDS
+from deskbell.imports.layout.headers import Owner
 from deskbell.imports.layout.tables import Table
 from deskbell.imports.records.guardians import PhoneFinder
 from deskbell.imports.records.record import ImportSkipReason, Record
@@ -29,13 +36,23 @@ class MappedTable:
         section = Section()
         for text in (
             self.table.sheet.name,
-            *(" ".join(row.list_texts()) for row in self.table.title_rows),
+            *(" | ".join(row.list_texts()) for row in self.table.title_rows),
         ):
             next_section = apply_heading(section, text, self.is_spanish)
             section = replace(
                 next_section, skip_reason=section.skip_reason or next_section.skip_reason
             )
-        return replace(section, unclear_heading="")
+        # A sheet named "Tutor schedule" with a "Parent" column is not a list of staff.
+        if section.skip_reason is ImportSkipReason.STAFF and self.has_family_headers():
+            return Section(section.defaults)
+        return Section(section.defaults, section.skip_reason)
+
+    def has_family_headers(self) -> bool:
+        """Return whether the table has parents, or has students and nobody else's contacts."""
+        guardian_columns = filter_columns(self.columns, *GUARDIAN_FIELDS)
+        if guardian_columns:
+            return any(column.header.words & GUARDIAN_WORDS for column in guardian_columns)
+        return any(column.header.owner is Owner.STUDENT for column in self.columns)
 
     def has_field(self, *fields: ImportField) -> bool:
         return bool(filter_columns(self.columns, *fields))

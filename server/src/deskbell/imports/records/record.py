@@ -107,6 +107,7 @@ class Record:
 @dataclass(frozen=True)
 class ParseSettings:
     country_code: str
+    timezone: str
     session_minutes: int = 60
     date_order: DateOrder | None = None
 

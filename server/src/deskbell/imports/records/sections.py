@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass, replace
+from itertools import takewhile
 
 from deskbell.imports.cells.contacts import PHONE_PATTERN, has_phone
 from deskbell.imports.cells.dates import has_date
@@ -16,11 +17,12 @@ from deskbell.imports.cells.schedules import (
 from deskbell.imports.cells.text import build_word_set, fold_text, split_words
 from deskbell.imports.cells.vocabulary import (
     INACTIVE_PATTERN,
+    OFFICE_WORDS,
     STAFF_WORDS,
     has_staff_word,
     is_active_label,
 )
-from deskbell.imports.cells.weekdays import has_full_weekday_name
+from deskbell.imports.cells.weekdays import WEEKDAY_BY_NAME, has_full_weekday_name
 from deskbell.imports.layout.header_vocabulary import STUDENT_WORDS
 from deskbell.imports.records.record import ImportSkipReason
 
@@ -29,14 +31,17 @@ LIST_WORDS = build_word_set("""
     schedule shifts hours availability lista directorio contactos telefonos de del y horario
 """)
 STAFF_LIST_WORDS = STAFF_WORDS | {"personal", "emergency", "emergencia", "vendors"}
-# A line with one of these gives the center's hours or a print date, and not a session.
+# Before a weekday, one of these marks the center's hours or a print date, and not a session.
 NOTICE_WORDS = build_word_set("""
-    updated printed exported generated revised created office open closed holiday due call
+    updated printed exported generated revised created office open closed holiday due call hours
     actualizado impreso generado oficina abierto cerrado atencion
 """)
-MAX_SUBJECT_WORD_COUNT = 2
-WAITLIST_PATTERN = re.compile(
-    r"^\W*(?:wait(?:ing)?[ -]?list|lista de espera)|wait(?:ing)?[ -]?list\W*$"
+MAX_SUBJECT_WORD_COUNT = 3
+INACTIVE_SECTION = r"(?:wait(?:ing)?[ -]?list|lista de espera|cancell?ed|cancelad[oa])"
+INACTIVE_SECTION_PATTERN = re.compile(rf"^\W*{INACTIVE_SECTION}|{INACTIVE_SECTION}\W*$")
+UNSCHEDULED_PATTERN = re.compile(
+    r"\b(?:(?:un|not (?:yet )?|to be )(?:scheduled|assigned|placed)|tb[ad]|drop.?ins?"
+    r"|no (?:class|session|schedule)|sin (?:horario|grupo|asignar))\b"
 )
 TOTAL_PATTERN = re.compile(
     r"(?:grand |sub-?)?total|(?:head)?count\b|sum[a:]|sum$|average|number of|# of"
@@ -49,8 +54,10 @@ TOTAL_PATTERN = re.compile(
 class Section:
     defaults: tuple[SlotPart, ...] = ()
     skip_reason: ImportSkipReason | None = None
-    # A heading that was not understood, and that may have ended the defaults.
-    unclear_heading: str = ""
+    # Whether a heading was not understood, so that the defaults may be wrong.
+    is_uncertain: bool = False
+    # The latest heading that had only a subject. It applies to the weekday headings below it.
+    subject: str = ""
 
 
 def is_total_label(text: str) -> bool:
@@ -60,27 +67,28 @@ def is_total_label(text: str) -> bool:
 def detect_skip_reason(heading: str) -> ImportSkipReason | None:
     """Return why the rows under a heading such as "Staff" or "Waitlist" are not students."""
     words = {word for word in split_words(heading) if not word.isdigit()} - LIST_WORDS
-    if words and words <= STAFF_LIST_WORDS:
+    if words - OFFICE_WORDS and words <= STAFF_LIST_WORDS and not has_phone(heading):
         return ImportSkipReason.STAFF
     remainder, match_count = INACTIVE_PATTERN.subn("", fold_text(remove_annotations(heading)))
-    if (
-        match_count
-        and set(filter(str.isalpha, split_words(remainder))) <= LIST_WORDS | STUDENT_WORDS
-    ):
-        return ImportSkipReason.INACTIVE
-    return ImportSkipReason.INACTIVE if WAITLIST_PATTERN.search(fold_text(heading)) else None
+    other_words = set(filter(str.isalpha, split_words(remainder))) - LIST_WORDS - STUDENT_WORDS
+    is_inactive = (match_count and not other_words) or INACTIVE_SECTION_PATTERN.search(
+        fold_text(heading)
+    )
+    return ImportSkipReason.INACTIVE if is_inactive else None
 
 
 def parse_heading(text: str, is_spanish: bool) -> Schedule:
     """Return the slot parts of a heading, without numbers and initials that only look like them."""
-    if not NOTICE_WORDS.isdisjoint(split_words(text)):
+    if not NOTICE_WORDS.isdisjoint(
+        takewhile(lambda word: word not in WEEKDAY_BY_NAME, split_words(text))
+    ):
         return Schedule()
     schedule = parse_schedule(PHONE_PATTERN.sub("", text) if has_phone(text) else text, is_spanish)
-    has_range = any(part.time_range and part.time_range.end for part in schedule.parts)
     is_certain = not schedule.unknown_text
-    has_time = (has_explicit_time(text) and (has_range or not has_date(text))) or (
-        has_range and (schedule.has_weekday or is_certain)
-    )
+    if schedule.has_time_range:
+        has_time = has_explicit_time(text) or schedule.has_weekday or is_certain
+    else:
+        has_time = has_explicit_time(text) and not has_date(text)
     has_weekday = schedule.has_weekday and (has_time or is_certain or has_full_weekday_name(text))
     subject = schedule.unknown_text if has_time else ""
     parts = (
@@ -91,7 +99,9 @@ def parse_heading(text: str, is_spanish: bool) -> Schedule:
         )
         for part in schedule.parts
     )
-    return Schedule(tuple(dict.fromkeys(part for part in parts if part != SlotPart())))
+    return replace(
+        schedule, parts=tuple(dict.fromkeys(part for part in parts if part != SlotPart()))
+    )
 
 
 def apply_heading(section: Section, text: str, is_spanish: bool) -> Section:
@@ -99,17 +109,25 @@ def apply_heading(section: Section, text: str, is_spanish: bool) -> Section:
     if skip_reason := detect_skip_reason(text):
         return replace(section, skip_reason=skip_reason)
     heading = parse_heading(text, is_spanish)
-    if heading.has_weekday:
-        return Section(heading.parts)
-    if heading.has_time:
-        return Section(
-            complete_parts(
-                heading.parts, tuple(SlotPart(part.weekday) for part in section.defaults)
-            )
+    if heading.has_weekday or heading.has_time:
+        weekdays = (
+            ()
+            if heading.has_weekday
+            else tuple(SlotPart(part.weekday) for part in section.defaults)
         )
-    if heading.parts and len(text.split()) <= MAX_SUBJECT_WORD_COUNT:
-        return Section(complete_parts(heading.parts, section.defaults))
-    if has_staff_word(text) or is_total_label(text):
+        parts = complete_parts(
+            complete_parts(heading.parts, weekdays), (SlotPart(subject=section.subject),)
+        )
+        return Section(parts, is_uncertain=heading.is_ambiguous, subject=section.subject)
+    if heading.parts and len(split_words(text)) <= MAX_SUBJECT_WORD_COUNT:
+        return Section(
+            complete_parts(heading.parts, section.defaults), subject=heading.parts[0].subject
+        )
+    if UNSCHEDULED_PATTERN.search(fold_text(text)):
+        return Section()
+    if not has_explicit_time(text) and (has_staff_word(text) or is_total_label(text)):
         return section
     is_student_list = is_active_label(text) or not STUDENT_WORDS.isdisjoint(split_words(text))
-    return Section(section.defaults, None if is_student_list else section.skip_reason, text)
+    return replace(
+        section, skip_reason=None if is_student_list else section.skip_reason, is_uncertain=True
+    )

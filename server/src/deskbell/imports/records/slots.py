@@ -7,7 +7,14 @@ from functools import cache, partial
 from deskbell.api.fields import MAX_NAME_LENGTH
 from deskbell.clock import get_weekday
 from deskbell.imports.cells.contacts import restore_integer
-from deskbell.imports.cells.dates import detect_date_order, has_date, parse_date, remove_date
+from deskbell.imports.cells.dates import (
+    detect_date_order,
+    has_date,
+    localize_instant,
+    parse_date,
+    remove_date,
+)
+from deskbell.imports.cells.schedule_tokens import remove_partial_date
 from deskbell.imports.cells.schedules import Schedule, SlotPart, complete_parts, parse_schedule
 from deskbell.imports.cells.text import is_checked, is_placeholder, is_unchecked
 from deskbell.imports.cells.times import (
@@ -100,13 +107,14 @@ class SlotReader:
 
     def read_texts(self, group: SlotColumns, texts: tuple[str, ...], defaults: Parts) -> SlotResult:
         day_text, time_text, end_text, duration_text, subject = (
-            text if is_filled(text) else "" for text in texts
+            localize_instant(text, self.settings.timezone) if is_filled(text) else ""
+            for text in texts
         )
         source_text = " ".join(filter(None, (day_text, time_text, end_text, duration_text)))
         days = self.parse_cell(day_text, group.day)
         times = self.parse_cell(time_text, group.time)
         ends = self.parse_cell(remove_date(end_text), None)
-        duration_minutes = parse_duration_minutes(duration_text)
+        duration_minutes = parse_duration_minutes(restore_integer(duration_text))
         if any(schedule.unknown_text and not schedule.parts for schedule in (days, times, ends)):
             return SlotResult(issues=(Issue(ImportIssueCode.UNREADABLE_SCHEDULE, source_text),))
 
@@ -129,7 +137,9 @@ class SlotReader:
             return Schedule()
         if column and column.header.is_slot and is_checked(restore_integer(text)):
             return column.header.schedule
-        if has_date(text) or (column and column.field is ImportField.DATE):
+        if column and column.field is ImportField.DATE:
+            text = remove_partial_date(self.replace_date_with_weekday(text)) or text
+        elif has_date(text):
             text = self.replace_date_with_weekday(text)
         schedule = self.parse_schedule(convert_day_fraction(text))
         if column is None:

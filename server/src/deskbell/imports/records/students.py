@@ -27,6 +27,7 @@ from deskbell.imports.layout.columns import (
     Column,
     ImportField,
     filter_columns,
+    list_values,
 )
 from deskbell.imports.layout.header_vocabulary import (
     GUARDIAN_WORDS,
@@ -34,7 +35,6 @@ from deskbell.imports.layout.header_vocabulary import (
     STUDENT_WORDS,
 )
 from deskbell.imports.layout.headers import Topic
-from deskbell.imports.records.guardians import list_values
 from deskbell.imports.records.record import ImportIssueCode, ImportSkipReason, Record
 from deskbell.imports.records.slot_columns import SlotColumns, group_slot_columns
 

@@ -1,84 +1,28 @@
 """Reads a timetable, in which a cell lists the students of one slot."""
 
-import re
 from collections.abc import Callable
-from dataclasses import dataclass, replace
+from dataclasses import replace
 
-from deskbell.imports.cells.contacts import PHONE_PATTERN, has_phone
 from deskbell.imports.cells.names import (
     build_name_key,
-    extract_annotations,
-    parse_name,
-    parse_names,
-    remove_annotations,
 )
 from deskbell.imports.cells.schedules import SlotPart, complete_parts, has_explicit_time
-from deskbell.imports.cells.text import build_word_set, split_words
-from deskbell.imports.cells.vocabulary import has_staff_word, is_subject
-from deskbell.imports.files.grid import Row
-from deskbell.imports.layout.columns import SLOT_FIELDS, Column, ImportField, filter_columns
-from deskbell.imports.records.guardians import list_values
+from deskbell.imports.cells.vocabulary import has_staff_word
+from deskbell.imports.files.grid import Row, validate_row_count
+from deskbell.imports.layout.columns import (
+    SLOT_FIELDS,
+    Column,
+    ImportField,
+    filter_columns,
+    list_values,
+)
+from deskbell.imports.records.grid_steps import join_spanned_rows
 from deskbell.imports.records.mapped_table import MappedTable
 from deskbell.imports.records.record import GuardianValue, ImportSkipReason, Record
 from deskbell.imports.records.sections import apply_heading, is_total_label
 from deskbell.imports.records.slot_columns import group_slot_columns
 from deskbell.imports.records.slots import Parts, SlotResult
-from deskbell.imports.records.students import detect_name_skip_reason
-
-# A separator outside brackets. A colon between digits is part of a time.
-ENTRY_SEPARATOR_PATTERN = re.compile(r"(?:[,;]|:(?!\d\d))(?![^()]*\))")
-FIRST_DIGIT_PATTERN = re.compile(r"(?<=\D)\s[-@ ]*(?=\d)")
-VACANCY_WORDS = build_word_set("""
-    closed lunch break open free available empty holiday vacant no class classes session sessions
-    slot spot x room group cerrado almuerzo descanso recreo libre disponible festivo sin clase
-""")
-
-
-@dataclass(frozen=True)
-class Entry:
-    """One student in a timetable cell."""
-
-    name: str
-    # A time or subject in the cell, which takes precedence over the row's.
-    details: str
-    phone_text: str
-    skip_reason: ImportSkipReason | None
-
-
-def split_entries(text: str, is_known_name: Callable[[str], bool]) -> list[Entry]:
-    """Return the students in a cell. is_known_name tells "Ruiz, Ana" from "Ana, Ben"."""
-    entries: list[Entry] = []
-    shared_details = ""
-    for line in re.split(r"[\n;]", text):
-        for item in (
-            [line] if is_known_name(parse_name(line)) else ENTRY_SEPARATOR_PATTERN.split(line)
-        ):
-            phone_text = item if has_phone(item) else ""
-            label = PHONE_PATTERN.sub("", item).strip(" -–") if phone_text else item.strip()
-            name_text, *time_texts = FIRST_DIGIT_PATTERN.split(
-                remove_annotations(label), maxsplit=1
-            )
-            if is_subject(name_text) or name_text[:1].isdigit():
-                shared_details, _, remainder = label.partition(" - ")
-                entries += (
-                    [
-                        replace(entry, details=shared_details)
-                        for entry in split_entries(remainder, is_known_name)
-                    ]
-                    if remainder
-                    else []
-                )
-            elif phone_text and not name_text and entries:
-                entries[-1] = replace(entries[-1], phone_text=phone_text)
-            elif not set(split_words(name_text)) <= VACANCY_WORDS:
-                own_details = " ".join([*time_texts, extract_annotations(label)])
-                has_details = is_subject(own_details) or has_explicit_time(own_details)
-                details = f"{shared_details} {own_details}" if has_details else shared_details
-                skip_reason = detect_name_skip_reason(label)
-                entries += [
-                    Entry(name, details, phone_text, skip_reason) for name in parse_names(name_text)
-                ]
-    return entries
+from deskbell.imports.records.timetable_cells import Entry, split_entries
 
 
 class TimetableReader:
@@ -98,24 +42,26 @@ class TimetableReader:
         label_row = Row(0, [""] * (self.mapped_table.columns[-1].index + 1))
         for row in self.mapped_table.table.body_rows:
             texts = row.list_texts()
-            skip_reason = ImportSkipReason.TOTAL if is_total_label(texts[0]) else None
-            if any(map(has_staff_word, list_values(row, self.label_columns)[:1])):
-                skip_reason = ImportSkipReason.STAFF
-            if skip_reason:
-                records.append(self.mapped_table.create_record(row, skip_reason))
+            labels = list_values(row, self.label_columns)
+            if is_total_label(texts[0]):
+                records.append(self.mapped_table.create_record(row, ImportSkipReason.TOTAL))
+                continue
+            if labels and has_staff_word(labels[0]) and not has_explicit_time(labels[0]):
+                records.append(self.mapped_table.create_record(row, ImportSkipReason.STAFF))
                 continue
             # A slot's further students are often on rows of their own, below its labels.
             for column in self.label_columns:
-                label_row.cells[column.index] = (
-                    row.get_cell(column.index) or label_row.cells[column.index]
-                )
-            is_heading = len(texts) == 1 and bool(list_values(row, self.label_columns))
+                if label := row.get_cell(column.index):
+                    label_row.cells[column.index] = label
+            is_heading = len(texts) == 1 and bool(labels)
             if is_heading and not has_explicit_time(texts[0]):
                 self.section = apply_heading(self.section, texts[0], self.mapped_table.is_spanish)
             row_records = [] if is_heading else self.read_row(row, label_row)
             records += row_records or [
                 self.mapped_table.create_record(row, ImportSkipReason.NO_STUDENT)
             ]
+            validate_row_count(len(records))
+        join_spanned_rows(records, self.mapped_table.slot_reader.settings.session_minutes)
         return records
 
     def read_row(self, row: Row, label_row: Row) -> list[Record]:

@@ -1,0 +1,56 @@
+"""Groups contact columns into the sets that describe one guardian each."""
+
+from collections import Counter, defaultdict
+from dataclasses import dataclass
+
+from deskbell.imports.layout.columns import (
+    GUARDIAN_FIELDS,
+    GUARDIAN_NAME_FIELDS,
+    Column,
+    ImportField,
+    filter_columns,
+)
+from deskbell.imports.layout.headers import PhoneKind
+
+
+@dataclass(frozen=True)
+class GuardianColumns:
+    names: list[Column]
+    last_names: list[Column]
+    # Mobile phones first.
+    phones: list[Column]
+    emails: list[Column]
+    relations: list[Column]
+
+
+def group_guardian_columns(columns: list[Column]) -> list[GuardianColumns]:
+    """Group by the person that a header names. Otherwise the nth phone goes with the nth name."""
+    person_keys = [
+        column.header.person_key for column in filter_columns(columns, *GUARDIAN_NAME_FIELDS)
+    ]
+    occurrence_counts: Counter[tuple[ImportField, PhoneKind]] = Counter()
+    columns_by_person: dict[int | str, list[Column]] = defaultdict(list)
+    for column in filter_columns(columns, *GUARDIAN_FIELDS):
+        person_key = column.header.person_key
+        kind = (column.field, column.header.phone_kind)
+        if person_key is None:
+            person: int | str = occurrence_counts[kind]
+        elif person_key in person_keys:
+            person = person_keys.index(person_key)
+        else:
+            person = int(person_key) - 1 if person_key.isdigit() else person_key
+        if person_key is None or column.field in GUARDIAN_NAME_FIELDS:
+            occurrence_counts[kind] += 1
+        columns_by_person[person].append(column)
+    return [build_guardian_columns(group) for group in columns_by_person.values()]
+
+
+def build_guardian_columns(columns: list[Column]) -> GuardianColumns:
+    phone_columns = filter_columns(columns, ImportField.GUARDIAN_PHONE)
+    return GuardianColumns(
+        names=filter_columns(columns, *GUARDIAN_NAME_FIELDS),
+        last_names=filter_columns(columns, ImportField.GUARDIAN_LAST_NAME),
+        phones=sorted(phone_columns, key=lambda column: column.header.phone_kind),
+        emails=filter_columns(columns, ImportField.GUARDIAN_EMAIL),
+        relations=filter_columns(columns, ImportField.GUARDIAN_RELATION),
+    )
