@@ -1,10 +1,9 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from '../../themes/ThemeProvider';
 import { createSearchMatcher, normalizeSearchText } from '../../utils/search';
-import { EmptyState } from '../feedback/EmptyState';
+import { NoMatches } from '../feedback/NoMatches';
 import { SearchField } from '../inputs/SearchField';
 import { AppList } from '../lists/AppList';
 import { ListGroup } from '../lists/ListGroup';
@@ -79,15 +78,7 @@ export function OptionSheet<Value extends string | number>({
         )}
         keyExtractor={option => String(option.value)}
         renderItem={({ item }) => <RadioRow {...getRowProps(item)} />}
-        ListEmptyComponent={
-          <EmptyState
-            isCompact
-            icon={SearchX}
-            tone="neutral"
-            title={t('common.noMatches')}
-            description={t('common.noMatchesHint')}
-          />
-        }
+        ListEmptyComponent={<NoMatches />}
       />
     </BottomSheet>
   );

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../components/buttons/IconButton';
 import { ListSkeleton } from '../../components/feedback/ListSkeleton';
+import { NoMatches } from '../../components/feedback/NoMatches';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
 import { ChipSelect } from '../../components/inputs/ChipSelect';
 import { SearchField } from '../../components/inputs/SearchField';
@@ -18,7 +19,6 @@ import { useListThreadPagesInfiniteQuery } from '../../redux/api/messaging-api';
 import { useTheme } from '../../themes/ThemeProvider';
 import { TabScreen } from '../shared/TabScreen';
 import { InboxEmptyState } from './InboxEmptyState';
-import { NoMatches } from './NoMatches';
 import { ScheduleRequestsBanner } from './ScheduleRequestsBanner';
 import { ThreadRow } from './ThreadRow';
 import {

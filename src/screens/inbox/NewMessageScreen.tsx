@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ListSkeleton } from '../../components/feedback/ListSkeleton';
+import { NoMatches } from '../../components/feedback/NoMatches';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
 import { Avatar } from '../../components/images/Avatar';
 import { SearchField } from '../../components/inputs/SearchField';
@@ -12,7 +13,6 @@ import { useListMessageRecipientsQuery } from '../../redux/api/generated-api';
 import type { RootScreenProps } from '../../types/navigation/root-params';
 import { createSearchMatcher, normalizeSearchText } from '../../utils/search';
 import { StackScreen } from '../shared/StackScreen';
-import { NoMatches } from './NoMatches';
 import { formatGuardianRelation } from './guardian-labels';
 
 export function NewMessageScreen({

@@ -1,20 +1,15 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
 import { IconButton } from '../../components/buttons/IconButton';
-import { DiscardChangesSheet } from '../../components/modals/DiscardChangesSheet';
 import { Caption } from '../../components/text/Caption';
 import type { MessageChannel } from '../../redux/api/generated-api';
 import { useAppDispatch } from '../../redux/hooks';
 import { messageSubmitted } from '../../redux/slices/pending-messages-slice';
 import { useTheme } from '../../themes/ThemeProvider';
+import { DiscardGuard } from '../shared/DiscardGuard';
 import { MessageInput } from './MessageInput';
 
 const MAX_MESSAGE_LENGTH = 2000;
@@ -35,11 +30,8 @@ export function MessageComposer({
   const { t } = useTranslation();
   const { tw } = useTheme();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const [draft, setDraft] = useState('');
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const body = draft.trim();
-  usePreventRemove(body !== '', ({ data }) => setBlockedAction(data.action));
 
   function submitDraft() {
     if (channel) {
@@ -77,12 +69,7 @@ export function MessageComposer({
           />
         </View>
       </View>
-      {blockedAction && (
-        <DiscardChangesSheet
-          onDiscard={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(undefined)}
-        />
-      )}
+      <DiscardGuard hasUnsavedChanges={body !== ''} />
     </View>
   );
 }

@@ -1,14 +1,8 @@
 import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import { useState } from 'react';
-import {
   SubmitButton,
   type SubmittableForm,
 } from '../../components/buttons/SubmitButton';
-import { DiscardChangesSheet } from '../../components/modals/DiscardChangesSheet';
+import { DiscardGuard } from './DiscardGuard';
 import { StackScreen, type StackScreenProps } from './StackScreen';
 
 interface FormScreenProps extends Omit<StackScreenProps, 'footer'> {
@@ -25,12 +19,6 @@ export function FormScreen({
   children,
   ...screenProps
 }: FormScreenProps) {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(form.hasUnsavedChanges, ({ data }) =>
-    setBlockedAction(data.action),
-  );
-
   return (
     <StackScreen
       {...screenProps}
@@ -43,12 +31,7 @@ export function FormScreen({
       }
     >
       {children}
-      {blockedAction && (
-        <DiscardChangesSheet
-          onDiscard={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(undefined)}
-        />
-      )}
+      <DiscardGuard hasUnsavedChanges={form.hasUnsavedChanges} />
     </StackScreen>
   );
 }

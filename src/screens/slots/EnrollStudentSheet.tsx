@@ -1,10 +1,10 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ListSkeleton } from '../../components/feedback/ListSkeleton';
+import { NoMatches } from '../../components/feedback/NoMatches';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
 import { SearchField } from '../../components/inputs/SearchField';
 import { AppList } from '../../components/lists/AppList';
@@ -42,13 +42,7 @@ export function EnrollStudentSheet({
   );
 
   const emptyState = searchText ? (
-    <EmptyState
-      isCompact
-      icon={SearchX}
-      tone="neutral"
-      title={t('common.noMatches')}
-      description={t('common.noMatchesHint')}
-    />
+    <NoMatches />
   ) : (
     <EmptyState
       isCompact

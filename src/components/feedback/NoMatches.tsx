@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { EmptyState } from './EmptyState';
 
 export function NoMatches() {
   const { t } = useTranslation();
