@@ -1,3 +1,5 @@
+import { getStudentRow } from '../desk/desk-actions';
+import { buildEvent, syncEvents } from '../kids/attendance-events';
 import { getVisibleText, openTab, pressButton } from '../support/actions';
 import { API_URL } from '../support/addresses';
 import { callApi, createDemoCenter } from '../support/api';
@@ -77,6 +79,19 @@ test('thread with a failed email', async ({ openDevice }) => {
   await page.getByRole('button', { name: 'Subscribe' }).waitFor();
   await getVisibleText(page, 'texts turned off').waitFor();
   await captureScreen(page, 'messaging/thread-read-only');
+});
+
+test('thread opened from Today', async ({ openDevice }) => {
+  const demo = await createDemoCenter();
+  const studentId = demo.studentIds['Amara Diallo'];
+  await syncEvents(demo, [buildEvent(studentId, 'check_in', 30)]);
+  const page = await openDevice(demo.accounts['Tomas Rivera']);
+  await getStudentRow(page, 'Amara Diallo').click();
+  await pressButton(page, 'Message');
+  await page.getByLabel('Write a reply').fill('Amara forgot her workbook.');
+  await pressButton(page, 'Send');
+  await getVisibleText(page, /^App · Tomas/).waitFor();
+  await captureScreen(page, 'messaging/thread-from-today');
 });
 
 test('new thread with a long name', async ({ openDevice }) => {

@@ -23,6 +23,12 @@ test('conversation and unsent messages', async ({ openDevice }) => {
 
   await pressButton(page, 'Delete');
   await captureScreen(page, 'messaging/messages-delete');
+
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Sign out');
+  await getVisibleText(page, '1 message hasn’t been sent.').waitFor();
+  await captureScreen(page, 'messaging/messages-sign-out');
 });
 
 test('loading, error, empty and sending', async ({ openDevice }) => {

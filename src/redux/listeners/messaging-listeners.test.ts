@@ -7,13 +7,13 @@ import {
   THREAD_ID,
 } from '../../../test/messaging';
 import { saveToken } from '../../services/credentials/stored-session';
-import { centerDataCleared } from '../actions';
 import { messagingApi } from '../api/messaging-api';
 import {
   messageSubmitted,
   selectPendingMessages,
 } from '../slices/pending-messages-slice';
 import { createStore, openStore, type AppStore } from '../store';
+import { clearCenterData, clearSession } from '../thunks/session-thunks';
 
 const SLOW_RESPONSE_MS = 5000;
 
@@ -64,16 +64,41 @@ it('sends a message only after the previous one has an answer', async () => {
   expect([requestCountBeforeAnswer, requests.length]).toEqual([1, 2]);
 });
 
-it('does not send a waiting message after sign-out', async () => {
+it.each([
+  ['a sign-out', clearSession],
+  ['a switch of center', clearCenterData],
+])('does not send a waiting message after %s', async (_name, clearData) => {
   const requests = mockSlowSend();
   const store = createStore(createFakeServices());
   await submitMessage(store, 'first');
   await submitMessage(store, 'second');
 
-  store.dispatch(centerDataCleared());
+  store.dispatch(clearData());
   await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS);
 
   expect(requests).toHaveLength(1);
+});
+
+it('keeps an unsent message as failed after a switch of center', async () => {
+  mockSlowSend();
+  const store = createStore(createFakeServices());
+  await submitMessage(store, 'first');
+
+  store.dispatch(clearCenterData());
+
+  expect(selectPendingMessages(store.getState())).toMatchObject([
+    { clientMessageId: 'first', body: 'Running late', hasFailed: true },
+  ]);
+});
+
+it('removes an unsent message on sign-out', async () => {
+  mockSlowSend();
+  const store = createStore(createFakeServices());
+  await submitMessage(store, 'first');
+
+  await store.dispatch(clearSession());
+
+  expect(selectPendingMessages(store.getState())).toEqual([]);
 });
 
 it('drops a failed message that the server turns out to have', async () => {

@@ -4,7 +4,7 @@ import {
   messageSendFailed,
   messageSubmitted,
   pendingMessagesRemoved,
-  selectIsMessagePending,
+  selectPendingMessage,
   type PendingMessage,
 } from '../slices/pending-messages-slice';
 import { createSocketAction } from '../socket-events';
@@ -15,7 +15,7 @@ function confirmMessages(messages: MessageSchema[]): AppThunk {
   return (dispatch, getState) => {
     const clientMessageIds = messages
       .map(message => message.clientMessageId)
-      .filter(id => selectIsMessagePending(getState(), id));
+      .filter(id => selectPendingMessage(getState(), id));
     if (clientMessageIds.length > 0) {
       dispatch(pendingMessagesRemoved(clientMessageIds));
     }
@@ -29,8 +29,9 @@ function sendPendingMessage({
   body,
 }: Omit<PendingMessage, 'hasFailed'>): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    // Signing out clears the messages that still wait for their turn.
-    if (!selectIsMessagePending(getState(), clientMessageId)) {
+    // While a message waits for its turn, a sign-out removes it and a switch of center fails it.
+    const pendingMessage = selectPendingMessage(getState(), clientMessageId);
+    if (!pendingMessage || pendingMessage.hasFailed) {
       return;
     }
     const { data: message } = await dispatch(

@@ -1,6 +1,7 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { appStarted, centerDataCleared } from '../actions';
 import type { MessageChannel } from '../api/generated-api';
+import { signedOut } from './auth-slice';
 
 /** A message that the server has not confirmed. */
 export interface PendingMessage {
@@ -13,7 +14,7 @@ export interface PendingMessage {
 
 const initialState: { items: PendingMessage[] } = { items: [] };
 
-/** Persisted, so that an unsent message keeps its text and its id across a restart. */
+/** An unsent message keeps its text and its id across a restart and a switch of center. */
 export const pendingMessagesSlice = createSlice({
   name: 'pendingMessages',
   initialState,
@@ -49,19 +50,19 @@ export const pendingMessagesSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(centerDataCleared, () => initialState)
-      // A send that was in flight when the app closed has no result.
-      .addCase(appStarted, state => {
+      .addCase(signedOut, () => initialState)
+      // Closing the app and switching center both abort the sends in progress.
+      .addMatcher(isAnyOf(appStarted, centerDataCleared), state => {
         state.items = state.items.map(item => ({ ...item, hasFailed: true }));
       }),
   selectors: {
     selectPendingMessages: state => state.items,
-    selectIsMessagePending: (state, clientMessageId: string) =>
-      state.items.some(item => item.clientMessageId === clientMessageId),
+    selectPendingMessage: (state, clientMessageId: string) =>
+      state.items.find(item => item.clientMessageId === clientMessageId),
   },
 });
 
 export const { messageSubmitted, messageSendFailed, pendingMessagesRemoved } =
   pendingMessagesSlice.actions;
-export const { selectPendingMessages, selectIsMessagePending } =
+export const { selectPendingMessages, selectPendingMessage } =
   pendingMessagesSlice.selectors;

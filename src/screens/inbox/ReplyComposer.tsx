@@ -33,6 +33,9 @@ export function ReplyComposer({ thread }: { thread: ThreadSchema }) {
   if (replyChannel === 'app' && thread.inviteStatus === 'pending') {
     notes.unshift(t('messaging.thread.invitePending', { name }));
   }
+  if (replyChannel === 'sms' && thread.inviteStatus !== 'accepted') {
+    notes.unshift(t('messaging.thread.smsRepliesUnavailable', { name }));
+  }
 
   return (
     <>

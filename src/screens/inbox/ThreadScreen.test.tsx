@@ -53,6 +53,14 @@ it('replies on the chosen channel', async () => {
   });
 });
 
+it('warns that a guardian who has not joined cannot reply by text', async () => {
+  await renderThreadScreen({
+    thread: createThread({ inviteStatus: 'pending', defaultChannel: 'sms' }),
+  });
+
+  expect(screen.getByText(/Text replies won’t reach you/)).toBeOnTheScreen();
+});
+
 it('disables an unavailable channel and says why', async () => {
   await renderThreadScreen();
 
