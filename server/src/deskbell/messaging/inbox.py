@@ -2,18 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    FromClause,
-    SQLColumnExpression,
-    exists,
-    func,
-    literal_column,
-    or_,
-    select,
-    true,
-    tuple_,
-)
+from sqlalchemy import FromClause, exists, func, select, true, tuple_
 
 from deskbell.api.pagination import decode_cursor, encode_cursor
 from deskbell.auth.student_scope import match_visible_students
@@ -27,18 +16,22 @@ from deskbell.messaging.schemas import (
     ThreadSchema,
     ThreadSummarySchema,
 )
+from deskbell.messaging.search import match_search
 from deskbell.messaging.threads import find_default_channel, match_unread_messages
 from deskbell.models.memberships import Guardian, StaffMember
 from deskbell.models.messaging import Message, MessageChannel, Thread
 from deskbell.models.outbox import DeliveryStatus, OutboxMessage
-from deskbell.models.roster import Student, StudentGuardian
+from deskbell.models.roster import Student
 
 PREVIEW_LENGTH = 140
-ACCENTS_AND_APOSTROPHES = "[\u0300-\u036f'’]"
 
 
 def list_threads(staff_member: StaffMember, query: ThreadListQuery) -> ThreadPageSchema:
-    is_unread = match_any_message(match_unread_messages(staff_member))
+    is_unread = (
+        exists()
+        .where(Message.thread_id == Thread.id, match_unread_messages(staff_member))
+        .correlate(Thread)
+    )
     last_message = select_last_message()
     statement = (
         select(
@@ -61,7 +54,7 @@ def list_threads(staff_member: StaffMember, query: ThreadListQuery) -> ThreadPag
     if query.channel:
         statement = statement.where(last_message.c.channel == query.channel)
     if query.search:
-        statement = statement.where(match_search(query.search))
+        statement = statement.where(match_search(staff_member.center_id, query.search))
     if query.cursor:
         statement = statement.where(
             tuple_(Thread.last_message_at, Thread.id) < decode_cursor(query.cursor)
@@ -91,34 +84,6 @@ def select_last_message() -> FromClause:
         .limit(1)
         .lateral()
     )
-
-
-def match_any_message(condition: ColumnElement[bool]) -> ColumnElement[bool]:
-    return exists().where(Message.thread_id == Thread.id, condition).correlate(Thread)
-
-
-def match_search(search: str) -> ColumnElement[bool]:
-    has_matching_student = exists().where(
-        StudentGuardian.guardian_id == Thread.id,
-        StudentGuardian.student_id == Student.id,
-        Student.deleted_at.is_(None),
-        match_name(Student.name, search),
-    )
-    return or_(
-        match_name(Guardian.name, search),
-        has_matching_student,
-        match_any_message(Message.body.icontains(search, autoescape=True)),
-    )
-
-
-def match_name(column: SQLColumnExpression[str], substring: str) -> ColumnElement[bool]:
-    return func.strpos(normalize_search_text(column), normalize_search_text(substring)) > 0
-
-
-def normalize_search_text(text: SQLColumnExpression[str] | str) -> ColumnElement[str]:
-    """Remove case, accents and apostrophes, as the app's own searches do."""
-    decomposed_text = func.normalize(text, literal_column("NFD"))
-    return func.lower(func.regexp_replace(decomposed_text, ACCENTS_AND_APOSTROPHES, "", "g"))
 
 
 def describe_thread(guardian: Guardian) -> ThreadSchema:

@@ -11,6 +11,7 @@ from deskbell.extensions import db
 from deskbell.messaging.cache_tags import MESSAGES_TAG
 from deskbell.messaging.channels import enqueue_delivery
 from deskbell.messaging.events import emit_message, notify_guardian, notify_inbox_staff
+from deskbell.messaging.search import build_search_vector
 from deskbell.messaging.threads import find_default_channel, get_thread_guardian
 from deskbell.models.memberships import Guardian, StaffMember
 from deskbell.models.messaging import Message, MessageChannel, SenderType, Thread
@@ -101,6 +102,7 @@ def append_message(guardian: Guardian, message: Message) -> None:
         thread.last_message_at = max(now, thread.last_message_at + timedelta.resolution)
     message.thread = thread
     message.sent_at = thread.last_message_at
+    message.search_vector = build_search_vector(message.body)
     db.session.add(message)
     db.session.flush()
     emit_message(guardian, message)

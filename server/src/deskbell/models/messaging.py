@@ -3,6 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from deskbell.models.base import Entity, map_foreign_key
@@ -51,6 +52,7 @@ class Message(Entity):
             "sender_type",
             postgresql_where=text("read_at IS NULL"),
         ),
+        Index(None, "search_vector", postgresql_using="gin"),
     )
 
     thread_id: Mapped[UUID] = map_foreign_key("threads", index=False)
@@ -60,6 +62,8 @@ class Message(Entity):
     staff_member_id: Mapped[UUID | None] = map_foreign_key("staff_members", ondelete="SET NULL")
     channel: Mapped[MessageChannel]
     body: Mapped[str]
+    # The normalized words of body, for the inbox's search.
+    search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
     sent_at: Mapped[datetime]
     # When the other side read it. Staff share one inbox, so one of them reads for all.
     read_at: Mapped[datetime | None]
