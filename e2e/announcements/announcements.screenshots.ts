@@ -4,6 +4,7 @@ import { callApi, createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 import { holdRequests } from '../support/held-requests';
+import { openSignedIn } from '../support/sign-in';
 
 async function openManageAnnouncements(page: Page) {
   await openTab(page, 'More');
@@ -20,6 +21,19 @@ test('parent list and detail', async ({ openDevice }) => {
   await page.context().setOffline(true);
   await pressButton(page, /side door/);
   await captureScreen(page, 'announcements/detail-offline');
+});
+
+test('parent list with notifications off', async ({ openDevice }) => {
+  const { accounts } = await createDemoCenter('full');
+  const page = await openDevice();
+  await openSignedIn(
+    page,
+    '/?banners=off&push=denied',
+    accounts['Dana Okafor'],
+  );
+  await openTab(page, 'Announcements');
+  await getVisibleText(page, 'side door').waitFor();
+  await captureScreen(page, 'announcements/list-notifications-off');
 });
 
 test('parent list without content', async ({ openDevice }) => {

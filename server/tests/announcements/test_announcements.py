@@ -1,5 +1,6 @@
 from datetime import timedelta
 from unittest.mock import patch
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import func, select
@@ -86,6 +87,25 @@ def test_redelivered_task_notifies_once(guardian, admin_client):
     assert count_notifications() == 1
 
 
+def test_repeated_post_notifies_once(guardian, admin_client):
+    client_announcement_id = uuid4()
+    post_announcement(admin_client, clientAnnouncementId=client_announcement_id)
+
+    post_announcement(admin_client, clientAnnouncementId=client_announcement_id)
+
+    assert count_notifications() == 1
+
+
+def test_repeated_post_keeps_the_latest_text(admin_client):
+    client_announcement_id = uuid4()
+    post_announcement(admin_client, clientAnnouncementId=client_announcement_id)
+
+    post_announcement(admin_client, clientAnnouncementId=client_announcement_id, title="Open")
+
+    items = admin_client.get("/announcements").json["items"]
+    assert [item["title"] for item in items] == ["Open"]
+
+
 def test_periodic_task_notifies_after_a_broker_outage(center, guardian):
     create_announcement(center, notified_at=None)
 
@@ -151,6 +171,26 @@ def test_two_guardians_of_one_student_count_as_one_family(center, guardian, admi
         create_client(reader).put(f"{path}/read")
 
     assert admin_client.get(path).json["readership"] == {"readFamilyCount": 1, "familyCount": 2}
+
+
+def test_blended_family_counts_once(center, guardian, admin_client):
+    co_guardians = [factories.create_guardian(center) for _ in range(2)]
+    for co_guardian in co_guardians:
+        factories.create_student(center, [guardian, co_guardian])
+    path = f"/announcements/{create_announcement(center).id}"
+
+    for reader in co_guardians:
+        create_client(reader).put(f"{path}/read")
+
+    assert admin_client.get(path).json["readership"] == {"readFamilyCount": 1, "familyCount": 1}
+
+
+def test_new_announcement_counts_only_families_that_have_joined(center, guardian, admin_client):
+    factories.create_guardian(center, invite_status=InviteStatus.PENDING)
+
+    readership = post_announcement(admin_client).json["readership"]
+
+    assert readership == {"readFamilyCount": 0, "familyCount": 1}
 
 
 def test_guardian_sees_no_readership(center, guardian_client):

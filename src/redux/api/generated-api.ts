@@ -240,7 +240,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/announcements`,
           method: "POST",
-          body: queryArg.announcementBody,
+          body: queryArg.newAnnouncementBody,
         }),
         invalidatesTags: ["announcements"],
       }),
@@ -1401,7 +1401,7 @@ export type ListAnnouncementsApiArg = {
 export type CreateAnnouncementApiResponse =
   /** status 201 Created */ AnnouncementSchema;
 export type CreateAnnouncementApiArg = {
-  announcementBody: AnnouncementBody;
+  newAnnouncementBody: NewAnnouncementBody;
 };
 export type GetAnnouncementApiResponse =
   /** status 200 OK */ AnnouncementSchema;
@@ -2078,6 +2078,11 @@ export type AnnouncementSchema = {
 export type AnnouncementPageSchema = {
   items: AnnouncementSchema[];
   nextCursor: string | null;
+};
+export type NewAnnouncementBody = {
+  title: string;
+  body: string;
+  clientAnnouncementId?: string | null;
 };
 export type AnnouncementBody = {
   title: string;

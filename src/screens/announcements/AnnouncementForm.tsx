@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
 import { showToast } from '../../components/feedback/toast';
 import { SectionHeader } from '../../components/headers/SectionHeader';
@@ -39,6 +40,8 @@ export function AnnouncementForm({
   const bodyRef = useRef<TextInput>(null);
   const [createAnnouncement] = useCreateAnnouncementMutation();
   const [updateAnnouncement] = useUpdateAnnouncementMutation();
+  // Keeps a retry after a lost response from notifying every family twice.
+  const [clientAnnouncementId] = useState(() => generateUuid());
   const mode = announcementId ? 'edit' : 'new';
 
   const form = useForm({
@@ -58,7 +61,9 @@ export function AnnouncementForm({
     async onSubmit(announcementBody) {
       const request = announcementId
         ? updateAnnouncement({ id: announcementId, announcementBody })
-        : createAnnouncement({ announcementBody });
+        : createAnnouncement({
+            newAnnouncementBody: { ...announcementBody, clientAnnouncementId },
+          });
       await request.unwrap();
       navigation.goBack();
       showToast(t(`announcements.composer.${mode}Done`));

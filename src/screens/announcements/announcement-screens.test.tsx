@@ -127,6 +127,19 @@ describe('AnnouncementComposerScreen', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue(TEXT.body);
   });
 
+  it('retries a post with the same clientAnnouncementId', async () => {
+    const handlePost = jest.fn(throwNetworkError);
+    mockApi({ 'POST /announcements': handlePost });
+    await renderComposer(TEXT);
+    await pressButton('Post to all families');
+
+    await pressButton('Post to all families');
+
+    const [[firstBody], [secondBody]] = handlePost.mock.calls;
+    expect(firstBody).toHaveProperty('clientAnnouncementId');
+    expect(secondBody).toEqual(firstBody);
+  });
+
   it('saves an edit to the existing announcement', async () => {
     const handleUpdate = jest.fn(() => ANNOUNCEMENT);
     mockApi({

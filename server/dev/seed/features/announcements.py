@@ -3,6 +3,7 @@
 from datetime import timedelta
 from typing import NamedTuple
 
+from deskbell.announcements.readership import update_readership
 from deskbell.extensions import db
 from deskbell.models.announcements import Announcement, AnnouncementRead
 from dev.seed.context import DemoCenter
@@ -64,3 +65,4 @@ def seed_feature(demo: DemoCenter) -> None:
             AnnouncementRead(announcement_id=announcement.id, guardian_id=demo.guardians[name].id)
             for name in READER_NAMES[: seed.reader_count]
         )
+        update_readership(announcement)

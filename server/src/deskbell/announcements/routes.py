@@ -4,6 +4,7 @@ from deskbell.announcements.schemas import (
     AnnouncementBody,
     AnnouncementPageSchema,
     AnnouncementSchema,
+    NewAnnouncementBody,
     UnreadAnnouncementCountSchema,
 )
 from deskbell.api.access import ADMIN, ANY_MEMBER, GUARDIAN
@@ -26,9 +27,11 @@ def list_announcements(query: PageQuery) -> AnnouncementPageSchema:
 
 
 @router.post("/announcements", access=ADMIN, status=201)
-def create_announcement(body: AnnouncementBody) -> AnnouncementSchema:
+def create_announcement(body: NewAnnouncementBody) -> AnnouncementSchema:
     author = get_current_staff_member()
-    return serialize_for_caller(service.create_announcement(author, body.title, body.body))
+    return serialize_for_caller(
+        service.create_announcement(author, body.title, body.body, body.client_announcement_id)
+    )
 
 
 @router.get("/announcements/<id>", access=ANY_MEMBER)

@@ -14,8 +14,14 @@ class AnnouncementBody(Schema):
     body: Annotated[Text, Field(min_length=1, max_length=MAX_BODY_LENGTH)]
 
 
+class NewAnnouncementBody(AnnouncementBody):
+    """A repeated clientAnnouncementId edits the announcement that it first created."""
+
+    client_announcement_id: UUID | None = None
+
+
 class ReadershipSchema(ResponseSchema):
-    """familyCount is the number of families with a guardian who has joined the app."""
+    """The families with a guardian who has joined the app, as of the latest read or the post."""
 
     read_family_count: int
     family_count: int

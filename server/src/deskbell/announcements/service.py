@@ -7,8 +7,13 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import joinedload
 
-from deskbell.announcements.reads import compute_readerships, find_unread_ids
-from deskbell.announcements.schemas import AnnouncementPageSchema, AnnouncementSchema
+from deskbell.announcements.readership import update_readership
+from deskbell.announcements.reads import find_unread_ids
+from deskbell.announcements.schemas import (
+    AnnouncementPageSchema,
+    AnnouncementSchema,
+    ReadershipSchema,
+)
 from deskbell.announcements.tasks import notify_guardians
 from deskbell.api.pagination import PageQuery, fetch_page
 from deskbell.clock import get_current_time
@@ -33,11 +38,11 @@ def get_announcement(membership: Membership, announcement_id: UUID) -> Announcem
 
 
 def lock_announcement(membership: Membership, announcement_id: UUID) -> Announcement:
-    """Like get_announcement, and holds off a concurrent deletion."""
+    """Like get_announcement, and serializes concurrent reads, edits and deletions."""
     announcement = db.session.scalar(
         select(Announcement)
         .filter_by(id=announcement_id, center_id=membership.center_id)
-        .with_for_update(read=True, key_share=True)
+        .with_for_update(key_share=True)
     )
     if announcement is None:
         raise NotFoundError("announcement", announcement_id)
@@ -60,24 +65,33 @@ def serialize_announcements(
     membership: Membership, announcements: list[Announcement]
 ) -> list[AnnouncementSchema]:
     items = [AnnouncementSchema.model_validate(announcement) for announcement in announcements]
-    announcement_ids = [item.id for item in items]
     if isinstance(membership, Guardian):
-        unread_ids = find_unread_ids(membership, announcement_ids)
+        unread_ids = find_unread_ids(membership, [item.id for item in items])
         for item in items:
             item.is_unread = item.id in unread_ids
     elif membership.role is Role.ADMIN:
-        readership_by_id = compute_readerships(membership.center_id, announcement_ids)
-        for item in items:
-            item.readership = readership_by_id[item.id]
+        for item, announcement in zip(items, announcements, strict=True):
+            item.readership = ReadershipSchema.model_validate(announcement)
     return items
 
 
-def create_announcement(author: StaffMember, title: str, body: str) -> Announcement:
-    announcement = Announcement(
-        center_id=author.center_id, created_by=author, title=title, body=body
+def create_announcement(
+    author: StaffMember, title: str, body: str, client_announcement_id: UUID | None
+) -> Announcement:
+    idempotency_key = {
+        "center_id": author.center_id,
+        "client_announcement_id": client_announcement_id,
+    }
+    announcement = db.session.scalar(
+        insert(Announcement)
+        .values(**idempotency_key, created_by_id=author.id, title=title, body=body)
+        .on_conflict_do_nothing()
+        .returning(Announcement)
     )
-    db.session.add(announcement)
-    db.session.flush()
+    if announcement is None:
+        existing_id = db.session.scalars(select(Announcement.id).filter_by(**idempotency_key)).one()
+        return update_announcement(author, existing_id, title, body)
+    update_readership(announcement)
     ANNOUNCEMENT_CREATED.emit(
         AnnouncementSchema.model_validate(announcement), get_center_rooms(author.center_id)
     )
@@ -116,5 +130,6 @@ def mark_announcement_read(guardian: Guardian, announcement_id: UUID) -> None:
         .returning(AnnouncementRead.announcement_id)
     )
     if inserted_id:
+        update_readership(announcement)
         rooms = get_guardian_rooms([guardian]) + get_role_rooms(guardian.center_id, Role.ADMIN)
         emit_cache_invalidation(rooms, ANNOUNCEMENTS_TAG)

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from deskbell.models.base import Base, Entity, map_foreign_key
@@ -16,6 +16,7 @@ class Announcement(Entity):
     __table_args__ = (
         CheckConstraint(f"char_length(title) <= {MAX_TITLE_LENGTH}", name="title_length"),
         CheckConstraint(f"char_length(body) <= {MAX_BODY_LENGTH}", name="body_length"),
+        UniqueConstraint("center_id", "client_announcement_id"),
         Index(None, "center_id", "created_at", "id"),
         Index(
             "ix_announcements_unnotified",
@@ -25,12 +26,17 @@ class Announcement(Entity):
     )
 
     center_id: Mapped[UUID] = map_foreign_key("centers", index=False)
+    # The idempotency key, chosen by the app.
+    client_announcement_id: Mapped[UUID | None]
     title: Mapped[str]
     body: Mapped[str]
     created_by_id: Mapped[UUID | None] = map_foreign_key("staff_members", ondelete="SET NULL")
     edited_at: Mapped[datetime | None]
     # Null until the background task has notified the guardians.
     notified_at: Mapped[datetime | None]
+    # Counted when it is posted and on each new read, so that a list need not scan the reads.
+    family_count: Mapped[int] = mapped_column(default=0)
+    read_family_count: Mapped[int] = mapped_column(default=0)
 
     created_by: Mapped[StaffMember | None] = relationship()
 

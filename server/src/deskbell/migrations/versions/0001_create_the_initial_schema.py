@@ -380,11 +380,14 @@ def upgrade() -> None:
         "announcements",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("client_announcement_id", sa.Uuid(), nullable=True),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("created_by_id", sa.Uuid(), nullable=True),
         sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("notified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("family_count", sa.Integer(), nullable=False),
+        sa.Column("read_family_count", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("char_length(body) <= 2000", name=op.f("ck_announcements_body_length")),
         sa.CheckConstraint("char_length(title) <= 80", name=op.f("ck_announcements_title_length")),
@@ -401,6 +404,11 @@ def upgrade() -> None:
             ondelete="SET NULL",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_announcements")),
+        sa.UniqueConstraint(
+            "center_id",
+            "client_announcement_id",
+            name=op.f("uq_announcements_center_id_client_announcement_id"),
+        ),
     )
     op.create_index(
         op.f("ix_announcements_center_id_created_at_id"),
@@ -1394,6 +1402,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("outbox_message_id", sa.Uuid(), nullable=True),
@@ -1427,6 +1436,13 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_messages_outbox_message_id"), "messages", ["outbox_message_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_messages_search_vector"),
+        "messages",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
     )
     op.create_index(
         op.f("ix_messages_staff_member_id"), "messages", ["staff_member_id"], unique=False
@@ -1500,6 +1516,7 @@ def downgrade() -> None:
         "ix_messages_unread", table_name="messages", postgresql_where=sa.text("read_at IS NULL")
     )
     op.drop_index(op.f("ix_messages_staff_member_id"), table_name="messages")
+    op.drop_index(op.f("ix_messages_search_vector"), table_name="messages", postgresql_using="gin")
     op.drop_index(op.f("ix_messages_outbox_message_id"), table_name="messages")
     op.drop_table("messages")
     op.drop_index(op.f("ix_invite_deliveries_outbox_message_id"), table_name="invite_deliveries")
