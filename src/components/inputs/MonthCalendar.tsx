@@ -1,3 +1,4 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import moment from 'moment-timezone';
@@ -9,7 +10,9 @@ import { useTheme } from '../../themes/ThemeProvider';
 import { addDays, DATE_FORMAT, getWeekday } from '../../utils/dates';
 import { AppPressable } from '../buttons/AppPressable';
 import { IconButton } from '../buttons/IconButton';
+import { Icon } from '../images/Icon';
 import { AppText } from '../text/AppText';
+import { MonthPicker } from './MonthPicker';
 
 // Always six weeks, so that the calendar keeps its height from month to month.
 const CELL_COUNT = 42;
@@ -44,6 +47,8 @@ export function MonthCalendar({
   const [monthStart, setMonthStart] = useState(
     getMonthStart(value || (minDate > today ? minDate : today)),
   );
+  const [isPickingMonth, setIsPickingMonth] = useState(false);
+  const monthText = formatDate(monthStart, 'monthYear');
   const nextMonthStart = getMonthStart(monthStart, 1);
   const firstDate = moment
     .utc(monthStart)
@@ -82,6 +87,21 @@ export function MonthCalendar({
     );
   }
 
+  function selectMonth(month: string) {
+    setMonthStart(month);
+    setIsPickingMonth(false);
+  }
+
+  if (isPickingMonth) {
+    return (
+      <MonthPicker
+        value={monthStart}
+        minMonth={getMonthStart(minDate)}
+        maxMonth={getMonthStart(maxDate)}
+        onChange={selectMonth}
+      />
+    );
+  }
   return (
     <View style={tw`gap-2`}>
       <View style={tw`flex-row items-center justify-between`}>
@@ -91,9 +111,16 @@ export function MonthCalendar({
           isDisabled={monthStart <= minDate}
           onPress={() => setMonthStart(getMonthStart(monthStart, -1))}
         />
-        <AppText weight="semibold">
-          {formatDate(monthStart, 'monthYear')}
-        </AppText>
+        <AppPressable
+          aria-label={t('team.calendar.changeMonth', { month: monthText })}
+          onPress={() => setIsPickingMonth(true)}
+          style={tw`min-h-target shrink flex-row items-center gap-1 rounded-full px-3`}
+        >
+          <AppText weight="semibold" style={tw`shrink`}>
+            {monthText}
+          </AppText>
+          <Icon icon={ChevronDown} size={18} color="primaryText" />
+        </AppPressable>
         <IconButton
           icon={ChevronRight}
           label={t('common.nextMonth')}

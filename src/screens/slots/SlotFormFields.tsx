@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ChipSelect } from '../../components/inputs/ChipSelect';
 import { TextField } from '../../components/inputs/TextField';
-import { TimeField } from '../../components/inputs/TimeField';
+import { TimeRangeFields } from '../../components/inputs/TimeRangeFields';
 import { WeekdaysField } from '../../components/inputs/WeekdaysField';
+import type { TimeRange } from '../../components/inputs/time-range';
 import { useListSlotsQuery } from '../../redux/api/generated-api';
-import { useTheme } from '../../themes/ThemeProvider';
-import { useWindowSize } from '../../themes/useWindowSize';
-import { MAX_SUBJECT_LENGTH, shiftEndTime, type SlotForm } from './slot-form';
+import { MAX_SUBJECT_LENGTH, type SlotForm } from './slot-form';
 
 interface SlotFormFieldsProps {
   form: SlotForm;
@@ -16,15 +14,12 @@ interface SlotFormFieldsProps {
 
 export function SlotFormFields({ form, isSingleWeekday }: SlotFormFieldsProps) {
   const { t } = useTranslation();
-  const { tw } = useTheme();
-  const { isNarrow } = useWindowSize();
   const slots = useListSlotsQuery().currentData?.items ?? [];
   const knownSubjects = [...new Set(slots.map(slot => slot.subject))].sort();
   const subjectField = form.bindField('subject');
-  const timeColumnStyle = tw.style(!isNarrow && 'flex-1');
 
-  async function changeStartTime(startTime: string) {
-    await form.setFieldValue('endTime', shiftEndTime(form.values, startTime));
+  async function changeTimes({ startTime, endTime }: TimeRange) {
+    await form.setFieldValue('endTime', endTime);
     await form.setFieldValue('startTime', startTime);
   }
 
@@ -58,21 +53,11 @@ export function SlotFormFields({ form, isSingleWeekday }: SlotFormFieldsProps) {
         isSingleChoice={isSingleWeekday}
         {...form.bindField('weekdays')}
       />
-      <View style={tw.style('gap-3', !isNarrow && 'flex-row')}>
-        <View style={timeColumnStyle}>
-          <TimeField
-            label={t('schedule.slotForm.startTime')}
-            value={form.values.startTime}
-            onChange={changeStartTime}
-          />
-        </View>
-        <View style={timeColumnStyle}>
-          <TimeField
-            label={t('schedule.slotForm.endTime')}
-            {...form.bindField('endTime')}
-          />
-        </View>
-      </View>
+      <TimeRangeFields
+        value={form.values}
+        error={form.getFieldError('endTime')}
+        onChange={changeTimes}
+      />
       <TextField
         label={t('schedule.slotForm.capacity')}
         hint={t('schedule.slotForm.capacityHint')}

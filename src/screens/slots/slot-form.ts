@@ -1,12 +1,9 @@
 import type { TFunction } from 'i18next';
-import moment from 'moment-timezone';
 import { z } from 'zod';
 import type { useForm } from '../../hooks/useForm';
-import { TIME_FORMAT } from '../../utils/dates';
 
 export const MAX_SUBJECT_LENGTH = 100;
 const MAX_CAPACITY = 10_000;
-const LAST_TIME = '23:59';
 
 export function createSlotFormSchema(t: TFunction) {
   const capacityError = t('schedule.slotForm.capacityInvalid');
@@ -36,21 +33,3 @@ export type SlotFormOutput = z.output<SlotFormSchema>;
 export type SlotForm = ReturnType<
   typeof useForm<SlotFormValues, SlotFormOutput>
 >;
-
-/** Returns the end time that keeps a slot's duration when it starts at nextStartTime. */
-export function shiftEndTime(
-  { startTime, endTime }: Pick<SlotFormValues, 'startTime' | 'endTime'>,
-  nextStartTime: string,
-): string {
-  if (endTime <= startTime) {
-    return endTime;
-  }
-  const duration = moment
-    .duration(endTime)
-    .subtract(moment.duration(startTime));
-  const nextEndTime = moment
-    .utc(nextStartTime, TIME_FORMAT)
-    .add(duration)
-    .format(TIME_FORMAT);
-  return nextEndTime > nextStartTime ? nextEndTime : LAST_TIME;
-}

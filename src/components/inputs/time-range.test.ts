@@ -1,0 +1,11 @@
+import { shiftEndTime } from './time-range';
+
+const RANGE = { startTime: '16:00', endTime: '16:45' };
+
+it('keeps the duration when the start time changes', () => {
+  expect(shiftEndTime(RANGE, '09:30')).toBe('10:15');
+});
+
+it('keeps the end time before midnight', () => {
+  expect(shiftEndTime(RANGE, '23:30')).toBe('23:59');
+});

@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../../components/feedback/toast';
+import { IconCircle } from '../../../components/images/IconCircle';
+import { DateField } from '../../../components/inputs/DateField';
+import { FieldFrame } from '../../../components/inputs/FieldFrame';
+import { TimeRangeFields } from '../../../components/inputs/TimeRangeFields';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { SwitchRow } from '../../../components/lists/SwitchRow';
+import { useForm } from '../../../hooks/useForm';
+import { useFormats } from '../../../hooks/useFormats';
+import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
+import { useMembership } from '../../../hooks/useMembership';
+import { useToday } from '../../../hooks/useToday';
+import {
+  useCreateShiftMutation,
+  useUpdateShiftMutation,
+} from '../../../redux/api/generated-api';
+import type { RootScreenProps } from '../../../types/navigation/root-params';
+import { addDays, getWeekday } from '../../../utils/dates';
+import { FormScreen } from '../../shared/FormScreen';
+import { AssigneeField } from './AssigneeField';
+import { SeriesScopeField } from './SeriesScopeField';
+import { ShiftConflictWarnings } from './ShiftConflictWarnings';
+import {
+  buildNewShiftValues,
+  buildShiftBody,
+  buildShiftValues,
+  createShiftFormSchema,
+  MAX_SERIES_DAY_COUNT,
+} from './shift-form';
+import { WEEK_DAY_COUNT } from './shift-weeks';
+
+export function ShiftFormScreen({ route }: RootScreenProps<'ShiftForm'>) {
+  const { shift, date, staffId } = route.params;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const isReadOnly = useIsReadOnly();
+  const { timezone } = useMembership().center;
+  const { formatWeekday } = useFormats();
+  const [createShift] = useCreateShiftMutation();
+  const [updateShift] = useUpdateShiftMutation();
+  const [isSaved, setIsSaved] = useState(false);
+  const form = useForm({
+    initialValues: shift
+      ? buildShiftValues(shift, timezone)
+      : buildNewShiftValues(date ?? today, staffId),
+    schema: createShiftFormSchema(t),
+    async onSubmit(output) {
+      const body = buildShiftBody(output, timezone);
+      if (shift) {
+        await updateShift({ id: shift.id, updateShiftBody: body }).unwrap();
+      } else {
+        await createShift({ createShiftBody: body }).unwrap();
+      }
+      setIsSaved(true);
+      showToast(t('team.shiftForm.saved'));
+      navigation.goBack();
+    },
+  });
+  const { values } = form;
+  const draft = buildShiftBody(values, timezone);
+  const closesCover =
+    shift?.status === 'cover_open' &&
+    draft.staffId !== null &&
+    draft.staffId !== shift.staffId;
+
+  return (
+    <FormScreen
+      title={t(shift ? 'team.shiftForm.editTitle' : 'team.shiftForm.addTitle')}
+      form={form}
+      submitLabel={t('team.shiftForm.save')}
+      isSubmitDisabled={isReadOnly}
+    >
+      <DateField
+        label={t('team.shiftForm.date')}
+        today={today}
+        {...form.bindField('date')}
+      />
+      <TimeRangeFields {...form.bindField('times')} />
+      <AssigneeField
+        date={values.date}
+        hint={closesCover ? t('team.shiftForm.closesCover') : undefined}
+        {...form.bindField('staffId')}
+      />
+      {!shift && (
+        <ListGroup>
+          <SwitchRow
+            leading={<IconCircle icon={Repeat} tone="info" />}
+            title={t('team.shiftForm.repeat')}
+            subtitle={formatWeekday(getWeekday(values.date), 'plural')}
+            {...form.bindField('isWeekly')}
+          />
+        </ListGroup>
+      )}
+      {values.isWeekly && (
+        <DateField
+          label={t('team.shiftForm.repeatUntil')}
+          today={today}
+          minDate={addDays(values.date, WEEK_DAY_COUNT)}
+          maxDate={addDays(values.date, MAX_SERIES_DAY_COUNT)}
+          {...form.bindField('repeatUntil')}
+        />
+      )}
+      {shift?.seriesId ? (
+        <FieldFrame label={t('team.shiftForm.scope')}>
+          <SeriesScopeField {...form.bindField('includesFollowing')} />
+        </FieldFrame>
+      ) : null}
+      {/* A saved draft would overlap its own shift while the screen slides away. */}
+      {!isSaved && <ShiftConflictWarnings draft={draft} shiftId={shift?.id} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,99 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+import { createTimeRangeSchema } from '../../../components/inputs/time-range';
+import type {
+  CreateShiftBody,
+  ShiftSchema,
+  UpdateShiftBody,
+} from '../../../redux/api/generated-api';
+import {
+  addDays,
+  buildInstant,
+  getLocalDate,
+  getLocalTime,
+} from '../../../utils/dates';
+import { WEEK_DAY_COUNT } from './shift-weeks';
+
+/** The staffId field's value for an unassigned shift. */
+export const UNASSIGNED = 'unassigned';
+export const MAX_SERIES_DAY_COUNT = 366;
+const DEFAULT_TIMES = { startTime: '15:00', endTime: '18:00' };
+
+export function createShiftFormSchema(t: TFunction) {
+  return z
+    .object({
+      staffId: z.string().min(1, t('team.shiftForm.staffRequired')),
+      date: z.string(),
+      times: createTimeRangeSchema(t),
+      isWeekly: z.boolean(),
+      repeatUntil: z.string(),
+      includesFollowing: z.boolean(),
+    })
+    .refine(
+      ({ isWeekly, date, repeatUntil }) =>
+        !isWeekly || isSeriesEndValid(date, repeatUntil),
+      {
+        path: ['repeatUntil'],
+        error: t('team.shiftForm.repeatUntilInvalid'),
+      },
+    );
+}
+
+export type ShiftFormValues = z.output<
+  ReturnType<typeof createShiftFormSchema>
+>;
+
+function isSeriesEndValid(date: string, repeatUntil: string): boolean {
+  return (
+    repeatUntil >= addDays(date, WEEK_DAY_COUNT) &&
+    repeatUntil <= addDays(date, MAX_SERIES_DAY_COUNT)
+  );
+}
+
+export function buildNewShiftValues(
+  date: string,
+  staffId = '',
+): ShiftFormValues {
+  return {
+    staffId,
+    date,
+    times: DEFAULT_TIMES,
+    isWeekly: false,
+    repeatUntil: '',
+    includesFollowing: false,
+  };
+}
+
+export function buildShiftValues(
+  shift: ShiftSchema,
+  timezone: string,
+): ShiftFormValues {
+  return {
+    ...buildNewShiftValues(
+      getLocalDate(shift.start, timezone),
+      shift.staffId ?? UNASSIGNED,
+    ),
+    times: {
+      startTime: getLocalTime(shift.start, timezone),
+      endTime: getLocalTime(shift.end, timezone),
+    },
+  };
+}
+
+export function buildShiftBody(
+  values: ShiftFormValues,
+  timezone: string,
+): CreateShiftBody & UpdateShiftBody {
+  const { staffId, date, times, isWeekly, repeatUntil, includesFollowing } =
+    values;
+  const formatInstant = (time: string) =>
+    new Date(buildInstant(date, time, timezone)).toISOString();
+  return {
+    staffId: staffId === UNASSIGNED ? null : staffId,
+    start: formatInstant(times.startTime),
+    end: formatInstant(times.endTime),
+    repeatUntil:
+      isWeekly && isSeriesEndValid(date, repeatUntil) ? repeatUntil : undefined,
+    includesFollowing,
+  };
+}
