@@ -2411,6 +2411,7 @@ export type ImportIssueCode =
   | "missing_name"
   | "invalid_name"
   | "staff_name"
+  | "unconfirmed_student"
   | "ambiguous_student"
   | "missing_phone"
   | "invalid_phone"

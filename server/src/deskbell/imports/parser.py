@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from functools import cache, partial
 
-from deskbell.imports.cells.contacts import find_phones, has_phone
+from deskbell.imports.cells.contacts import find_phones
 from deskbell.imports.files.file_reader import read_sheets
 from deskbell.imports.files.grid import ImportFileError, Sheet, validate_table_count
 from deskbell.imports.layout.columns import (
@@ -24,12 +24,12 @@ from deskbell.imports.records.list_reader import ListReader
 from deskbell.imports.records.mapped_table import MappedTable
 from deskbell.imports.records.record import (
     Assumptions,
-    ImportIssueCode,
     ImportSkipReason,
     ParseSettings,
     Record,
 )
 from deskbell.imports.records.slots import SlotReader
+from deskbell.imports.records.third_parties import block_unconfirmed_students, exclude_staff
 from deskbell.imports.records.timetable_reader import TimetableReader
 
 
@@ -63,7 +63,7 @@ def parse_file(
         records += [
             table.create_record(row, ImportSkipReason.HEADER) for row in table.table.header_rows[1:]
         ]
-    remove_office_phones(records, settings.country_code)
+    exclude_staff(records, tables)
     records.sort(key=lambda record: tuple(map(int, record.key.split("-"))))
     return ParsedFile(tables, records, assumptions)
 
@@ -94,7 +94,7 @@ def map_tables(
 
 
 def read_records(tables: list[MappedTable]) -> list[Record]:
-    contact_records: list[Record] = []
+    contact_tables: list[tuple[MappedTable, list[Record]]] = []
     schedule_records: list[Record] = []
     timetables = []
     for table in tables:
@@ -109,16 +109,18 @@ def read_records(tables: list[MappedTable]) -> list[Record]:
             if table.has_field(ImportField.DATE):
                 mark_one_time_appointments(records)
             if table.has_field(ImportField.GUARDIAN_PHONE):
-                contact_records += records
+                contact_tables.append((table, records))
             else:
                 schedule_records += records
 
+    contact_records = [record for _, records in contact_tables for record in records]
     linking.copy_omitted_guardians(contact_records)
     linking.share_guardians_by_student_id(contact_records)
     directory = linking.ContactDirectory(contact_records)
     for table in timetables:
         schedule_records += TimetableReader(table, directory.has_name).read_records()
     linking.link_records(schedule_records, directory)
+    block_unconfirmed_students(contact_tables)
     return contact_records + schedule_records
 
 
@@ -137,20 +139,3 @@ def detect_table_skip_reason(table: MappedTable) -> ImportSkipReason | None:
     if table.has_field(ImportField.GUARDIAN_PHONE):
         return None
     return table.initial_section.skip_reason or ImportSkipReason.NO_STUDENT
-
-
-def remove_office_phones(records: list[Record], country_code: str) -> None:
-    """Remove each guardian whose phone the file also gives in a title or for a staff member."""
-    office_phones = {
-        phone.phone
-        for record in records
-        if record.skip_reason in (ImportSkipReason.TITLE, ImportSkipReason.STAFF)
-        and has_phone(record.source_text)
-        for phone in find_phones(record.source_text, country_code)
-    }
-    for record in records:
-        for phone in office_phones.intersection(record.list_phones()):
-            record.add_issue(ImportIssueCode.THIRD_PARTY_PHONE, phone)
-            record.guardians = tuple(
-                guardian for guardian in record.guardians if guardian.phone != phone
-            )

@@ -13,6 +13,7 @@ BLOCKING_CODES = frozenset(
         ImportIssueCode.MISSING_NAME,
         ImportIssueCode.INVALID_NAME,
         ImportIssueCode.STAFF_NAME,
+        ImportIssueCode.UNCONFIRMED_STUDENT,
         ImportIssueCode.AMBIGUOUS_STUDENT,
     }
 )

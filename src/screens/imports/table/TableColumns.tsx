@@ -23,7 +23,7 @@ export function TableColumns({
   return (
     <View style={tw`min-h-target flex-row items-center gap-3 px-3 py-2.5`}>
       <View style={{ minWidth: numberWidth }}>{number}</View>
-      <View style={tw.style('flex-1', isNarrow ? 'gap-1' : 'flex-row gap-2')}>
+      <View style={tw.style('flex-1', isNarrow ? 'gap-1' : 'flex-row gap-3')}>
         <View style={!isNarrow && tw`flex-6`}>{student}</View>
         {guardians ? (
           <View style={!isNarrow && tw`flex-5`}>{guardians}</View>

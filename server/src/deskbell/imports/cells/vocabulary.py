@@ -4,6 +4,8 @@ import re
 
 from deskbell.imports.cells.text import build_word_set, fold_text, split_words
 
+MAX_ROLE_WORD_COUNT = 3
+
 SUBJECT_WORDS = build_word_set("""
     math maths mathematics algebra prealgebra geometry calculus precalculus precalc trigonometry
     statistics arithmetic abacus reading writing phonics literacy grammar spelling essay english
@@ -21,7 +23,7 @@ TEACHER_WORDS = build_word_set("""
     teacher teachers tutor tutors instructor instructors coach coaches staff employee employees
     faculty educator director directora principal coordinator manager receptionist assistant
     volunteer volunteers admin administrator therapist mentor substitute facilitator provider
-    host organizer
+    host organizer owner
     profesor profesora profesores profesorado profe prof maestro maestra maestros maestras docente
     docentes instructora monitor monitora coordinador coordinadora empleados professor professora
     professeur enseignant lehrer lehrerin lehrkraft insegnante
@@ -81,3 +83,9 @@ def is_one_time_label(text: str) -> bool:
 def is_vacancy_label(text: str) -> bool:
     """Return whether text, found where a student is expected, says that there is none."""
     return all(word in VACANCY_WORDS or word.isdigit() for word in split_words(text))
+
+
+def is_role_label(text: str) -> bool:
+    """Return whether text is a role such as "math teacher", and not a name like "Teacher Lee"."""
+    words = split_words(text)
+    return 0 < len(words) <= MAX_ROLE_WORD_COUNT and words[-1] in STAFF_WORDS

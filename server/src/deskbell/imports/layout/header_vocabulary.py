@@ -92,7 +92,7 @@ LAST_NAME_WORDS = build_word_set(
 GRADE_WORDS = build_word_set("grade gr grd year yr grado curso ano klasse serie")
 STATUS_WORDS = build_word_set("""
     status active inactive enrolled withdrawn canceled cancelled dropped archived role estado
-    estatus activo activa situacion baja rol cargo statut
+    estatus activo activa situacion baja rol cargo statut position puesto
 """)
 NOTES_WORDS = build_word_set("""
     note notes comment comments remarks memo anything allergy allergies medical nota notas
@@ -123,7 +123,7 @@ SUBJECT_HEADER_WORDS = build_word_set("""
 """)
 SCHEDULE_WORDS = build_word_set("""
     schedule session sessions slot slots lesson lessons appointment appt booking when attends
-    horario horarios sesion sesiones turno cita cuando horaire creneau termin
+    horario horarios sesion sesiones turno cita cuando horaire creneau termin franja bloque
 """)
 # A header of only these words names a person, and not something about that person.
 PERSON_LABEL_WORDS = (

@@ -229,4 +229,4 @@ def parse_header_schedule(label: str, topic: Topic | None, is_spanish: bool) -> 
     if schedule.unknown_text and not (is_weekday_certain or is_time_certain):
         return Schedule()
     parts = (part if has_time else replace(part, time_range=None) for part in schedule.parts)
-    return Schedule(tuple(part for part in parts if part != SlotPart()))
+    return replace(schedule, parts=tuple(part for part in parts if part != SlotPart()))

@@ -3,7 +3,12 @@
 from deskbell.imports.cells.schedules import has_explicit_time
 from deskbell.imports.cells.text import build_word_set, fold_text
 from deskbell.imports.cells.times import DURATION_PATTERN
-from deskbell.imports.cells.vocabulary import INACTIVE_PATTERN, ONE_TIME_PATTERN, TEACHER_WORDS
+from deskbell.imports.cells.vocabulary import (
+    INACTIVE_PATTERN,
+    ONE_TIME_PATTERN,
+    TEACHER_WORDS,
+    is_role_label,
+)
 from deskbell.imports.cells.weekdays import has_spanish_weekday_code
 from deskbell.imports.layout.columns import Column, ImportField
 from deskbell.imports.layout.contact_mapping import map_contact_columns
@@ -74,7 +79,7 @@ def map_columns(table: Table, is_spanish: bool) -> list[Column]:
     map_contact_columns(columns, rows)
     if student_list_columns := find_student_list_columns(columns):
         for column in student_list_columns:
-            column.field = ImportField.STUDENT_LIST
+            column.field, column.is_uncertain = ImportField.STUDENT_LIST, False
     else:
         map_name_columns(columns, table.sheet.name)
         guess_name_columns(columns, rows)
@@ -110,6 +115,8 @@ def detect_field(column: Column) -> ImportField:
         return ImportField.TIME if is_time else ImportField.UNUSED
     if content is Content.NUMBER:
         return detect_number_field(column, topic)
+    if topic is Topic.STATUS and any(map(is_role_label, column.sample_values)):
+        return ImportField.STATUS
     if topic is Topic.GRADE and content not in (Content.SUBJECT, Content.SCHEDULE):
         return ImportField.GRADE
     return FIELD_BY_CONTENT.get(content) or FIELD_BY_TOPIC.get(topic, ImportField.UNUSED)

@@ -19,7 +19,7 @@ from deskbell.imports.layout.headers import (
 )
 
 MAX_TITLE_ROW_COUNT = 30
-MIN_SLOTS_PER_UNKNOWN_CELL = 4
+MIN_SLOTS_PER_UNKNOWN_CELL = 3
 MAX_TITLE_ROWS_WITH_CONTACTS = 2
 VALUE_CONTENTS = (
     Content.WEEKDAY,
@@ -140,7 +140,12 @@ def is_slot_series(slot_headers: list[Header]) -> bool:
         for header in slot_headers
         for part in header.schedule.parts
     )
-    return len(kinds) == 1 and len(slot_headers) >= 2 and not is_start_and_end
+    # "4:00 Ana Ruiz" is a cell of a timetable.
+    has_names = any(
+        header.schedule.unknown_text and not (header.topic or header.schedule.has_weekday)
+        for header in slot_headers
+    )
+    return len(kinds) == 1 and len(slot_headers) >= 2 and not (is_start_and_end or has_names)
 
 
 def start_table(previous_table: Table, header_row: Row) -> Table:

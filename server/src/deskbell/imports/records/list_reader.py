@@ -6,7 +6,7 @@ from itertools import takewhile
 from deskbell.imports.cells.contacts import restore_integer
 from deskbell.imports.cells.schedules import has_explicit_time
 from deskbell.imports.cells.text import is_ditto
-from deskbell.imports.cells.vocabulary import is_inactive_label
+from deskbell.imports.cells.vocabulary import is_inactive_label, is_role_label
 from deskbell.imports.files.grid import Row, validate_row_count
 from deskbell.imports.layout.columns import (
     GUARDIAN_FIELDS,
@@ -17,6 +17,7 @@ from deskbell.imports.layout.columns import (
     filter_columns,
     list_values,
 )
+from deskbell.imports.layout.headers import Topic
 from deskbell.imports.records.guardian_columns import group_guardian_columns
 from deskbell.imports.records.guardians import read_guardians
 from deskbell.imports.records.linking import join_guardians
@@ -51,6 +52,11 @@ class ListReader:
         self.guardian_columns = filter_columns(columns, *GUARDIAN_FIELDS)
         self.slot_columns = filter_columns(columns, *SLOT_FIELDS)
         self.slot_groups = group_slot_columns(self.slot_columns)
+        self.remark_columns = [
+            column
+            for column in columns
+            if column.header.topic in (None, Topic.GRADE, Topic.NOTES) and not column.header.owner
+        ]
         self.classifier = RowClassifier(
             self.name_columns,
             self.guardian_columns,
@@ -195,6 +201,11 @@ class ListReader:
             record.add_issue(ImportIssueCode.UNCLEAR_STATUS, record.notes)
         for column in self.columns_by_field[ImportField.STATUS]:
             apply_status(record, row.get_cell(column.index), column)
+        has_named_guardian = any(guardian.name for guardian in record.guardians)
+        if not has_named_guardian and any(
+            map(is_role_label, list_values(row, self.remark_columns))
+        ):
+            record.skip_reason = ImportSkipReason.STAFF
         if any(0 <= index < len(row.cells) for index in row.struck_column_indexes):
             record.add_issue(ImportIssueCode.STRUCK_THROUGH)
 

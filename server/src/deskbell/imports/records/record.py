@@ -12,6 +12,7 @@ class ImportIssueCode(StrEnum):
     MISSING_NAME = auto()
     INVALID_NAME = auto()
     STAFF_NAME = auto()
+    UNCONFIRMED_STUDENT = auto()
     AMBIGUOUS_STUDENT = auto()
     # These block the row if it has no other guardian.
     MISSING_PHONE = auto()

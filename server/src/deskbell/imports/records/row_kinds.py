@@ -19,6 +19,7 @@ from deskbell.imports.records.sections import detect_skip_reason, is_total_label
 HEADING_WORDS = PLURAL_STUDENT_WORDS | build_word_set("""
     center centre academy tutoring learning list roster schedule class classes group program
     beginners intermediate advanced notes confidential centro academia lista horario grupo notas
+    report informe
 """)
 
 
@@ -45,7 +46,8 @@ class RowClassifier:
         if len(texts) == 1:
             is_merged = sum(map(bool, row.cells)) > 1
             return ImportSkipReason.TITLE if is_merged or self.is_heading(name_text) else None
-        if is_caption(texts) or self.starts_with_slot(row):
+        is_report_line = not guardian_texts and not HEADING_WORDS.isdisjoint(split_words(name_text))
+        if is_report_line or is_caption(texts) or self.starts_with_slot(row):
             return ImportSkipReason.TITLE
         cites_student_by_id = not self.name_columns and list_values(row, self.id_columns)
         if (

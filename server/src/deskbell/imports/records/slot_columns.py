@@ -54,9 +54,9 @@ def find_companion(
         return anchor
     if len(candidates) == len(anchors):
         return candidates[anchors.index(anchor)]
-    qualifier = (anchor.header.schedule, anchor.header.person_key)
+    qualifier = (anchor.header.schedule.parts, anchor.header.person_key)
     for column in candidates:
-        if (column.header.schedule, column.header.person_key) == qualifier:
+        if (column.header.schedule.parts, column.header.person_key) == qualifier:
             return column
     shared_columns = [
         column

@@ -18,6 +18,7 @@ from deskbell.imports.cells.vocabulary import (
     is_active_label,
     is_inactive_label,
     is_one_time_label,
+    is_role_label,
     is_staff_label,
 )
 from deskbell.imports.files.grid import Row
@@ -130,9 +131,7 @@ def apply_grade(record: Record, text: str) -> None:
 def detect_name_skip_reason(text: str) -> ImportSkipReason | None:
     """Return why a name cell such as "Ms. Lee" or "Ana Ruiz (withdrawn)" is not imported."""
     annotations = extract_annotations(text)
-    # "(math teacher)" is the person's role, and "(teacher: Lee)" is a student's teacher.
-    is_role_annotation = has_staff_word("".join(split_words(annotations)[-1:]))
-    if is_staff_label(remove_annotations(text)) or is_role_annotation:
+    if is_staff_label(remove_annotations(text)) or is_role_label(annotations):
         return ImportSkipReason.STAFF
     return detect_status_skip_reason(annotations) if annotations else None
 
