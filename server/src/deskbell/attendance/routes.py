@@ -1,4 +1,4 @@
-from deskbell.api.access import ADMIN_OR_DESK, ANY_MEMBER, GUARDIAN, allow_roles
+from deskbell.api.access import ADMIN_DESK_OR_GUARDIAN, ADMIN_OR_DESK, ANY_MEMBER, GUARDIAN
 from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.attendance.board import load_days, load_history, load_today
@@ -21,7 +21,6 @@ from deskbell.auth.caller import (
     get_current_staff_member,
 )
 from deskbell.models.attendance import ParentSignal
-from deskbell.models.memberships import Role
 
 router = Router("attendance")
 
@@ -42,7 +41,7 @@ def list_attendance_days(query: AttendanceDaysQuery) -> AttendanceDaysSchema:
     return load_days(get_current_membership(), query.day_count)
 
 
-@router.get("/students/<id>/attendance", access=allow_roles(Role.ADMIN, Role.DESK, Role.GUARDIAN))
+@router.get("/students/<id>/attendance", access=ADMIN_DESK_OR_GUARDIAN)
 def list_student_attendance(path: IdPath, query: AttendanceHistoryQuery) -> AttendancePageSchema:
     return load_history(get_current_membership(), path.id, query)
 

@@ -1,4 +1,4 @@
-from deskbell.api.access import ADMIN_OR_DESK, GUARDIAN
+from deskbell.api.access import ADMIN_DESK_OR_GUARDIAN, ADMIN_OR_DESK, GUARDIAN
 from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.auth.caller import (
@@ -8,7 +8,6 @@ from deskbell.auth.caller import (
 )
 from deskbell.auth.student_scope import get_visible_student
 from deskbell.scheduling import request_service, switch_options
-from deskbell.scheduling.access import ADMIN_DESK_OR_GUARDIAN
 from deskbell.scheduling.request_schemas import (
     CreateScheduleRequestBody,
     DeclineScheduleRequestBody,
