@@ -3,10 +3,12 @@ from datetime import timedelta
 import pytest
 
 from deskbell.models.attendance import Attendance, AttendanceEvent
-from deskbell.models.memberships import InviteStatus
+from deskbell.models.memberships import Guardian, InviteStatus
+from deskbell.models.messaging import Message, Thread
 from deskbell.models.notifications import Notification
 from deskbell.models.roster import Student
 from deskbell.roster.tasks import purge_deleted_students
+from tests.messaging.factories import create_message
 from tests.roster.factories import count_rows, record_events
 from tests.support import factories
 
@@ -19,6 +21,10 @@ def delete_student(client, student):
 
 def mark_inactive(client, student):
     return client.patch(f"/students/{student.id}", json={"active": False})
+
+
+def unlink_guardian(client, student):
+    return client.delete(f"/students/{student.id}/guardians/{student.guardians[0].id}")
 
 
 @pytest.fixture
@@ -96,6 +102,32 @@ def test_purge_leaves_only_the_sibling_after_90_days(clock):
     purge_deleted_students.delay()
 
     assert [count_rows(model) for model in PURGED_MODELS] == [1, 0, 0, 0]
+
+
+@pytest.mark.parametrize("remove_student", [delete_student, unlink_guardian])
+@pytest.mark.parametrize(("day_count", "expected_row_count"), [(89, 1), (90, 0)])
+def test_guardian_and_thread_are_purged_90_days_after_the_last_student(
+    admin_client, guardian, student, clock, remove_student, day_count, expected_row_count
+):
+    create_message(guardian)
+    remove_student(admin_client, student)
+    clock.shift(timedelta(days=day_count))
+
+    purge_deleted_students.delay()
+
+    assert {count_rows(model) for model in (Guardian, Thread, Message)} == {expected_row_count}
+
+
+def test_purge_keeps_a_guardian_who_has_a_student_again(
+    admin_client, center, guardian, student, clock
+):
+    delete_student(admin_client, student)
+    factories.create_student(center, [guardian])
+    clock.shift(timedelta(days=90))
+
+    purge_deleted_students.delay()
+
+    assert count_rows(Guardian) == 1
 
 
 def test_purge_is_on_the_beat_schedule(app):

@@ -93,6 +93,15 @@ def test_full_slot_needs_a_confirmation(
     assert response.status_code == expected_status
 
 
+def test_desk_cannot_overfill_a_slot(center, desk_client, student):
+    slot = factories.create_slot(center, capacity=1)
+    factories.create_enrollment(student, slot)
+
+    response = post_student(desk_client, slotIds=[str(slot.id)], allowOverfill=True)
+
+    assert response.status_code == 403
+
+
 def test_slot_of_another_center_is_not_found(admin_client):
     slot = factories.create_slot(factories.create_center())
 

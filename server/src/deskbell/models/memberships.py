@@ -66,6 +66,8 @@ class Guardian(Entity):
     # The language that staff chose for the invite.
     invite_locale: Mapped[Locale | None]
     sms_opt_in: Mapped[bool] = mapped_column(default=False)
+    # When the guardian's last student was deleted or unlinked.
+    unlinked_at: Mapped[datetime | None]
     last_opened_at: Mapped[datetime | None]
 
     center: Mapped[Center] = relationship()

@@ -42,6 +42,7 @@ def link_guardian(student: Student, details: GuardianBody, phone_field_path: str
         guardian = Guardian(center=student.center, phone=phone)
         set_guardian_details(guardian, details)
     elif not has_students(guardian):
+        guardian.unlinked_at = None
         set_guardian_details(guardian, details)
     if guardian not in student.guardians:
         student.guardians.append(guardian)

@@ -124,9 +124,13 @@ def revoke_invite(center_id: UUID, guardian_id: UUID) -> None:
 
 
 def revoke_access_without_students(guardian: Guardian) -> None:
-    """Revoke guardian's invite if their last student has been deleted or unlinked."""
-    if guardian.invite_status and not has_students(guardian):
-        revoke_access(lock_guardian(guardian.center_id, guardian.id))
+    """If guardian has no student left, revoke their invite and start their retention period."""
+    if has_students(guardian):
+        return
+    lock_guardian(guardian.center_id, guardian.id)
+    guardian.unlinked_at = get_current_time()
+    if guardian.invite_status:
+        revoke_access(guardian)
 
 
 def revoke_access(guardian: Guardian) -> None:

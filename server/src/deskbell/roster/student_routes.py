@@ -32,7 +32,7 @@ def list_students() -> StudentListSchema:
 
 @router.post("/students", access=ADMIN_OR_DESK, status=HTTPStatus.CREATED)
 def create_student(body: CreateStudentBody) -> StudentSchema:
-    student = students.create_student(get_current_center(), body)
+    student = students.create_student(get_current_staff_member(), body)
     return fetch_student(get_current_membership(), student.id)
 
 

@@ -6,16 +6,15 @@ from uuid import UUID
 from sqlalchemy import delete, exists, select
 
 from deskbell.clock import get_current_time
-from deskbell.errors import ConflictError
+from deskbell.errors import ConflictError, ForbiddenError
 from deskbell.extensions import db
 from deskbell.models.attendance import OPEN_STATUSES, Attendance
-from deskbell.models.centers import Center
-from deskbell.models.memberships import StaffMember
+from deskbell.models.memberships import Guardian, Role, StaffMember
 from deskbell.models.notifications import Notification
 from deskbell.models.roster import Student
 from deskbell.roster.changes import emit_roster_change, lock_roster, lock_student
 from deskbell.roster.guardians import link_guardian
-from deskbell.roster.invites import revoke_access_without_students
+from deskbell.roster.invites import match_guardians_of, revoke_access_without_students
 from deskbell.roster.notification_cleanup import delete_notifications
 from deskbell.roster.student_schemas import CreateStudentBody, UpdateStudentBody
 from deskbell.scheduling.enrollment_service import enroll_student, release_student_seats
@@ -23,7 +22,10 @@ from deskbell.scheduling.enrollment_service import enroll_student, release_stude
 DELETED_STUDENT_RETENTION = timedelta(days=90)
 
 
-def create_student(center: Center, details: CreateStudentBody) -> Student:
+def create_student(staff_member: StaffMember, details: CreateStudentBody) -> Student:
+    if details.allow_overfill and staff_member.role is not Role.ADMIN:
+        raise ForbiddenError("forbidden", "role must be admin to set allowOverfill")
+    center = staff_member.center
     lock_roster(center.id)
     student = Student(center=center, name=details.name, grade=details.grade or None, guardians=[])
     db.session.add(student)
@@ -67,7 +69,14 @@ def validate_no_open_visit(student: Student) -> None:
 
 
 def purge_deleted_students() -> None:
-    """Remove students past the retention period. Their other rows follow by cascade."""
-    is_expired = Student.deleted_at <= get_current_time() - DELETED_STUDENT_RETENTION
+    """Remove deleted students, and guardians without students, after the retention period.
+
+    Their other rows follow by cascade.
+    """
+    cutoff_time = get_current_time() - DELETED_STUDENT_RETENTION
+    is_expired = Student.deleted_at <= cutoff_time
     delete_notifications(Notification.student_id.in_(select(Student.id).where(is_expired)))
     db.session.execute(delete(Student).where(is_expired))
+    db.session.execute(
+        delete(Guardian).where(Guardian.unlinked_at <= cutoff_time, ~match_guardians_of())
+    )
