@@ -6,6 +6,7 @@ from base64 import b64decode
 import pytest
 
 from tests.reports.factories import REPORT_RANGE, record_event_now
+from tests.roster.factories import update_row
 
 
 def fetch_file(client):
@@ -19,6 +20,17 @@ def fetch_first_row(client):
 
 def test_file_starts_with_the_byte_order_mark_that_excel_needs(admin_client):
     assert fetch_file(admin_client).startswith(codecs.BOM_UTF8)
+
+
+@pytest.mark.parametrize(
+    ("country_code", "expected_delimiter"), [("US", ","), ("MX", ","), ("ES", ";"), ("AC", ",")]
+)
+def test_delimiter_follows_the_center_country(
+    admin_client, center, country_code, expected_delimiter
+):
+    update_row(center, country_code=country_code)
+
+    assert f'"Date"{expected_delimiter}"Student"' in fetch_file(admin_client).decode()
 
 
 def test_times_are_in_the_center_timezone(admin_client, student):

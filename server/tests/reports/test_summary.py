@@ -3,9 +3,12 @@ from datetime import date, timedelta
 import pytest
 
 from deskbell.attendance.tasks import enqueue_visit_closing
-from deskbell.clock import get_current_time
+from deskbell.models.memberships import Role
+from deskbell.roster.tasks import purge_deleted_students
 from tests.reports.factories import REPORT_RANGE, record_event_now, report_absence
+from tests.scheduling.factories import create_closure
 from tests.support import factories
+from tests.support.clients import create_client
 
 
 def fetch_report(client):
@@ -39,6 +42,21 @@ def test_future_reported_absence_is_not_counted(admin_client, student):
     assert fetch_report(admin_client)["totals"]["absenceCount"] == 0
 
 
+def test_reported_absence_during_a_closure_is_not_counted(admin_client, center, student):
+    report_absence(student)
+    create_closure(center)
+
+    assert fetch_report(admin_client)["totals"]["absenceCount"] == 0
+
+
+def test_absence_reported_for_a_date_after_leaving_is_not_counted(admin_client, student, clock):
+    report_absence(student, date(2027, 1, 14))
+    admin_client.patch(f"/students/{student.id}", json={"active": False})
+    clock.shift(timedelta(days=1))
+
+    assert fetch_report(admin_client)["totals"]["absenceCount"] == 0
+
+
 @pytest.mark.parametrize(("minutes_after_start", "expected_count"), [(75, 0), (76, 1)])
 def test_pickup_is_late_from_15_minutes_after_the_slot_ends(
     admin_client, center, student, clock, minutes_after_start, expected_count
@@ -59,10 +77,27 @@ def test_automatically_closed_visit_is_counted_as_unconfirmed(admin_client, stud
     assert fetch_report(admin_client)["totals"]["unconfirmedPickupCount"] == 1
 
 
-def test_deleted_student_stays_in_the_report(admin_client, center):
-    report_absence(factories.create_student(center, deleted_at=get_current_time()))
+def test_deleted_student_is_marked(admin_client, student):
+    record_event_now(admin_client, student, "pick_up")
+
+    admin_client.delete(f"/students/{student.id}")
 
     assert [row["isDeleted"] for row in fetch_report(admin_client)["students"]] == [True]
+
+
+@pytest.mark.parametrize(("day_count", "expected_visit_count"), [(89, 1), (90, 0)])
+def test_deleted_student_stays_in_the_report_until_the_purge(
+    admin_client, center, student, clock, day_count, expected_visit_count
+):
+    record_event_now(admin_client, student, "pick_up")
+    admin_client.delete(f"/students/{student.id}")
+    clock.shift(timedelta(days=day_count))
+
+    purge_deleted_students.delay()
+
+    # The auth session of admin_client expires after 90 unused days.
+    report = fetch_report(create_client(factories.create_staff_member(center, Role.ADMIN)))
+    assert report["totals"]["visitCount"] == expected_visit_count
 
 
 @pytest.mark.parametrize("from_date", ["2027-01-15", "2025-01-01"])

@@ -6,6 +6,8 @@ from base64 import b64encode
 from datetime import date
 from zoneinfo import ZoneInfo
 
+from babel import UnknownLocaleError
+from babel.numbers import get_decimal_symbol
 from sqlalchemy import RowMapping, select
 
 from deskbell.extensions import db
@@ -31,7 +33,9 @@ def export_attendance(
         .order_by(records.c.date, Student.name, records.c.check_in_at)
     )
     output = io.StringIO()
-    writer = csv.writer(output, quoting=csv.QUOTE_ALL)
+    writer = csv.writer(
+        output, delimiter=choose_delimiter(center.country_code), quoting=csv.QUOTE_ALL
+    )
     writer.writerow(header.render(locale) for header in texts.COLUMN_HEADERS)
     for record in db.session.execute(statement).mappings():
         writer.writerow(map(escape_formula, build_cells(record, ZoneInfo(center.timezone), locale)))
@@ -40,6 +44,15 @@ def export_attendance(
         # Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
         content_base64=b64encode(output.getvalue().encode("utf-8-sig")).decode(),
     )
+
+
+def choose_delimiter(country_code: str) -> str:
+    """Excel splits columns at semicolons in regions whose decimal symbol is a comma."""
+    try:
+        # The language "und" resolves to the most common language of the region.
+        return ";" if get_decimal_symbol(f"und_{country_code}") == "," else ","
+    except UnknownLocaleError:
+        return ","
 
 
 def build_cells(record: RowMapping, timezone: ZoneInfo, locale: Locale) -> list[str]:

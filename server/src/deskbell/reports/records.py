@@ -8,7 +8,7 @@ from deskbell.clock import get_local_date
 from deskbell.models.attendance import Attendance, AttendanceStatus, PickupMethod
 from deskbell.models.centers import Center
 from deskbell.models.roster import Student
-from deskbell.models.scheduling import ReportedAbsence
+from deskbell.models.scheduling import Closure, ReportedAbsence
 
 LATE_PICKUP_THRESHOLD = timedelta(minutes=15)
 
@@ -27,7 +27,7 @@ VISIT_COLUMNS = (
 
 
 def select_records(center: Center, from_date: date, to_date: date) -> Subquery:
-    """Return the visits, the marked absences, and reported absences on days without either."""
+    """Return the visits, the marked absences, and reported absences on open days without either."""
     recorded_rows = select(
         Attendance.student_id,
         Attendance.date,
@@ -56,6 +56,10 @@ def select_records(center: Center, from_date: date, to_date: date) -> Subquery:
             ~exists().where(
                 Attendance.student_id == ReportedAbsence.student_id,
                 Attendance.date == ReportedAbsence.date,
+            ),
+            ~exists().where(
+                Closure.center_id == center.id,
+                ReportedAbsence.date.between(Closure.starts_on, Closure.ends_on),
             ),
         )
     )

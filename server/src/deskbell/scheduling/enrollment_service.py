@@ -14,6 +14,7 @@ from deskbell.models.roster import Student
 from deskbell.models.scheduling import (
     DeclineReason,
     Enrollment,
+    ReportedAbsence,
     ScheduleRequest,
     ScheduleRequestStatus,
 )
@@ -93,9 +94,15 @@ def unenroll_student(student: Student, slot_id: UUID) -> None:
 
 
 def release_student_seats(student: Student) -> None:
-    """End the enrollments and the pending request of a student who is deleted or made inactive."""
+    """End the enrollments, future absences and pending request of a deleted or inactive student."""
     lock_student(student)
-    end_enrollments(Enrollment.student_id == student.id, get_local_date(student.center.timezone))
+    today = get_local_date(student.center.timezone)
+    end_enrollments(Enrollment.student_id == student.id, today)
+    db.session.execute(
+        delete(ReportedAbsence).where(
+            ReportedAbsence.student_id == student.id, ReportedAbsence.date > today
+        )
+    )
     db.session.execute(
         update(ScheduleRequest)
         .where(ScheduleRequest.student_id == student.id, ScheduleRequest.decided_at.is_(None))
