@@ -1,9 +1,11 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { ButtonRow } from '../../components/buttons/ButtonRow';
+import { IconButton } from '../../components/buttons/IconButton';
 import { Badge } from '../../components/feedback/Badge';
 import { showToast } from '../../components/feedback/toast';
 import { Card } from '../../components/layout/Card';
@@ -19,10 +21,11 @@ import { ClosureRow } from './ClosureRow';
 
 interface ClosureCardProps {
   closure: ClosureSchema;
+  onEdit: () => void;
   onAnnounce: () => void;
 }
 
-export function ClosureCard({ closure, onAnnounce }: ClosureCardProps) {
+export function ClosureCard({ closure, onEdit, onAnnounce }: ClosureCardProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const isReadOnly = useIsReadOnly();
@@ -43,6 +46,14 @@ export function ClosureCard({ closure, onAnnounce }: ClosureCardProps) {
           hasStarted && (
             <Badge tone="warning" label={t('schedule.closures.now')} />
           )
+        }
+        action={
+          <IconButton
+            icon={Pencil}
+            label={t('schedule.closures.edit')}
+            isDisabled={isReadOnly}
+            onPress={onEdit}
+          />
         }
       />
       <ButtonRow>

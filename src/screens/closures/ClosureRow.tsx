@@ -4,11 +4,11 @@ import { ListRow, type ListRowProps } from '../../components/lists/ListRow';
 import type { ClosureSchema } from '../../redux/api/generated-api';
 import { useClosureText } from './useClosureText';
 
-interface ClosureRowProps extends Pick<ListRowProps, 'badge'> {
+interface ClosureRowProps extends Pick<ListRowProps, 'badge' | 'action'> {
   closure: ClosureSchema;
 }
 
-export function ClosureRow({ closure, badge }: ClosureRowProps) {
+export function ClosureRow({ closure, ...rowProps }: ClosureRowProps) {
   const { t } = useTranslation();
   const { formatClosureDates } = useClosureText();
   return (
@@ -16,7 +16,7 @@ export function ClosureRow({ closure, badge }: ClosureRowProps) {
       leading={<DateTile date={closure.startsOn} />}
       title={closure.reason ?? t('schedule.closures.closed')}
       subtitle={formatClosureDates(closure)}
-      badge={badge}
+      {...rowProps}
     />
   );
 }

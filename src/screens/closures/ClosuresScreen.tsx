@@ -14,9 +14,9 @@ import {
   type ClosureSchema,
 } from '../../redux/api/generated-api';
 import { StackScreen } from '../shared/StackScreen';
-import { AddClosureSheet } from './AddClosureSheet';
 import { AnnouncementOffer } from './AnnouncementOffer';
 import { ClosureCard } from './ClosureCard';
+import { ClosureSheet } from './ClosureSheet';
 import { useClosureText } from './useClosureText';
 
 export function ClosuresScreen() {
@@ -25,18 +25,18 @@ export function ClosuresScreen() {
   const isReadOnly = useIsReadOnly();
   const { buildAnnouncement } = useClosureText();
   const closuresQuery = useListClosuresQuery();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [newClosureId, setNewClosureId] = useState<string>();
+  const [openSheet, setOpenSheet] = useState<{ closure?: ClosureSchema }>();
+  const [changedClosureId, setChangedClosureId] = useState<string>();
 
   const addAction = {
     icon: Plus,
     label: t('schedule.closures.add'),
     isDisabled: isReadOnly,
-    onPress: () => setIsSheetOpen(true),
+    onPress: () => setOpenSheet({}),
   };
 
   function openComposer(closure: ClosureSchema) {
-    setNewClosureId(undefined);
+    setChangedClosureId(undefined);
     navigation.navigate('AnnouncementComposer', buildAnnouncement(closure));
   }
 
@@ -51,19 +51,22 @@ export function ClosuresScreen() {
         />
       );
     }
-    const newClosure = closures.find(closure => closure.id === newClosureId);
+    const changedClosure = closures.find(
+      closure => closure.id === changedClosureId,
+    );
     return (
       <>
-        {newClosure && (
+        {changedClosure && (
           <AnnouncementOffer
-            onAccept={() => openComposer(newClosure)}
-            onDismiss={() => setNewClosureId(undefined)}
+            onAccept={() => openComposer(changedClosure)}
+            onDismiss={() => setChangedClosureId(undefined)}
           />
         )}
         {closures.map(closure => (
           <ClosureCard
             key={closure.id}
             closure={closure}
+            onEdit={() => setOpenSheet({ closure })}
             onAnnounce={() => openComposer(closure)}
           />
         ))}
@@ -83,10 +86,11 @@ export function ClosuresScreen() {
       >
         {renderClosures}
       </QueryBoundary>
-      {isSheetOpen && (
-        <AddClosureSheet
-          onCreated={closure => setNewClosureId(closure.id)}
-          onClose={() => setIsSheetOpen(false)}
+      {openSheet && (
+        <ClosureSheet
+          closure={openSheet.closure}
+          onDatesChanged={setChangedClosureId}
+          onClose={() => setOpenSheet(undefined)}
         />
       )}
     </StackScreen>

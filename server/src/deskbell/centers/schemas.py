@@ -14,4 +14,3 @@ class CenterOverviewSchema(ResponseSchema):
     student_count: int
     slot_count: int
     staff_member_count: int
-    invited_guardian_count: int

@@ -6,7 +6,7 @@ from deskbell.errors import ConflictError, FieldValidationError
 from deskbell.extensions import db
 from deskbell.models.attendance import OPEN_STATUSES, Attendance
 from deskbell.models.centers import Center
-from deskbell.models.memberships import Guardian, StaffMember
+from deskbell.models.memberships import StaffMember
 from deskbell.models.roster import Student
 from deskbell.models.scheduling import Slot
 from deskbell.phones import parse_phone
@@ -48,7 +48,7 @@ def change_timezone(center: Center, timezone: str) -> None:
 
 
 def load_overview(center: Center) -> CenterOverviewSchema:
-    student_count, slot_count, staff_member_count, invited_guardian_count = db.session.execute(
+    student_count, slot_count, staff_member_count = db.session.execute(
         select(
             count_rows(
                 Student.center_id == center.id,
@@ -57,14 +57,12 @@ def load_overview(center: Center) -> CenterOverviewSchema:
             ),
             count_rows(Slot.center_id == center.id, Slot.deleted_at.is_(None)),
             count_rows(StaffMember.center_id == center.id, StaffMember.active.is_(True)),
-            count_rows(Guardian.center_id == center.id, Guardian.invite_status.is_not(None)),
         )
     ).one()
     return CenterOverviewSchema(
         student_count=student_count,
         slot_count=slot_count,
         staff_member_count=staff_member_count,
-        invited_guardian_count=invited_guardian_count,
     )
 
 

@@ -3,7 +3,7 @@ from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.auth.caller import get_current_center
 from deskbell.scheduling import closure_service
-from deskbell.scheduling.closure_schemas import ClosureListSchema, ClosureSchema, CreateClosureBody
+from deskbell.scheduling.closure_schemas import ClosureBody, ClosureListSchema, ClosureSchema
 
 router = Router("closures")
 
@@ -15,9 +15,17 @@ def list_closures() -> ClosureListSchema:
 
 
 @router.post("/closures", access=ADMIN, status=201)
-def create_closure(body: CreateClosureBody) -> ClosureSchema:
+def create_closure(body: ClosureBody) -> ClosureSchema:
     center = get_current_center()
     closure = closure_service.create_closure(center, body.starts_on, body.ends_on, body.reason)
+    return ClosureSchema.model_validate(closure)
+
+
+@router.put("/closures/<id>", access=ADMIN)
+def update_closure(path: IdPath, body: ClosureBody) -> ClosureSchema:
+    closure = closure_service.update_closure(
+        get_current_center(), path.id, body.starts_on, body.ends_on, body.reason
+    )
     return ClosureSchema.model_validate(closure)
 
 

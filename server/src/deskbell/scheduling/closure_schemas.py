@@ -10,7 +10,7 @@ from deskbell.api.schemas import ResponseSchema, Schema
 MAX_CLOSURE_REASON_LENGTH = 80
 
 
-class CreateClosureBody(Schema):
+class ClosureBody(Schema):
     starts_on: LocalDate
     ends_on: LocalDate
     reason: Annotated[Text, Field(max_length=MAX_CLOSURE_REASON_LENGTH)] | None = None

@@ -28,8 +28,7 @@ def list_closures(center: Center) -> list[Closure]:
 
 
 def create_closure(center: Center, starts_on: date, ends_on: date, reason: str | None) -> Closure:
-    if ends_on < starts_on:
-        raise FieldValidationError("endsOn", "before_starts_on")
+    validate_date_order(starts_on, ends_on)
     validate_not_past(starts_on, center.timezone)
     closure = Closure(
         center_id=center.id, starts_on=starts_on, ends_on=ends_on, reason=reason or None
@@ -40,8 +39,35 @@ def create_closure(center: Center, starts_on: date, ends_on: date, reason: str |
     return closure
 
 
+def update_closure(
+    center: Center, closure_id: UUID, starts_on: date, ends_on: date, reason: str | None
+) -> Closure:
+    """Raises date_in_past if starts_on or ends_on moves from or to a past date."""
+    closure = lock_closure(center, closure_id)
+    validate_date_order(starts_on, ends_on)
+    validate_not_past(ends_on, center.timezone)
+    if starts_on != closure.starts_on:
+        validate_not_past(min(starts_on, closure.starts_on), center.timezone)
+    closure.starts_on = starts_on
+    closure.ends_on = ends_on
+    closure.reason = reason or None
+    invalidate_closures(center.id)
+    return closure
+
+
 def delete_closure(center: Center, closure_id: UUID) -> None:
     """Reopen the closure's dates from today on. Its past dates stay closed."""
+    today = get_local_date(center.timezone)
+    closure = lock_closure(center, closure_id)
+    if closure.starts_on < today:
+        closure.ends_on = today - timedelta(days=1)
+    else:
+        db.session.delete(closure)
+    invalidate_closures(center.id)
+
+
+def lock_closure(center: Center, closure_id: UUID) -> Closure:
+    """Raises NotFoundError for a closure that has ended or belongs to another center."""
     today = get_local_date(center.timezone)
     closure = db.session.scalar(
         select(Closure)
@@ -50,11 +76,12 @@ def delete_closure(center: Center, closure_id: UUID) -> None:
     )
     if closure is None:
         raise NotFoundError("closure", closure_id)
-    if closure.starts_on < today:
-        closure.ends_on = today - timedelta(days=1)
-    else:
-        db.session.delete(closure)
-    invalidate_closures(center.id)
+    return closure
+
+
+def validate_date_order(starts_on: date, ends_on: date) -> None:
+    if ends_on < starts_on:
+        raise FieldValidationError("endsOn", "before_starts_on")
 
 
 def invalidate_closures(center_id: UUID) -> None:

@@ -18,6 +18,7 @@ from tests.support.factories import create_enrollment, create_slot
 
 SLOT_FIELDS = {"startTime": "16:00", "endTime": "17:00", "capacity": 4, "subject": "Math"}
 SLOT_BODY = SLOT_FIELDS | {"weekday": THURSDAY}
+CLOSURE_BODY = {"startsOn": str(TODAY), "endsOn": str(TODAY)}
 
 
 def create_own_slot(scenario):
@@ -39,6 +40,10 @@ def build_list_request(scenario):
 
 def build_slot_request(scenario):
     return {"path": f"/slots/{create_other_slot(scenario).id}", "json": SLOT_BODY}
+
+
+def build_closure_request(scenario):
+    return {"path": f"/closures/{create_closure(scenario.center).id}", "json": CLOSURE_BODY}
 
 
 def build_enrollment_request(scenario):
@@ -120,13 +125,8 @@ EXPECTATIONS = [
     ),
     Expectation("GET /closures", ACTIVE_USERS),
     Expectation(
-        "POST /closures",
-        ADMIN | OTHER_CENTER_ADMIN,
-        lambda _scenario: {"json": {"startsOn": str(TODAY), "endsOn": str(TODAY)}},
+        "POST /closures", ADMIN | OTHER_CENTER_ADMIN, lambda _scenario: {"json": CLOSURE_BODY}
     ),
-    Expectation(
-        "DELETE /closures/<id>",
-        ADMIN,
-        lambda scenario: {"path": f"/closures/{create_closure(scenario.center).id}"},
-    ),
+    Expectation("PUT /closures/<id>", ADMIN, build_closure_request),
+    Expectation("DELETE /closures/<id>", ADMIN, build_closure_request),
 ]

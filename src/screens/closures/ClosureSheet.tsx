@@ -9,6 +9,7 @@ import { useForm } from '../../hooks/useForm';
 import { useToday } from '../../hooks/useToday';
 import {
   useCreateClosureMutation,
+  useUpdateClosureMutation,
   type ClosureSchema,
 } from '../../redux/api/generated-api';
 
@@ -25,33 +26,54 @@ function resolveEndDate({
   return endsOn > startsOn ? endsOn : startsOn;
 }
 
-interface AddClosureSheetProps {
-  onCreated: (closure: ClosureSchema) => void;
+interface ClosureSheetProps {
+  /** Omitted for a new closure. */
+  closure?: ClosureSchema;
+  /** Called after a save that closed or reopened dates. */
+  onDatesChanged: (closureId: string) => void;
   onClose: () => void;
 }
 
-export function AddClosureSheet({ onCreated, onClose }: AddClosureSheetProps) {
+export function ClosureSheet({
+  closure,
+  onDatesChanged,
+  onClose,
+}: ClosureSheetProps) {
   const { t } = useTranslation();
   const today = useToday();
   const [createClosure] = useCreateClosureMutation();
+  const [updateClosure] = useUpdateClosureMutation();
+  const hasPastStart = closure !== undefined && closure.startsOn < today;
   const form = useForm({
-    initialValues: { startsOn: '', endsOn: '', reason: '' },
+    initialValues: {
+      startsOn: closure?.startsOn ?? '',
+      endsOn: closure?.endsOn ?? '',
+      reason: closure?.reason ?? '',
+    },
     schema: z.object({
       startsOn: z.string().min(1, t('schedule.closures.startRequired')),
       endsOn: z.string(),
       reason: z.string().trim(),
     }),
     async onSubmit(values) {
-      const createClosureBody = { ...values, endsOn: resolveEndDate(values) };
-      onCreated(await createClosure({ createClosureBody }).unwrap());
-      showToast(t('schedule.closures.created'));
+      const closureBody = { ...values, endsOn: resolveEndDate(values) };
+      const request = closure
+        ? updateClosure({ id: closure.id, closureBody })
+        : createClosure({ closureBody });
+      const { id, startsOn, endsOn } = await request.unwrap();
+      if (startsOn !== closure?.startsOn || endsOn !== closure.endsOn) {
+        onDatesChanged(id);
+      }
+      showToast(
+        t(closure ? 'schedule.closures.updated' : 'schedule.closures.created'),
+      );
       onClose();
     },
   });
 
   return (
     <FormSheet
-      title={t('schedule.closures.add')}
+      title={t(closure ? 'schedule.closures.edit' : 'schedule.closures.add')}
       hasUnsavedChanges={form.hasUnsavedChanges}
       footer={<SubmitButton form={form} label={t('common.save')} />}
       onClose={onClose}
@@ -60,12 +82,13 @@ export function AddClosureSheet({ onCreated, onClose }: AddClosureSheetProps) {
         label={t('schedule.closures.startsOn')}
         today={today}
         minDate={today}
+        isDisabled={hasPastStart}
         {...form.bindField('startsOn')}
       />
       <DateField
         label={t('schedule.closures.endsOn')}
         today={today}
-        minDate={form.values.startsOn || today}
+        minDate={form.values.startsOn > today ? form.values.startsOn : today}
         {...form.bindField('endsOn')}
         value={resolveEndDate(form.values)}
       />
