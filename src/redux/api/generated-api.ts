@@ -838,7 +838,18 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/closures`,
           method: "POST",
-          body: queryArg.createClosureBody,
+          body: queryArg.closureBody,
+        }),
+        invalidatesTags: ["closures"],
+      }),
+      updateClosure: build.mutation<
+        UpdateClosureApiResponse,
+        UpdateClosureApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/closures/${queryArg.id}`,
+          method: "PUT",
+          body: queryArg.closureBody,
         }),
         invalidatesTags: ["closures"],
       }),
@@ -1686,7 +1697,12 @@ export type ListClosuresApiResponse = /** status 200 OK */ ClosureListSchema;
 export type ListClosuresApiArg = void;
 export type CreateClosureApiResponse = /** status 201 Created */ ClosureSchema;
 export type CreateClosureApiArg = {
-  createClosureBody: CreateClosureBody;
+  closureBody: ClosureBody;
+};
+export type UpdateClosureApiResponse = /** status 200 OK */ ClosureSchema;
+export type UpdateClosureApiArg = {
+  id: string;
+  closureBody: ClosureBody;
 };
 export type DeleteClosureApiResponse = unknown;
 export type DeleteClosureApiArg = {
@@ -2290,7 +2306,6 @@ export type CenterOverviewSchema = {
   studentCount: number;
   slotCount: number;
   staffMemberCount: number;
-  invitedGuardianCount: number;
 };
 export type CenterSettingsBody = {
   name: string;
@@ -2745,7 +2760,7 @@ export type ClosureSchema = {
 export type ClosureListSchema = {
   items: ClosureSchema[];
 };
-export type CreateClosureBody = {
+export type ClosureBody = {
   startsOn: string;
   endsOn: string;
   reason?: string | null;
@@ -3182,6 +3197,7 @@ export const {
   useListClosuresQuery,
   useLazyListClosuresQuery,
   useCreateClosureMutation,
+  useUpdateClosureMutation,
   useDeleteClosureMutation,
   useListStudentSchedulesQuery,
   useLazyListStudentSchedulesQuery,

@@ -4,7 +4,6 @@ import { z } from 'zod';
 import { SubmitButton } from '../../components/buttons/SubmitButton';
 import {
   PhoneField,
-  type PhoneValue,
 } from '../../components/inputs/PhoneField';
 import { Caption } from '../../components/text/Caption';
 import { useForm } from '../../hooks/useForm';
@@ -14,7 +13,7 @@ import { useAppDispatch } from '../../redux/hooks';
 import { requestCode } from '../../redux/thunks/code-thunks';
 import type { RootScreenProps } from '../../types/navigation/root-params';
 import { getErrorCode } from '../../utils/api-errors';
-import { parsePhone } from '../../utils/phones';
+import { createPhoneSchema } from '../../utils/phone-schemas';
 import { AuthScreen } from './AuthScreen';
 import { SignInHeader } from './SignInHeader';
 import { StepHeading } from './StepHeading';
@@ -30,10 +29,7 @@ export function PhoneSignInScreen({
       phone: { countryCode: device.getCountryCode(), text: '' },
     },
     schema: z.object({
-      phone: z
-        .custom<PhoneValue>()
-        .transform(({ text, countryCode }) => parsePhone(text, countryCode))
-        .pipe(z.string(t('auth.phone.invalid'))),
+      phone: createPhoneSchema(t('auth.phone.invalid')),
     }),
     onSubmit: ({ phone }) => sendCode(phone),
   });

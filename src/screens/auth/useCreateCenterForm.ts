@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import type { PhoneValue } from '../../components/inputs/PhoneField';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
 import { useCreateCenterMutation } from '../../redux/api/generated-api';
 import { useAppDispatch } from '../../redux/hooks';
 import { switchCenter } from '../../redux/thunks/session-thunks';
-import { parsePhone, resolveCountryCode } from '../../utils/phones';
+import { createOptionalPhoneSchema } from '../../utils/phone-schemas';
+import { resolveCountryCode } from '../../utils/phones';
 
 export function useCreateCenterForm() {
   const { t } = useTranslation();
@@ -32,14 +32,7 @@ export function useCreateCenterForm() {
         .min(1, t('auth.createCenter.adminNameRequired')),
       countryCode: z.string(),
       timezone: z.string(),
-      phone: z
-        .custom<PhoneValue>()
-        .refine(
-          ({ text, countryCode }) =>
-            text === '' || parsePhone(text, countryCode),
-          t('auth.phone.invalid'),
-        )
-        .transform(({ text, countryCode }) => parsePhone(text, countryCode)),
+      phone: createOptionalPhoneSchema(t('auth.phone.invalid')),
       smsEnabled: z.boolean(),
     }),
     async onSubmit(centerCreationBody) {

@@ -6,7 +6,7 @@ import { buildPhoneValue } from '../../components/inputs/PhoneField';
 import { useForm } from '../../hooks/useForm';
 import { useMembership } from '../../hooks/useMembership';
 import { useUpdateCenterMutation } from '../../redux/api/center-api';
-import { parsePhone } from '../../utils/phones';
+import { createOptionalPhoneSchema } from '../../utils/phone-schemas';
 
 export function useCenterSettingsForm() {
   const { t } = useTranslation();
@@ -23,13 +23,7 @@ export function useCenterSettingsForm() {
     },
     schema: z.object({
       name: z.string().trim().min(1, t('center.settings.nameRequired')),
-      phone: z
-        .object({ text: z.string(), countryCode: z.string() })
-        .refine(
-          ({ text, countryCode }) => !text || parsePhone(text, countryCode),
-          t('center.settings.phoneInvalid'),
-        )
-        .transform(({ text, countryCode }) => parsePhone(text, countryCode)),
+      phone: createOptionalPhoneSchema(t('center.settings.phoneInvalid')),
       timezone: z.string(),
       smsEnabled: z.boolean(),
     }),

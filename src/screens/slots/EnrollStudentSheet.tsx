@@ -32,7 +32,7 @@ export function EnrollStudentSheet({
   const { tw } = useTheme();
   const studentsQuery = useListStudentsQuery();
   const [searchText, setSearchText] = useState('');
-  const { requestEnrollment, isEnrolling, overfillSheet } =
+  const { requestEnrollment, isEnrolling, conflictSheet } =
     useEnrollAction(onClose);
   const matchesSearch = createSearchMatcher(searchText);
   const enrolledStudentIds = new Set(
@@ -79,14 +79,14 @@ export function EnrollStudentSheet({
               <SlotStudentRow
                 student={student}
                 isDisabled={isEnrolling}
-                onPress={() => requestEnrollment({ student, slotId: slot.id })}
+                onPress={() => requestEnrollment({ student, slot })}
               />
             )}
             ListEmptyComponent={emptyState}
           />
         )}
       </QueryBoundary>
-      {overfillSheet}
+      {conflictSheet}
     </BottomSheet>
   );
 }

@@ -32,11 +32,6 @@ export function StudentEnrollments({ studentId }: { studentId: string }) {
     onPress: () => setIsSheetOpen(true),
   };
 
-  function openAddSlot() {
-    setIsSheetOpen(false);
-    navigation.navigate('AddSlot');
-  }
-
   return (
     <>
       <SectionHeader
@@ -86,7 +81,6 @@ export function StudentEnrollments({ studentId }: { studentId: string }) {
               <EnrollInSlotSheet
                 student={student}
                 enrollments={enrollments}
-                onAddSlot={openAddSlot}
                 onClose={() => setIsSheetOpen(false)}
               />
             )}

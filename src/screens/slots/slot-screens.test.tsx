@@ -118,6 +118,20 @@ it('overfills a slot after a confirmation that names the count', async () => {
   expect(await screen.findByText('Maya is enrolled')).toBeOnTheScreen();
 });
 
+it('names the overlapping slot before an enrollment', async () => {
+  const readingSlot = { ...MONDAY_SLOT, id: 'reading', subject: 'Reading' };
+  await renderSlotScreen(StudentScreen, {
+    routes: { 'GET /slots': { items: [MONDAY_SLOT, readingSlot] } },
+  });
+  fireEvent.press(await screen.findByLabelText('Add to a session'));
+
+  fireEvent.press(await screen.findByText(/^Reading/));
+
+  expect(
+    await screen.findByText('At that time, Maya also has:'),
+  ).toBeOnTheScreen();
+});
+
 it('unenrolls a student after a confirmation', async () => {
   await renderSlotScreen(StudentScreen, {
     routes: {

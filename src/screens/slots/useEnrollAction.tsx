@@ -1,31 +1,40 @@
-import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/feedback/toast';
-import { ConfirmSheet } from '../../components/modals/ConfirmSheet';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import type {
+  SlotSeatsSchema,
+  StudentSchema,
+} from '../../redux/api/generated-api';
 import { useEnrollStudentMutation } from '../../redux/api/scheduling-api';
 import { getFirstName } from '../../utils/names';
-import { parseSeatConflict, type SeatCounts } from './seat-conflicts';
+import { EnrollmentConflictSheet } from './EnrollmentConflictSheet';
+import {
+  findEnrollmentConflict,
+  type EnrollmentConflict,
+} from './enrollment-conflicts';
+import { parseSeatConflict } from './seat-conflicts';
 
 interface NewEnrollment {
-  student: { id: string; name: string };
-  slotId: string;
+  student: Pick<StudentSchema, 'id' | 'name' | 'slots'>;
+  slot: SlotSeatsSchema;
 }
 
-/** Returns an action that enrolls a student, and the sheet that it opens for a full slot. */
+/** Returns an action that enrolls a student, and the sheet that it opens for a conflict. */
 export function useEnrollAction(onEnrolled: () => void) {
   const { t } = useTranslation();
   const [enrollStudent] = useEnrollStudentMutation();
-  const [conflict, setConflict] = useState<NewEnrollment & SeatCounts>();
+  const [conflict, setConflict] = useState<
+    NewEnrollment & EnrollmentConflict
+  >();
 
   async function saveEnrollment(
-    { student, slotId }: NewEnrollment,
+    { student, slot }: NewEnrollment,
     allowOverfill: boolean,
   ) {
     await enrollStudent({
       id: student.id,
-      slotId,
+      slotId: slot.id,
       enrollStudentBody: { allowOverfill },
     }).unwrap();
     showToast(t('schedule.enroll.saved', { name: getFirstName(student.name) }));
@@ -34,28 +43,32 @@ export function useEnrollAction(onEnrolled: () => void) {
 
   const [requestEnrollment, isEnrolling] = useAsyncAction(
     async (enrollment: NewEnrollment) => {
+      const knownConflict = findEnrollmentConflict(
+        enrollment.slot,
+        enrollment.student.slots,
+      );
+      if (knownConflict) {
+        setConflict({ ...enrollment, ...knownConflict });
+        return;
+      }
       try {
         await saveEnrollment(enrollment, false);
       } catch (error) {
-        setConflict({ ...enrollment, ...parseSeatConflict(error) });
+        // The slot can fill up after it was loaded.
+        const seatCounts = parseSeatConflict(error);
+        setConflict({ ...enrollment, seatCounts, overlappingSlots: [] });
       }
     },
   );
 
-  const overfillSheet = conflict && (
-    <ConfirmSheet
-      icon={Users}
-      title={t('schedule.enroll.fullTitle')}
-      description={t('schedule.enroll.fullDescription', {
-        name: getFirstName(conflict.student.name),
-        count: conflict.capacity,
-        studentCount: conflict.enrolledCount + 1,
-      })}
-      confirmLabel={t('schedule.enroll.fullConfirm')}
-      onConfirm={() => saveEnrollment(conflict, true)}
+  const conflictSheet = conflict && (
+    <EnrollmentConflictSheet
+      studentName={conflict.student.name}
+      conflict={conflict}
+      onConfirm={() => saveEnrollment(conflict, Boolean(conflict.seatCounts))}
       onClose={() => setConflict(undefined)}
     />
   );
 
-  return { requestEnrollment, isEnrolling, overfillSheet };
+  return { requestEnrollment, isEnrolling, conflictSheet };
 }

@@ -3,6 +3,7 @@ import { createErrorResponse, mockApi } from '../../../../test/fake-api';
 import { createProfile } from '../../../../test/profiles';
 import { renderScreen } from '../../../../test/render';
 import { createGuardian, createStudent } from '../../../../test/roster';
+import { MONDAY_SLOT, THURSDAY_SLOT } from '../../../../test/scheduling';
 import { AddStudentScreen } from './AddStudentScreen';
 
 const SIBLING = createStudent({
@@ -17,16 +18,20 @@ const SIBLING = createStudent({
   ],
 });
 
-async function renderAddStudent(
-  response: unknown = createStudent({ id: 'student-2' }),
-) {
+const FULL_SLOT = { ...THURSDAY_SLOT, enrolledCount: 4, availableSeatCount: 0 };
+
+async function renderAddStudent({
+  role = 'desk',
+  response = createStudent({ id: 'student-2' }),
+} = {}) {
   const postStudent = jest.fn(() => response);
   mockApi({
     'GET /students': { items: [SIBLING] },
+    'GET /slots': { items: [MONDAY_SLOT, FULL_SLOT] },
     'POST /students': postStudent,
   });
   await renderScreen(AddStudentScreen, {
-    profile: createProfile('desk'),
+    profile: createProfile(role),
     params: { name: 'Rory McKay' },
   });
   return postStudent;
@@ -98,11 +103,47 @@ it('refuses an incomplete phone', async () => {
 
 it('marks the phone that the server refused', async () => {
   const fields = { 'guardians.0.phone': 'invalid_phone' };
-  await renderAddStudent(
-    createErrorResponse(422, 'validation_failed', { fields }),
-  );
+  await renderAddStudent({
+    response: createErrorResponse(422, 'validation_failed', { fields }),
+  });
 
   await submitWithPhone('415 555 0199');
 
   expect(screen.getByText('Enter a valid phone number.')).toBeOnTheScreen();
+});
+
+it('enrolls the student in the selected slots', async () => {
+  const postStudent = await renderAddStudent({ role: 'admin' });
+  await pressButton(/Choose sessions/);
+  fireEvent.press(await screen.findByText('Mondays'));
+  await pressButton('Done');
+
+  await submitWithPhone('415 555 0199');
+
+  expect(postStudent.mock.lastCall[0]).toMatchObject({
+    slotIds: [MONDAY_SLOT.id],
+    allowOverfill: false,
+  });
+});
+
+it('overfills a slot after a confirmation that names the count', async () => {
+  const postStudent = await renderAddStudent({ role: 'admin' });
+  await pressButton(/Choose sessions/);
+  fireEvent.press(await screen.findByText('Thursdays'));
+  await screen.findByText('Adding Rory makes 5 students in 4 seats.');
+  await pressButton('Add anyway');
+  await pressButton('Done');
+
+  await submitWithPhone('415 555 0199');
+
+  expect(postStudent.mock.lastCall[0]).toMatchObject({
+    slotIds: [FULL_SLOT.id],
+    allowOverfill: true,
+  });
+});
+
+it('offers the desk role no slots', async () => {
+  await renderAddStudent();
+
+  expect(screen.queryByText('Choose sessions')).toBeNull();
 });

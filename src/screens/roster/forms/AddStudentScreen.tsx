@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { SectionHeader } from '../../../components/headers/SectionHeader';
 import { Card } from '../../../components/layout/Card';
-import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { useTheme } from '../../../themes/ThemeProvider';
 import type { RootScreenProps } from '../../../types/navigation/root-params';
 import { FormScreen } from '../../shared/FormScreen';
+import { SlotSelectionField } from '../../slots/SlotSelectionField';
+import { useRosterAccess } from '../useRosterAccess';
 import { GuardianFields } from './GuardianFields';
 import { LinkGuardiansSheet } from './LinkGuardiansSheet';
 import { SiblingPicker } from './SiblingPicker';
@@ -17,7 +18,7 @@ import { useAddStudentForm } from './useAddStudentForm';
 export function AddStudentScreen({ route }: RootScreenProps<'AddStudent'>) {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const isReadOnly = useIsReadOnly();
+  const { isAdmin, isReadOnly } = useRosterAccess();
   const { form, linkConfirmation, selectSibling, addGuardian, removeGuardian } =
     useAddStudentForm(route.params);
   const { name, siblingId, sharedGuardianIds, guardians } = form.values;
@@ -31,6 +32,9 @@ export function AddStudentScreen({ route }: RootScreenProps<'AddStudent'>) {
       isSubmitDisabled={isReadOnly}
     >
       <StudentFields bindField={form.bindField} />
+      {isAdmin && (
+        <SlotSelectionField studentName={name} {...form.bindField('slots')} />
+      )}
       <SectionHeader title={t('roster.detail.guardians')} />
       <SiblingPicker
         siblingId={siblingId}

@@ -12,7 +12,7 @@ import {
 } from '../../../i18n/i18n';
 import type { GuardianSchema } from '../../../redux/api/generated-api';
 import { isApiError } from '../../../utils/api-errors';
-import { parsePhone } from '../../../utils/phones';
+import { createPhoneSchema } from '../../../utils/phone-schemas';
 
 export const MAX_NAME_LENGTH = 100;
 export const MAX_GUARDIAN_COUNT = 10;
@@ -23,11 +23,6 @@ export interface GuardianValues {
   email: string;
   inviteLocale: Language;
 }
-
-export const phoneValueSchema = z.object({
-  countryCode: z.string(),
-  text: z.string(),
-});
 
 const rejectedFieldsSchema = z.record(z.string(), z.string()).catch({});
 
@@ -48,9 +43,7 @@ export function buildGuardianValues(
 export function createGuardianSchema(t: TFunction) {
   return z.object({
     name: z.string().trim().min(1, t('roster.guardian.nameRequired')),
-    phone: phoneValueSchema
-      .transform(({ text, countryCode }) => parsePhone(text, countryCode))
-      .pipe(z.string(t('roster.invalidPhone'))),
+    phone: createPhoneSchema(t('roster.invalidPhone')),
     email: z
       .string()
       .transform(text => text.trim() || null)
@@ -69,6 +62,9 @@ export function createStudentSchema(t: TFunction) {
 export function createNewStudentSchema(t: TFunction) {
   return createStudentSchema(t)
     .extend({
+      slots: z.array(
+        z.object({ id: z.string(), availableSeatCount: z.number() }),
+      ),
       sharedGuardianIds: z.array(z.string()),
       guardians: z.array(createGuardianSchema(t)),
     })

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/feedback/toast';
 import { useForm } from '../../../hooks/useForm';
 import { useMembership } from '../../../hooks/useMembership';
+import type { SlotSeatsSchema } from '../../../redux/api/generated-api';
 import { useCreateStudentMutation } from '../../../redux/api/roster-api';
 import type { RosterParams } from '../../../types/navigation/roster-params';
 import { getFirstName } from '../../../utils/names';
@@ -15,6 +16,8 @@ import {
   type GuardianValues,
 } from './form-schemas';
 import { useLinkConfirmation } from './useLinkConfirmation';
+
+const NO_SLOTS: SlotSeatsSchema[] = [];
 
 function hasInput({ name, phone, email }: GuardianValues): boolean {
   return Boolean(name || phone.text || email);
@@ -41,6 +44,7 @@ export function useAddStudentForm(params: RosterParams['AddStudent']) {
     initialValues: {
       name: params?.name ?? '',
       grade: '',
+      slots: NO_SLOTS,
       siblingId: params?.siblingId ?? null,
       sharedGuardianIds: initialGuardianIds,
       guardians: initialGuardianIds.length > 0 ? [] : [emptyGuardian],
@@ -49,6 +53,7 @@ export function useAddStudentForm(params: RosterParams['AddStudent']) {
     async onSubmit({
       name,
       grade,
+      slots,
       sharedGuardianIds,
       guardians,
     }): Promise<void> {
@@ -63,6 +68,8 @@ export function useAddStudentForm(params: RosterParams['AddStudent']) {
           name,
           grade,
           guardians: [...guardians, ...sharedGuardians],
+          slotIds: slots.map(({ id }) => id),
+          allowOverfill: slots.some(slot => slot.availableSeatCount === 0),
         },
       })
         .unwrap()

@@ -18,11 +18,10 @@ import {
   useUpdatePickupContactMutation,
   type PickupContactSchema,
 } from '../../../redux/api/generated-api';
-import { parsePhone } from '../../../utils/phones';
+import { createOptionalPhoneSchema } from '../../../utils/phone-schemas';
 import {
   createFieldErrorHandler,
   MAX_NAME_LENGTH,
-  phoneValueSchema,
 } from '../forms/form-schemas';
 
 const MAX_RELATION_LENGTH = 50;
@@ -38,12 +37,7 @@ function createContactSchema(t: TFunction) {
   return z.object({
     name: z.string().trim().min(1, t('roster.contact.nameRequired')),
     relation: z.string(),
-    phone: phoneValueSchema
-      .refine(
-        ({ text, countryCode }) => !text || parsePhone(text, countryCode),
-        t('roster.invalidPhone'),
-      )
-      .transform(({ text, countryCode }) => parsePhone(text, countryCode)),
+    phone: createOptionalPhoneSchema(t('roster.invalidPhone')),
   });
 }
 

@@ -153,6 +153,7 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("sms_opt_in", sa.Boolean(), nullable=False),
+        sa.Column("unlinked_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_opened_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
