@@ -8,6 +8,7 @@ from sqlalchemy import (
     ColumnElement,
     SQLColumnExpression,
     cast,
+    exists,
     false,
     func,
     literal_column,
@@ -26,6 +27,10 @@ MAX_WORD_LENGTH = 100
 
 
 def match_search(center_id: UUID, search: str) -> ColumnElement[bool]:
+    # A subquery, because an OR across threads and guardians makes their join quadratic.
+    thread_ids_by_guardian = select(Guardian.id).where(
+        Guardian.center_id == center_id, match_name(Guardian.name, search)
+    )
     thread_ids_by_student = (
         select(StudentGuardian.guardian_id)
         .join(Student)
@@ -35,15 +40,13 @@ def match_search(center_id: UUID, search: str) -> ColumnElement[bool]:
             match_name(Student.name, search),
         )
     )
-    thread_ids_by_message = (
-        select(Message.thread_id)
-        .join(Message.thread)
-        .where(Thread.center_id == center_id, match_word_prefixes(search))
+    has_matching_message = exists().where(
+        Message.thread_id == Thread.id, match_word_prefixes(search)
     )
     return or_(
-        match_name(Guardian.name, search),
+        Thread.id.in_(thread_ids_by_guardian),
         Thread.id.in_(thread_ids_by_student),
-        Thread.id.in_(thread_ids_by_message),
+        has_matching_message.correlate(Thread),
     )
 
 
