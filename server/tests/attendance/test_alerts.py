@@ -136,7 +136,7 @@ def test_pickup_alerts_again_only_if_no_guardian_collected(
     [
         (["check_in"], "check_in", "was checked in by mistake"),
         (["check_in", "check_out"], "pickup", "is not ready for pickup yet"),
-        (["check_in", "check_out", "pick_up"], "pickup", "was marked as picked up by mistake"),
+        (["check_in", "pick_up"], "pickup", "was marked as picked up by mistake"),
     ],
 )
 def test_undo_sends_a_correction(
@@ -150,6 +150,26 @@ def test_undo_sends_a_correction(
     _, alert = receive_notifications(guardian_socket)
     assert alert["title"] == f"Correction: Maya Okafor {correction}"
     assert alert["category"] == category
+
+
+@pytest.mark.parametrize("closing_type", ["pick_up", "check_in"])
+def test_undo_that_reopens_a_visit_sends_its_missing_pickup_alert(
+    desk_client, student, guardian_socket, closing_type
+):
+    closing_event = build_event(closing_type, student, is_new_visit=True)
+    sync_events(desk_client, build_event("check_out", student, "17:00"), closing_event)
+
+    sync_events(desk_client, build_undo(closing_event))
+
+    assert receive_titles(guardian_socket)[-1] == READY
+
+
+def test_undo_that_reopens_a_visit_repeats_no_pickup_alert(desk_client, student, guardian_socket):
+    pickup = build_event("pick_up", student, collector={"type": "alone"})
+
+    sync_separately(desk_client, build_event("check_out", student), pickup, build_undo(pickup))
+
+    assert receive_titles(guardian_socket).count(READY) == 1
 
 
 def test_event_undone_in_the_same_batch_sends_nothing(desk_client, student, guardian_socket):

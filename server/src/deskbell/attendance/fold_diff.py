@@ -119,10 +119,11 @@ def list_reportable_events(visit: Visit) -> list[Event]:
 
 
 def list_announced_event_ids(visit: Visit) -> list[UUID]:
-    """Return the events whose times an alert about visit states."""
+    """Return the events that an alert about visit announces."""
     stated_time_by_type = {
         AttendanceEventType.CHECK_IN: visit.check_in_at,
-        AttendanceEventType.CHECK_OUT: visit.ready_at,
+        # A past-tense alert asks nobody to come, so a visit that an undo reopens needs READY.
+        AttendanceEventType.CHECK_OUT: visit.check_out_at if visit.is_open else None,
         AttendanceEventType.PICK_UP: visit.picked_up_at,
     }
     return [
