@@ -1,5 +1,3 @@
-from sqlalchemy import event
-
 from deskbell.extensions import db
 from deskbell.models.memberships import Role
 from deskbell.models.roster import Student
@@ -7,6 +5,7 @@ from deskbell.models.scheduling import Enrollment
 from tests.attendance.helpers import TODAY, build_event, list_today, sync_events
 from tests.support import factories
 from tests.support.clients import create_client
+from tests.support.statements import count_statements
 
 
 def create_enrolled_center(student_count):
@@ -20,20 +19,6 @@ def create_enrolled_center(student_count):
     ]
     db.session.add_all(Enrollment(student=item, slot=slot, starts_on=TODAY) for item in students)
     return create_client(factories.create_staff_member(center, Role.DESK)), students
-
-
-def count_statements(send_request):
-    statements = []
-
-    def record_statement(_connection, _cursor, statement, *_arguments):
-        statements.append(statement)
-
-    event.listen(db.engine, "before_cursor_execute", record_statement)
-    try:
-        send_request()
-    finally:
-        event.remove(db.engine, "before_cursor_execute", record_statement)
-    return len(statements)
 
 
 def count_today_statements(student_count):

@@ -1,11 +1,10 @@
 from datetime import date
 
 import pytest
-from sqlalchemy import event
 
-from deskbell.extensions import db
 from deskbell.models.roster import PickupContact
 from tests.support import factories
+from tests.support.statements import count_statements
 
 
 @pytest.fixture
@@ -23,15 +22,7 @@ def detailed_student(center, guardian):
 
 
 def count_list_queries(client):
-    statements = []
-
-    def record_statement(_connection, _cursor, statement, *_arguments):
-        statements.append(statement)
-
-    event.listen(db.engine, "before_cursor_execute", record_statement)
-    client.get("/students")
-    event.remove(db.engine, "before_cursor_execute", record_statement)
-    return len(statements)
+    return count_statements(lambda: client.get("/students"))
 
 
 @pytest.mark.usefixtures("detailed_student")

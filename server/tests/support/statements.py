@@ -1,0 +1,18 @@
+from sqlalchemy import event
+
+from deskbell.extensions import db
+
+
+def count_statements(send_request):
+    """Return the number of SQL statements that send_request executes."""
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_arguments):
+        statements.append(statement)
+
+    event.listen(db.engine, "before_cursor_execute", record_statement)
+    try:
+        send_request()
+    finally:
+        event.remove(db.engine, "before_cursor_execute", record_statement)
+    return len(statements)
