@@ -164,6 +164,42 @@ def test_history_can_start_before_a_date(desk_client, student):
     assert list_dates(page) == ["2027-01-12"]
 
 
+def report_absences(student, day_offsets):
+    for day_offset in day_offsets:
+        factories.save_row(ReportedAbsence(student=student, date=TODAY + day_offset * ONE_DAY))
+
+
+def get_history_with_absences(client, student, **parameters):
+    query = {"includeReportedAbsences": "true"} | parameters
+    return client.get(f"/students/{student.id}/attendance", query_string=query).json
+
+
+def test_history_omits_reported_absences_by_default(guardian_client, student):
+    report_absences(student, [-1])
+
+    assert list_visits(guardian_client, student) == []
+
+
+def test_history_pages_hold_each_past_reported_absence_once(desk_client, guardian_client, student):
+    sync_events(desk_client, *(build_event("pick_up", student, "17:00", day) for day in (-2, -4)))
+    report_absences(student, [1, -1, -3, -5])
+
+    first_page = get_history_with_absences(guardian_client, student, limit=1)
+    last_page = get_history_with_absences(guardian_client, student, cursor=first_page["nextCursor"])
+
+    assert list_dates(first_page) == ["2027-01-12", "2027-01-11"]
+    assert list_dates(last_page) == ["2027-01-10", "2027-01-09", "2027-01-08"]
+
+
+def test_visit_replaces_a_reported_absence_in_the_history(desk_client, guardian_client, student):
+    report_absences(student, [-1])
+    sync_events(desk_client, build_event("pick_up", student, "17:00", day_offset=-1))
+
+    page = get_history_with_absences(guardian_client, student)
+
+    assert list_statuses(page["items"]) == ["picked_up"]
+
+
 def test_late_event_keeps_the_slot_as_it_was_at_the_visit(desk_client, student, slot):
     sync_events(desk_client, build_event("check_in", student, "16:00", day_offset=-7))
     slot.subject, slot.start_time = "Math", time(9)

@@ -333,6 +333,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
             limit: queryArg.limit,
             beforeDate: queryArg.beforeDate,
+            includeReportedAbsences: queryArg.includeReportedAbsences,
           },
         }),
         providesTags: ["attendance"],
@@ -1458,6 +1459,8 @@ export type ListStudentAttendanceApiArg = {
   cursor?: string | null;
   limit?: number;
   beforeDate?: string | null;
+  /** Adds those within the page's dates, beyond limit. */
+  includeReportedAbsences?: boolean;
 };
 export type SetParentSignalApiResponse =
   /** status 200 OK */ SignaledAttendanceSchema;

@@ -1,7 +1,8 @@
 from deskbell.api.access import ADMIN_DESK_OR_GUARDIAN, ADMIN_OR_DESK, ANY_MEMBER, GUARDIAN
 from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
-from deskbell.attendance.board import load_days, load_history, load_today
+from deskbell.attendance.board import load_days, load_today
+from deskbell.attendance.history import load_history_page
 from deskbell.attendance.schemas import (
     AttendanceDaysQuery,
     AttendanceDaysSchema,
@@ -43,7 +44,7 @@ def list_attendance_days(query: AttendanceDaysQuery) -> AttendanceDaysSchema:
 
 @router.get("/students/<id>/attendance", access=ADMIN_DESK_OR_GUARDIAN)
 def list_student_attendance(path: IdPath, query: AttendanceHistoryQuery) -> AttendancePageSchema:
-    return load_history(get_current_membership(), path.id, query)
+    return load_history_page(get_current_membership(), path.id, query)
 
 
 @router.put("/students/<id>/signal", access=GUARDIAN)

@@ -12,6 +12,7 @@ from deskbell.models.attendance import (
     AttendanceEventType,
     AttendanceStatus,
     CollectorType,
+    EventRejectionCode,
     ParentSignal,
     PickupMethod,
 )
@@ -53,6 +54,9 @@ class AttendanceDaysQuery(Schema):
 
 class AttendanceHistoryQuery(PageQuery):
     before_date: LocalDate | None = None
+    include_reported_absences: bool = Field(
+        default=False, description="Adds those within the page's dates, beyond limit."
+    )
 
 
 class SignalBody(Schema):
@@ -121,12 +125,6 @@ class EventResultStatus(StrEnum):
     DUPLICATE = "duplicate"
     IGNORED = "ignored"
     REJECTED = "rejected"
-
-
-class EventRejectionCode(StrEnum):
-    UNKNOWN_STUDENT = "unknown_student"
-    SUBSCRIPTION_REQUIRED = "subscription_required"
-    EVENT_TOO_OLD = "event_too_old"
 
 
 class AttendanceEventResultSchema(ResponseSchema):

@@ -7,18 +7,18 @@ from uuid import UUID
 from deskbell.attendance.event_store import insert_events, load_event_dates, load_recorders
 from deskbell.attendance.fold import ONE_DAY, find_departing_visit, is_overnight_event
 from deskbell.attendance.projection import save_timelines
+from deskbell.attendance.rejections import insert_rejections, load_rejection_codes
 from deskbell.attendance.schedules import DayKey
 from deskbell.attendance.schemas import (
     AttendanceEventBody,
     AttendanceEventResultSchema,
     AttendanceSyncSchema,
-    EventRejectionCode,
     EventResultStatus,
 )
 from deskbell.attendance.timelines import Timeline, TimelineBatch, load_timelines, lock_students
 from deskbell.attendance.visits import DEPARTURE_TYPES, Event
 from deskbell.clock import get_current_time, get_local_date
-from deskbell.models.attendance import AttendanceEventType
+from deskbell.models.attendance import AttendanceEventType, EventRejectionCode
 from deskbell.models.memberships import StaffMember
 
 MAX_EVENT_AGE = timedelta(days=30)
@@ -30,6 +30,7 @@ def sync_events(caller: StaffMember, bodies: Sequence[AttendanceEventBody]) -> A
     # Read after the lock, so that a student's folds never go back in time.
     now = get_current_time()
     stored_date_by_id = load_event_dates(center.id, bodies)
+    rejection_codes = load_rejection_codes(center.id, [body.client_event_id for body in bodies])
     recorders = load_recorders(caller, bodies)
     events = [build_event(body, recorders[body.recorded_by_id], now) for body in bodies]
     affected_dates = [
@@ -47,6 +48,8 @@ def sync_events(caller: StaffMember, bodies: Sequence[AttendanceEventBody]) -> A
         code = None
         if event_id in stored_date_by_id or event_id in accepted:
             status = EventResultStatus.DUPLICATE
+        elif code := rejection_codes.get(event_id):
+            status = EventResultStatus.REJECTED
         elif event is None:
             status, code = EventResultStatus.REJECTED, EventRejectionCode.EVENT_TOO_OLD
         elif code := find_rejection_code(batch, body.student_id, event):
@@ -54,10 +57,13 @@ def sync_events(caller: StaffMember, bodies: Sequence[AttendanceEventBody]) -> A
         else:
             status = append_event(batch.timelines[body.student_id], event, now)
             accepted[event_id] = (body, event)
+        if code:
+            rejection_codes[event_id] = code
         results.append(
             AttendanceEventResultSchema(client_event_id=event_id, status=status, code=code)
         )
     insert_events(caller, recorders, list(accepted.values()))
+    insert_rejections(center.id, rejection_codes)
     return AttendanceSyncSchema(results=results, days=save_timelines(batch, list_board_keys(batch)))
 
 

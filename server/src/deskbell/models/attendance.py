@@ -19,6 +19,12 @@ class AttendanceEventType(StrEnum):
     UNDO = "undo"
 
 
+class EventRejectionCode(StrEnum):
+    UNKNOWN_STUDENT = "unknown_student"
+    SUBSCRIPTION_REQUIRED = "subscription_required"
+    EVENT_TOO_OLD = "event_too_old"
+
+
 class AttendanceStatus(StrEnum):
     # Computed from enrollments, and never stored.
     EXPECTED = "expected"
@@ -98,6 +104,17 @@ class AttendanceEvent(Entity):
     recorded_by_id: Mapped[UUID | None] = map_foreign_key("staff_members", ondelete="SET NULL")
     recorded_by_name: Mapped[str]
     synced_by_id: Mapped[UUID | None] = map_foreign_key("staff_members", ondelete="SET NULL")
+
+
+class AttendanceRejection(Entity):
+    """The result of a rejected event, which its replays get too."""
+
+    __tablename__ = "attendance_rejections"
+    __table_args__ = (UniqueConstraint("center_id", "client_event_id"),)
+
+    center_id: Mapped[UUID] = map_foreign_key("centers", index=False)
+    client_event_id: Mapped[UUID]
+    code: Mapped[EventRejectionCode]
 
 
 class Attendance(Entity):

@@ -117,6 +117,37 @@ def upgrade() -> None:
         postgresql_where=sa.text("ended_at IS NULL"),
     )
     op.create_table(
+        "attendance_rejections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("client_event_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "code",
+            sa.Enum(
+                "unknown_student",
+                "subscription_required",
+                "event_too_old",
+                name="eventrejectioncode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_attendance_rejections_center_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attendance_rejections")),
+        sa.UniqueConstraint(
+            "center_id",
+            "client_event_id",
+            name=op.f("uq_attendance_rejections_center_id_client_event_id"),
+        ),
+    )
+    op.create_table(
         "closures",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("center_id", sa.Uuid(), nullable=False),
@@ -1658,6 +1689,7 @@ def downgrade() -> None:
     op.drop_table("guardians")
     op.drop_index(op.f("ix_closures_center_id"), table_name="closures")
     op.drop_table("closures")
+    op.drop_table("attendance_rejections")
     op.drop_index(
         "uq_verification_codes_current",
         table_name="verification_codes",
