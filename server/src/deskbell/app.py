@@ -4,6 +4,7 @@ from pathlib import Path
 from typing import Literal
 
 from flask_openapi import OpenAPI
+from redis import Redis
 from sqlalchemy import make_url
 
 from deskbell.api.error_handlers import register_error_handlers, render_validation_error
@@ -17,10 +18,20 @@ from deskbell.celery_app import create_celery_app
 from deskbell.discovery import import_modules
 from deskbell.extensions import db, limiter, mail, migrate, socketio
 from deskbell.gateways.registry import Gateways
-from deskbell.settings import Settings
+from deskbell.realtime.redis_manager import RedisSocketManager
+from deskbell.settings import REDIS_TIMEOUT_OPTIONS, Settings
 
 MAX_REQUEST_BYTES = 11 * 1024 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
+DATABASE_POOL_TIMEOUT_SECONDS = 10
+DATABASE_CONNECTION_PARAMETERS = {
+    "options": "-c timezone=UTC",
+    "connect_timeout": 5,
+    # An unreachable host fails a query after about 10 s, instead of the kernel's 15 minutes.
+    "keepalives_idle": 5,
+    "keepalives_interval": 2,
+    "tcp_user_timeout": 10_000,
+}
 
 
 def create_app(
@@ -40,15 +51,19 @@ def create_app(
         MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
         RATELIMIT_ENABLED=settings.address_rate_limits_enabled,
         RATELIMIT_STORAGE_URI=settings.redis_url or "memory://",
+        RATELIMIT_STORAGE_OPTIONS=REDIS_TIMEOUT_OPTIONS,
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
+        RATELIMIT_SWALLOW_ERRORS=True,
         SQLALCHEMY_DATABASE_URI=make_url(settings.database_url).set(
             drivername="postgresql+psycopg"
         ),
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_pre_ping": True,
-            "pool_size": 10,
+            "pool_size": settings.database_pool_size,
+            "max_overflow": settings.database_pool_size,
+            "pool_timeout": DATABASE_POOL_TIMEOUT_SECONDS,
             "hide_parameters": True,
-            "connect_args": {"options": "-c timezone=UTC"},
+            "connect_args": DATABASE_CONNECTION_PARAMETERS,
         },
     )
     app.extensions["settings"] = settings
@@ -65,7 +80,7 @@ def create_app(
     socketio.init_app(
         app,
         async_mode=async_mode,
-        message_queue=settings.redis_url,
+        client_manager=create_socket_manager(settings),
         transports=["websocket"],
         cors_allowed_origins="*",
     )
@@ -79,3 +94,9 @@ def create_app(
     for module in import_modules("deskbell", "routes"):
         app.register_api(module.router.blueprint)
     return app
+
+
+def create_socket_manager(settings: Settings) -> RedisSocketManager | None:
+    if settings.redis_url is None:
+        return None
+    return RedisSocketManager(Redis.from_url(settings.redis_url, **REDIS_TIMEOUT_OPTIONS))

@@ -68,3 +68,11 @@ class RateLimitedError(ApiError):
     def __init__(self, message: str, retry_after_seconds: int) -> None:
         super().__init__("rate_limited", message, {"retryAfterSeconds": retry_after_seconds})
         self.headers["Retry-After"] = str(retry_after_seconds)
+
+
+class ServiceUnavailableError(ApiError):
+    status = HTTPStatus.SERVICE_UNAVAILABLE
+
+    def __init__(self, message: str) -> None:
+        super().__init__("service_unavailable", message)
+        self.headers["Retry-After"] = "1"

@@ -3,18 +3,27 @@
 from typing import Annotated
 
 from flask import current_app
-from pydantic import Field, SecretStr
+from pydantic import AfterValidator, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
+REDIS_TIMEOUT_OPTIONS = {"socket_connect_timeout": 1, "socket_timeout": 1}
 
-Secret = Annotated[SecretStr, Field(min_length=MIN_SECRET_LENGTH)]
+
+def validate_secret(secret: SecretStr) -> SecretStr:
+    if len(secret) < MIN_SECRET_LENGTH:
+        raise ValueError(f"must have at least {MIN_SECRET_LENGTH} characters, got {len(secret)}")
+    return secret
+
+
+Secret = Annotated[SecretStr, AfterValidator(validate_secret)]
 
 
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     database_url: str
+    database_pool_size: int = 10
     redis_url: str | None
     secret_key: Secret
     public_url: str

@@ -4,21 +4,28 @@ import math
 import time
 from http import HTTPStatus
 
+import structlog
 from flask import Flask, Response, g, jsonify
 from flask_limiter import RateLimitExceeded
 from pydantic import JsonValue, ValidationError
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
-from deskbell.errors import ApiError, RateLimitedError, UnprocessableError
+from deskbell.errors import ApiError, RateLimitedError, ServiceUnavailableError, UnprocessableError
 from deskbell.extensions import limiter
 
 ERROR_CODE_BY_STATUS = {HTTPStatus.REQUEST_ENTITY_TOO_LARGE: "payload_too_large"}
+
+logger = structlog.get_logger()
 
 
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, render_api_error)
     app.register_error_handler(RateLimitExceeded, render_rate_limit_error)
     app.register_error_handler(HTTPException, render_http_error)
+    app.register_error_handler(OperationalError, render_database_error)
+    app.register_error_handler(PoolTimeoutError, render_database_error)
 
 
 def render_api_error(error: ApiError) -> Response:
@@ -44,6 +51,12 @@ def render_rate_limit_error(error: RateLimitExceeded) -> Response:
     reset_at = limiter.current_limit.reset_at if limiter.current_limit else 0
     retry_after_seconds = max(1, math.ceil(reset_at - time.time()))
     return render_api_error(RateLimitedError(f"exceeded {error.description}", retry_after_seconds))
+
+
+def render_database_error(error: OperationalError | PoolTimeoutError) -> Response:
+    """Answer an outage, a deadlock or an exhausted pool, after which a retry can succeed."""
+    logger.error("database_unavailable", exc_info=error)
+    return render_api_error(ServiceUnavailableError("database is temporarily unavailable"))
 
 
 def render_http_error(error: HTTPException) -> Response:

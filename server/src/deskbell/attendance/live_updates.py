@@ -3,10 +3,10 @@
 from uuid import UUID
 
 from deskbell.attendance.days import hide_staff_fields
-from deskbell.attendance.recipients import RecipientsByStudentId
+from deskbell.attendance.recipients import RecipientsByStudentId, load_recipients
 from deskbell.attendance.schemas import AttendanceSchema, AttendanceUpdateSchema, StudentDaySchema
 from deskbell.models.attendance import AttendanceStatus
-from deskbell.realtime.events import SocketEvent
+from deskbell.realtime.events import SocketEvent, emit_cache_invalidation
 from deskbell.realtime.rooms import get_guardian_rooms, get_staff_rooms
 
 ATTENDANCE_UPDATED = SocketEvent("attendance:updated", AttendanceUpdateSchema)
@@ -28,6 +28,17 @@ def emit_day_update(
     socket_event.emit(
         update.model_copy(update={"attendances": hide_staff_fields(day.attendances)}),
         get_guardian_rooms(recipient.guardian for recipient in recipients[day.student_id]),
+    )
+
+
+def emit_attendance_invalidation(center_id: UUID, student_ids: set[UUID]) -> None:
+    guardians = {
+        recipient.guardian
+        for recipients in load_recipients(student_ids).values()
+        for recipient in recipients
+    }
+    emit_cache_invalidation(
+        get_staff_rooms(center_id) + get_guardian_rooms(guardians), "attendance"
     )
 
 

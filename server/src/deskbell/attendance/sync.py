@@ -6,6 +6,7 @@ from uuid import UUID
 
 from deskbell.attendance.event_store import insert_events, load_event_dates, load_recorders
 from deskbell.attendance.fold import ONE_DAY, find_departing_visit, is_overnight_event
+from deskbell.attendance.live_updates import emit_attendance_invalidation
 from deskbell.attendance.projection import save_timelines
 from deskbell.attendance.rejections import insert_rejections, load_rejection_codes
 from deskbell.attendance.schedules import DayKey
@@ -64,6 +65,12 @@ def sync_events(caller: StaffMember, bodies: Sequence[AttendanceEventBody]) -> A
         )
     insert_events(caller, recorders, list(accepted.values()))
     insert_rejections(center.id, rejection_codes)
+    replayed_student_ids = {
+        body.student_id for body in bodies if body.client_event_id in stored_date_by_id
+    }
+    if replayed_student_ids:
+        # The first attempt may have crashed between its commit and its socket events.
+        emit_attendance_invalidation(center.id, replayed_student_ids & batch.timelines.keys())
     return AttendanceSyncSchema(results=results, days=save_timelines(batch, list_board_keys(batch)))
 
 

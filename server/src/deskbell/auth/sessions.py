@@ -143,5 +143,7 @@ def list_socket_ids(auth_session_ids: list[UUID]) -> list[str]:
 
 
 def disconnect_sockets(socket_ids: list[str]) -> None:
+    # Without its row, a socket is disconnected even if the message to its instance is lost.
+    db.session.execute(delete(SocketConnection).where(SocketConnection.socket_id.in_(socket_ids)))
     for socket_id in socket_ids:
         run_after_commit(partial(socketio.server.disconnect, socket_id))

@@ -48,6 +48,7 @@ def attempt_delivery(message_id: UUID) -> None:
         else:
             message.next_attempt_at = get_current_time() + RETRY_DELAYS[message.attempt_count - 1]
     else:
+        logger.info("delivery_accepted", outbox_message_id=str(message.id))
         set_delivery_status(message, DeliveryStatus.SENT)
 
 
