@@ -1,6 +1,7 @@
 """Runs the production processes on loopback, with a PostgreSQL and a Redis of their own."""
 
 import secrets
+import signal
 import subprocess
 import sys
 from collections.abc import Iterator, Mapping, Sequence
@@ -151,6 +152,9 @@ def is_instance_ready(url: str) -> bool:
 def run_stack(options: StackOptions) -> Iterator[Stack]:
     """Yield a migrated, running stack. On exit, kill its processes and delete its files."""
     with ExitStack() as exit_stack:
+        # SIGTERM's default action would skip the cleanup, and leave the processes running.
+        previous_handler = signal.signal(signal.SIGTERM, signal.default_int_handler)
+        exit_stack.callback(signal.signal, signal.SIGTERM, previous_handler)
         stack = Stack(options, exit_stack)
         stack.start()
         yield stack
