@@ -1,5 +1,7 @@
 """Base classes of request and response schemas."""
 
+from functools import cache
+from typing import Any
 from uuid import UUID
 
 from pydantic import BaseModel, ConfigDict
@@ -15,6 +17,12 @@ class Schema(BaseModel):
         serialize_by_alias=True,
         hide_input_in_errors=True,
     )
+
+    @classmethod
+    @cache
+    def model_json_schema(cls, **options: Any) -> dict[str, Any]:  # type: ignore[override]  # noqa: ANN401
+        """Cached, because flask-openapi calls this for each query string that it parses."""
+        return super().model_json_schema(**options)
 
 
 class ResponseSchema(Schema):

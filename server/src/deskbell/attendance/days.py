@@ -5,9 +5,9 @@ from datetime import UTC, date, datetime
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import and_, any_, bindparam, case, or_, select
+from sqlalchemy import and_, bindparam, case, or_, select
 
-from deskbell.attendance.schedules import STUDENT_IDS, DayKey, DaySchedule
+from deskbell.attendance.schedules import STUDENT_IDS, DayKey, DaySchedule, match_dates_from_first_date
 from deskbell.attendance.schemas import AttendanceSchema, StudentDaySchema
 from deskbell.extensions import db
 from deskbell.models.attendance import (
@@ -58,12 +58,12 @@ CENTER_ATTENDANCE_QUERY = (
     .outerjoin(AttendanceVersion, AttendanceVersion.student_id == Attendance.student_id)
     .where(
         Attendance.center_id == bindparam("center_id"),
-        Attendance.date >= bindparam("first_date"),
+        match_dates_from_first_date(Attendance.date),
         Student.deleted_at.is_(None),
     )
     .order_by(Attendance.started_at, Attendance.auto_close_at.nulls_first())
 )
-STUDENT_ATTENDANCE_QUERY = CENTER_ATTENDANCE_QUERY.where(Attendance.student_id == any_(STUDENT_IDS))
+STUDENT_ATTENDANCE_QUERY = CENTER_ATTENDANCE_QUERY.where(Attendance.student_id.in_(STUDENT_IDS))
 
 EARLIEST_INSTANT = datetime.min.replace(tzinfo=UTC)
 GUARDIAN_FIELD_OVERRIDES = {

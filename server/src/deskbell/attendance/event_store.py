@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, insert, select
+from sqlalchemy import bindparam, insert, select
 from sqlalchemy.exc import IntegrityError
 
 from deskbell.attendance.schemas import AttendanceEventBody
@@ -16,7 +16,7 @@ from deskbell.models.memberships import StaffMember
 
 EVENT_DATE_QUERY = select(AttendanceEvent.client_event_id, AttendanceEvent.date).where(
     AttendanceEvent.center_id == bindparam("center_id"),
-    AttendanceEvent.client_event_id == any_(bindparam("ids", type_=ARRAY(Uuid, dimensions=1))),
+    AttendanceEvent.client_event_id.in_(bindparam("ids", expanding=True)),
 )
 INSERT_STATEMENT = insert(AttendanceEvent)
 

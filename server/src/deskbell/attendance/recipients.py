@@ -4,7 +4,7 @@ from collections.abc import Collection
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import any_, select
+from sqlalchemy import select
 
 from deskbell.attendance.schedules import STUDENT_IDS
 from deskbell.extensions import db
@@ -27,7 +27,7 @@ RECIPIENT_QUERY = (
     .join_from(StudentGuardian, Guardian)
     .join(Guardian.user)
     .where(
-        StudentGuardian.student_id == any_(STUDENT_IDS),
+        StudentGuardian.student_id.in_(STUDENT_IDS),
         Guardian.invite_status == InviteStatus.ACCEPTED,
     )
 )

@@ -6,7 +6,7 @@ from datetime import date, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Date, Uuid, and_, any_, bindparam, exists, extract, func, or_, select
+from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Date, Uuid, and_, bindparam, exists, extract, func, or_, select
 
 from deskbell.attendance.visits import DatedSlot
 from deskbell.clock import build_instant
@@ -15,7 +15,8 @@ from deskbell.models.centers import Center
 from deskbell.models.roster import Student
 from deskbell.models.scheduling import Closure, Enrollment, ReportedAbsence, Slot
 
-STUDENT_IDS = bindparam("student_ids", type_=ARRAY(Uuid, dimensions=1))
+# PostgreSQL reuses the plan of an IN list, but plans an array parameter again on every run.
+STUDENT_IDS = bindparam("student_ids", type_=Uuid, expanding=True)
 DATES = func.unnest(bindparam("dates", type_=ARRAY(Date))).table_valued("date").render_derived()
 
 CENTER_SCHEDULE_QUERY = (
@@ -49,7 +50,7 @@ CENTER_SCHEDULE_QUERY = (
         ),
     )
 )
-STUDENT_SCHEDULE_QUERY = CENTER_SCHEDULE_QUERY.where(Enrollment.student_id == any_(STUDENT_IDS))
+STUDENT_SCHEDULE_QUERY = CENTER_SCHEDULE_QUERY.where(Enrollment.student_id.in_(STUDENT_IDS))
 
 
 class DayKey(NamedTuple):
@@ -62,6 +63,14 @@ class DaySchedule:
     is_absence_reported: bool = False
     absence_reason: str | None = None
     slot_by_id: dict[UUID, DatedSlot] = field(default_factory=dict)
+
+
+def match_dates_from_first_date(column: SQLColumnExpression[date]) -> ColumnElement[bool]:
+    """Match the first_date parameter and later dates.
+
+    Without an upper bound, PostgreSQL expects a third of all history and does not reuse its plan.
+    """
+    return column.between(bindparam("first_date"), date.max)
 
 
 def load_schedules(

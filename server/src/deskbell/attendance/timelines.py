@@ -6,11 +6,11 @@ from datetime import date, datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, literal, literal_column, or_, select
+from sqlalchemy import bindparam, literal, literal_column, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from deskbell.attendance.fold import ONE_DAY, build_attendances
-from deskbell.attendance.schedules import STUDENT_IDS, DayKey, DaySchedule, load_schedules
+from deskbell.attendance.schedules import STUDENT_IDS, DayKey, DaySchedule, load_schedules, match_dates_from_first_date
 from deskbell.attendance.visits import DatedSlot, Event, Visit
 from deskbell.clock import get_local_date
 from deskbell.extensions import db
@@ -22,7 +22,7 @@ from deskbell.models.roster import Student
 LOCKED_STUDENTS = (
     select(Student.id, Student.name)
     .where(
-        Student.id == any_(STUDENT_IDS),
+        Student.id.in_(STUDENT_IDS),
         Student.center_id == bindparam("center_id"),
         Student.deleted_at.is_(None),
     )
@@ -46,9 +46,9 @@ LOCK_STATEMENT = select(LOCKED_STUDENTS, INCREMENTED_VERSIONS.c.version).join_fr
 EVENT_QUERY = (
     select(AttendanceEvent.student_id, *(getattr(AttendanceEvent, name) for name in Event._fields))
     .where(
-        AttendanceEvent.student_id == any_(STUDENT_IDS),
+        AttendanceEvent.student_id.in_(STUDENT_IDS),
         or_(
-            AttendanceEvent.date >= bindparam("first_date"),
+            match_dates_from_first_date(AttendanceEvent.date),
             # An undo applies whatever its own date. A literal lets the partial index match.
             AttendanceEvent.type == literal_column("'undo'"),
         ),
@@ -66,7 +66,7 @@ STORED_VISIT_QUERY = select(
     Attendance.slot_subject,
     Attendance.slot_starts_at,
     Attendance.slot_ends_at,
-).where(Attendance.student_id == any_(STUDENT_IDS), Attendance.date >= bindparam("first_date"))
+).where(Attendance.student_id.in_(STUDENT_IDS), match_dates_from_first_date(Attendance.date))
 
 
 class LockedStudent(NamedTuple):
