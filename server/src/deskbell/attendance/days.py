@@ -7,7 +7,12 @@ from uuid import UUID
 
 from sqlalchemy import and_, bindparam, case, or_, select
 
-from deskbell.attendance.schedules import STUDENT_IDS, DayKey, DaySchedule, match_dates_from_first_date
+from deskbell.attendance.schedules import (
+    STUDENT_IDS,
+    DayKey,
+    DaySchedule,
+    match_dates_from_first_date,
+)
 from deskbell.attendance.schemas import AttendanceSchema, StudentDaySchema
 from deskbell.extensions import db
 from deskbell.models.attendance import (
@@ -22,6 +27,7 @@ from deskbell.models.attendance import (
 from deskbell.models.notifications import Notification
 from deskbell.models.outbox import DeliveryStatus, OutboxMessage
 from deskbell.models.roster import Student
+from deskbell.rows import list_row_dicts
 
 IS_WAITING_FOR_GUARDIAN = and_(
     Attendance.check_out_at.is_not(None),
@@ -88,10 +94,8 @@ def load_recorded_days(
         CENTER_ATTENDANCE_QUERY if student_ids is None else STUDENT_ATTENDANCE_QUERY,
         {"center_id": center_id, "student_ids": list(student_ids or ()), "first_date": first_date},
     )
-    column_names = list(result.keys())
     days = RecordedDays({}, {})
-    for row in result.all():
-        columns = dict(zip(column_names, row, strict=True))
+    for columns in list_row_dicts(result):
         attendance = serialize_attendance(columns)
         key = DayKey(attendance.student_id, attendance.date)
         days.attendances_by_day.setdefault(key, []).append(attendance)

@@ -6,7 +6,20 @@ from datetime import date, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Date, Uuid, and_, bindparam, exists, extract, func, or_, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Date,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    bindparam,
+    exists,
+    extract,
+    func,
+    or_,
+    select,
+)
 
 from deskbell.attendance.visits import DatedSlot
 from deskbell.clock import build_instant

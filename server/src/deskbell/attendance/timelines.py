@@ -10,7 +10,13 @@ from sqlalchemy import bindparam, literal, literal_column, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from deskbell.attendance.fold import ONE_DAY, build_attendances
-from deskbell.attendance.schedules import STUDENT_IDS, DayKey, DaySchedule, load_schedules, match_dates_from_first_date
+from deskbell.attendance.schedules import (
+    STUDENT_IDS,
+    DayKey,
+    DaySchedule,
+    load_schedules,
+    match_dates_from_first_date,
+)
 from deskbell.attendance.visits import DatedSlot, Event, Visit
 from deskbell.clock import get_local_date
 from deskbell.extensions import db

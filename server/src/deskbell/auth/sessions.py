@@ -4,8 +4,8 @@ from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, delete, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import ColumnElement, bindparam, delete, func, select
+from sqlalchemy.orm import contains_eager, joinedload
 
 from deskbell.api.schemas import ResponseSchema
 from deskbell.auth.tokens import decode_token
@@ -19,6 +19,7 @@ from deskbell.models.auth_sessions import (
     SocketConnection,
     TerminationReason,
 )
+from deskbell.models.centers import Center
 from deskbell.models.memberships import Guardian, Membership, StaffMember
 from deskbell.models.users import User
 from deskbell.realtime.events import SocketEvent, emit_cache_invalidation
@@ -28,14 +29,16 @@ from deskbell.transaction import run_after_commit
 PIN_STEP_TTL = timedelta(minutes=10)
 IDLE_TTL = timedelta(days=90)
 
-# Built once, because every request runs it.
+# Built once, because every request runs it. Most requests never read the user.
 AUTH_SESSION_QUERY = (
     select(AuthSession)
+    .outerjoin(AuthSession.guardian)
+    .outerjoin(AuthSession.staff_member)
+    .outerjoin(Center, Center.id == func.coalesce(Guardian.center_id, StaffMember.center_id))
     .where(AuthSession.id == bindparam("auth_session_id"))
     .options(
-        joinedload(AuthSession.user, innerjoin=True),
-        joinedload(AuthSession.guardian).joinedload(Guardian.center),
-        joinedload(AuthSession.staff_member).joinedload(StaffMember.center),
+        contains_eager(AuthSession.guardian).contains_eager(Guardian.center),
+        contains_eager(AuthSession.staff_member).contains_eager(StaffMember.center),
     )
 )
 
@@ -65,7 +68,8 @@ def load_auth_session(token: str) -> AuthSession:
 
 def reload_auth_session(auth_session: AuthSession) -> None:
     """Refresh auth_session and its user. Raises if a concurrent request ended or locked it."""
-    statement = AUTH_SESSION_QUERY.execution_options(populate_existing=True)
+    user_loader = joinedload(AuthSession.user, innerjoin=True)
+    statement = AUTH_SESSION_QUERY.options(user_loader).execution_options(populate_existing=True)
     current_row = db.session.scalar(statement, {"auth_session_id": auth_session.id})
     validate_auth_session(auth_session.id, current_row)
 

@@ -22,6 +22,7 @@ from deskbell.models.memberships import Guardian, StaffMember
 from deskbell.models.messaging import Message, MessageChannel, Thread
 from deskbell.models.outbox import DeliveryStatus, OutboxMessage
 from deskbell.models.roster import Student
+from deskbell.rows import list_row_dicts
 
 PREVIEW_LENGTH = 140
 
@@ -59,7 +60,7 @@ def list_threads(staff_member: StaffMember, query: ThreadListQuery) -> ThreadPag
         statement = statement.where(
             tuple_(Thread.last_message_at, Thread.id) < decode_cursor(query.cursor)
         )
-    rows = db.session.execute(statement).mappings().all()
+    rows = list_row_dicts(db.session.execute(statement))
     items = [ThreadSummarySchema(**row) for row in rows[: query.limit]]
     has_next_page = len(rows) > query.limit
     next_cursor = encode_cursor(items[-1].last_message_at, items[-1].id) if has_next_page else None

@@ -10,6 +10,7 @@ from deskbell.models.centers import Center
 from deskbell.models.roster import Student
 from deskbell.reports.records import select_records
 from deskbell.reports.schemas import AttendanceReportSchema
+from deskbell.rows import list_row_dicts
 
 
 def summarize_attendance(center: Center, from_date: date, to_date: date) -> AttendanceReportSchema:
@@ -31,7 +32,7 @@ def summarize_attendance(center: Center, from_date: date, to_date: date) -> Atte
         .outerjoin(Student, (Student.id == counts.c.student_id) & (Student.center_id == center.id))
         .order_by(func.lower(Student.name))
     )
-    rows = [row._asdict() for row in db.session.execute(statement)]
+    rows = list_row_dicts(db.session.execute(statement))
     row_by_date = {row["date"]: row for row in rows if row["student_id"] is None}
     dates = [from_date + timedelta(days=offset) for offset in range((to_date - from_date).days + 1)]
     return AttendanceReportSchema.model_validate(

@@ -13,8 +13,9 @@ from deskbell.models.memberships import Guardian, Membership, Role
 from deskbell.models.outbox import OutboxMessage
 from deskbell.models.roster import InviteDelivery, PickupContact, Student, StudentGuardian
 from deskbell.models.scheduling import Enrollment, Slot
-from deskbell.roster.guardian_schemas import GuardianSchema, InviteDeliverySchema
+from deskbell.roster.guardian_schemas import GuardianSchema
 from deskbell.roster.student_schemas import PickupContactSchema, StudentSchema
+from deskbell.rows import list_row_dicts
 from deskbell.scheduling.seats import match_unexpired_enrollments
 from deskbell.scheduling.slot_schemas import SlotSchema
 
@@ -26,6 +27,14 @@ STUDENT_COLUMNS_BY_ROLE = {
     Role.DESK: (*BASIC_COLUMNS, *SAFETY_COLUMNS, Student.staff_notes),
     Role.ADMIN: (*BASIC_COLUMNS, *SAFETY_COLUMNS, Student.staff_notes),
 }
+# Correlated, so that it stays an index lookup while the statistics lag behind an import.
+INVITE_DELIVERIES = (
+    select(func.json_build_object("channel", OutboxMessage.channel, "status", OutboxMessage.status))
+    .join_from(InviteDelivery, OutboxMessage)
+    .where(InviteDelivery.guardian_id == Guardian.id)
+    .order_by(OutboxMessage.channel)
+    .scalar_subquery()
+)
 GUARDIAN_COLUMNS = (
     Guardian.id,
     Guardian.name,
@@ -34,6 +43,7 @@ GUARDIAN_COLUMNS = (
     Guardian.invite_locale,
     Guardian.invite_status,
     Guardian.invited_at,
+    func.array_to_json(func.array(INVITE_DELIVERIES)).label("invite_deliveries"),
 )
 
 
@@ -58,7 +68,7 @@ def fetch_students(membership: Membership, student_id: UUID | None = None) -> li
             guardians=guardians.get(row["id"], []),
             pickup_contacts=pickup_contacts.get(row["id"], []),
         )
-        for row in rows.mappings()
+        for row in list_row_dicts(rows)
     ]
 
 
@@ -67,11 +77,8 @@ def fetch_student(membership: Membership, student_id: UUID) -> StudentSchema:
 
 
 def fetch_guardian(guardian_id: UUID) -> GuardianSchema:
-    deliveries = fetch_deliveries_by_guardian_id(InviteDelivery.guardian_id == guardian_id)
     rows = db.session.execute(select(*GUARDIAN_COLUMNS).where(Guardian.id == guardian_id))
-    return GuardianSchema(
-        **rows.mappings().one(), invite_deliveries=deliveries.get(guardian_id, [])
-    )
+    return GuardianSchema.model_validate(rows.one())
 
 
 def fetch_slots_by_student_id(
@@ -101,36 +108,20 @@ def fetch_slots_by_student_id(
 def fetch_guardians_by_student_id(
     student_condition: ColumnElement[bool],
 ) -> dict[UUID, list[GuardianSchema]]:
-    guardian_ids = select(StudentGuardian.guardian_id).join(Student).where(student_condition)
-    deliveries = fetch_deliveries_by_guardian_id(InviteDelivery.guardian_id.in_(guardian_ids))
     rows = db.session.execute(
-        select(StudentGuardian.student_id, *GUARDIAN_COLUMNS)
+        select(*GUARDIAN_COLUMNS, func.array_agg(Student.id).label("student_ids"))
         .join_from(StudentGuardian, Guardian)
         .join_from(StudentGuardian, Student)
         .where(student_condition)
+        .group_by(Guardian.id)
         .order_by(Guardian.created_at, Guardian.id)
     )
     guardians_by_student_id = defaultdict(list)
-    for row in rows.mappings():
-        guardian = GuardianSchema(**row, invite_deliveries=deliveries.get(row["id"], []))
-        guardians_by_student_id[row["student_id"]].append(guardian)
+    for row in list_row_dicts(rows):
+        guardian = GuardianSchema.model_validate(row)
+        for student_id in row["student_ids"]:
+            guardians_by_student_id[student_id].append(guardian)
     return guardians_by_student_id
-
-
-def fetch_deliveries_by_guardian_id(
-    delivery_condition: ColumnElement[bool],
-) -> dict[UUID, list[InviteDeliverySchema]]:
-    rows = db.session.execute(
-        select(InviteDelivery.guardian_id, OutboxMessage.channel, OutboxMessage.status)
-        .join(InviteDelivery.outbox_message)
-        .where(delivery_condition)
-        .order_by(OutboxMessage.channel)
-    )
-    deliveries_by_guardian_id = defaultdict(list)
-    for guardian_id, channel, status in rows:
-        delivery = InviteDeliverySchema(channel=channel, status=status)
-        deliveries_by_guardian_id[guardian_id].append(delivery)
-    return deliveries_by_guardian_id
 
 
 def fetch_pickup_contacts_by_student_id(
