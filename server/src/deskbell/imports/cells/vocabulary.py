@@ -23,7 +23,7 @@ TEACHER_WORDS = build_word_set("""
     teacher teachers tutor tutors instructor instructors coach coaches staff employee employees
     faculty educator director directora principal coordinator manager receptionist assistant
     volunteer volunteers admin administrator therapist mentor substitute facilitator provider
-    host organizer owner
+    host organizer owner duty
     profesor profesora profesores profesorado profe prof maestro maestra maestros maestras docente
     docentes instructora monitor monitora coordinador coordinadora empleados professor professora
     professeur enseignant lehrer lehrerin lehrkraft insegnante

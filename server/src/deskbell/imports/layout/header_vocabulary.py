@@ -135,6 +135,7 @@ PERSON_LABEL_WORDS = (
     | LAST_NAME_WORDS
     | frozenset(NUMBER_BY_WORD)
     | build_word_set("or and o y a b in de del la el st nd rd up legal holder party")
+    | build_word_set("full completo paterno materno et e do")
 )
 # A phone or email header with any other word, such as "Host phone", may be a stranger's.
 CONTACT_LABEL_WORDS = (

@@ -53,7 +53,8 @@ def map_name_columns(columns: list[Column], sheet_name: str) -> None:
         # A Spanish name has two last names, so the first one passes its owner on.
         if topic is not Topic.LAST_NAME or "apellido" in column.header.words:
             owner_by_index[column.index] = owner
-        column.field = FIELD_BY_OWNER_AND_TOPIC.get((owner, topic), ImportField.UNUSED)
+        if field := FIELD_BY_OWNER_AND_TOPIC.get((owner, topic)):
+            column.field, column.is_uncertain = field, not has_plain_name_header(column)
 
 
 def list_default_owners(name_columns: list[Column], sheet_name: str) -> list[Owner]:
@@ -88,8 +89,10 @@ def is_other_attribute(column: Column, candidates: list[Column]) -> bool:
 
 
 def has_plain_name_header(column: Column) -> bool:
+    """Return whether the header can only be a person's name, unlike "Group name"."""
     words = column.header.words
-    return bool(words & PLAIN_NAME_WORDS) or words <= vocabulary.PERSON_LABEL_WORDS
+    is_persons_name = column.header.owner is not None and bool(words & PLAIN_NAME_WORDS)
+    return is_persons_name or words <= vocabulary.PERSON_LABEL_WORDS | PLAIN_NAME_WORDS
 
 
 def detect_name_topic(column: Column, name_columns: list[Column]) -> Topic | None:

@@ -55,7 +55,8 @@ class ListReader:
         self.remark_columns = [
             column
             for column in columns
-            if column.header.topic in (None, Topic.GRADE, Topic.NOTES) and not column.header.owner
+            if column.header.topic in (None, Topic.GRADE, Topic.NOTES, Topic.TIME)
+            and not column.header.owner
         ]
         self.classifier = RowClassifier(
             self.name_columns,
