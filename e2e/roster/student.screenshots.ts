@@ -5,8 +5,10 @@ import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 import { fillField, openStudent, openStudents } from './navigation';
 
-async function dismissToast(page: Page, text: string) {
-  await page.getByRole('alert').getByText(text).click();
+async function waitForToastExpiry(page: Page, text: string) {
+  const toast = page.getByRole('alert').getByText(text);
+  await toast.waitFor();
+  await toast.waitFor({ state: 'detached' });
 }
 
 test('student and invites', async ({ openDevice }) => {
@@ -15,12 +17,12 @@ test('student and invites', async ({ openDevice }) => {
   await captureScreen(page, 'roster/student');
 
   await pressButton(page, 'Invite Callum McKay');
-  await dismissToast(page, 'can sign in');
+  await waitForToastExpiry(page, 'can sign in');
   await pressButton(page, 'Revoke Fiona McKay');
   await captureScreen(page, 'roster/revoke');
 
   await pressButton(page, 'Revoke access');
-  await dismissToast(page, 'is revoked');
+  await waitForToastExpiry(page, 'is revoked');
   await captureScreen(page, 'roster/student-revoked-unsent');
 
   await page
@@ -31,7 +33,7 @@ test('student and invites', async ({ openDevice }) => {
   await captureScreen(page, 'roster/delete');
 
   await pressButton(page, 'Mark inactive instead');
-  await dismissToast(page, 'is inactive');
+  await waitForToastExpiry(page, 'is inactive');
   await page
     .getByRole('heading', { name: 'Isla McKay' })
     .scrollIntoViewIfNeeded();
@@ -105,7 +107,7 @@ test('add a student', async ({ openDevice }) => {
   await captureScreen(page, 'roster/link-guardian');
 
   await pressButton(page, 'Yes, link them');
-  await dismissToast(page, 'is added');
+  await waitForToastExpiry(page, 'is added');
   await pressButton(page, 'Add a sibling');
   await captureScreen(page, 'roster/add-sibling');
 });
@@ -130,7 +132,7 @@ test('edit a student and a guardian', async ({ openDevice }) => {
   await captureScreen(page, 'roster/change-phone');
 
   await pressButton(page, 'Change number');
-  await dismissToast(page, 'Changes saved');
+  await waitForToastExpiry(page, 'Changes saved');
   await pressButton(page, /Chidi Okafor/);
   await pressButton(page, 'Remove as Maya’s parent');
   await captureScreen(page, 'roster/unlink-guardian');
@@ -147,13 +149,13 @@ test('pickup and health', async ({ openDevice }) => {
   await captureScreen(page, 'roster/pickup-contact');
 
   await pressButton(page, 'Save');
-  await dismissToast(page, 'Changes saved');
+  await waitForToastExpiry(page, 'Changes saved');
   await pressButton(page, /^Pickup restriction/);
   await captureScreen(page, 'roster/restriction');
 
   await pressButton(page, 'Save');
   await pressButton(page, 'Revoke Chidi Okafor');
   await pressButton(page, 'Revoke access');
-  await dismissToast(page, 'is revoked');
+  await waitForToastExpiry(page, 'is revoked');
   await captureScreen(page, 'roster/restriction-revoke-offer');
 });

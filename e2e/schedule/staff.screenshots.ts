@@ -2,7 +2,13 @@ import { getVisibleText, pressButton } from '../support/actions';
 import { callApi, createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
-import { openClosures, openMoreItem, pickNextMonthStart } from './helpers';
+import { holdRequests } from '../support/held-requests';
+import {
+  createSlot,
+  openClosures,
+  openMoreItem,
+  pickNextMonthStart,
+} from './helpers';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
 
@@ -88,6 +94,34 @@ test('student sessions', async ({ openDevice }) => {
   await pressButton(page, 'Add to a session');
   await page.getByRole('radio', { name: 'Week' }).waitFor();
   await captureScreen(page, 'schedule/student-enroll');
+});
+
+test('sessions of a new student', async ({ openDevice }) => {
+  const center = await createDemoCenter('admin_only');
+  for (const weekday of [1, 1, 4]) {
+    await createSlot(center, weekday, []);
+  }
+  const page = await openDevice(center.admin);
+  await openMoreItem(page, /^Students/);
+  await pressButton(page, 'Add student');
+  await pressButton(page, /^Choose sessions/);
+  await page
+    .getByRole('checkbox', { name: /Mondays/ })
+    .first()
+    .click();
+  await captureScreen(page, 'schedule/session-selection');
+  await page.getByRole('checkbox', { name: /Mondays/, checked: false }).click();
+  await captureScreen(page, 'schedule/session-overlap');
+});
+
+test('loading and failed sessions', async ({ openDevice }) => {
+  const page = await openDevice((await createDemoCenter('admin_only')).admin);
+  const failRequests = await holdRequests(page, '/slots');
+  await openMoreItem(page, /^Sessions/);
+  await captureScreen(page, 'schedule/sessions-loading');
+  failRequests();
+  await getVisibleText(page, /^Try again$/).waitFor();
+  await captureScreen(page, 'schedule/sessions-error');
 });
 
 test('closures', async ({ openDevice }) => {

@@ -47,5 +47,15 @@ def test_guardian_history_works_after_the_trial(guardian_client, center, student
     assert guardian_client.get(f"/students/{student.id}/attendance").status_code == 200
 
 
+def test_guardian_writes_work_after_the_trial(guardian_client, center, student, clock):
+    clock.move_to(center.trial_ends_at)
+
+    response = guardian_client.post(
+        f"/students/{student.id}/reported-absences", json={"dates": ["2027-03-03"]}
+    )
+
+    assert response.status_code == 201
+
+
 def test_production_app_has_no_route_that_sets_the_status(admin_client):
     assert admin_client.put("/dev/subscription", json={"status": "active"}).status_code == 404
