@@ -142,6 +142,18 @@ it('overfills a slot after a confirmation that names the count', async () => {
   });
 });
 
+it('does not enroll the student in a removed selection', async () => {
+  const postStudent = await renderAddStudent({ role: 'admin' });
+  await pressButton(/Choose sessions/);
+  fireEvent.press(await screen.findByText('Mondays'));
+  await pressButton('Done');
+  await pressButton(/^Remove Mondays/);
+
+  await submitWithPhone('415 555 0199');
+
+  expect(postStudent.mock.lastCall[0].slotIds).toEqual([]);
+});
+
 it('offers the desk role no slots', async () => {
   await renderAddStudent();
 

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { ChipSelect } from '../../../components/inputs/ChipSelect';
 import { FieldFrame } from '../../../components/inputs/FieldFrame';
+import { NameField } from '../../../components/inputs/NameField';
 import { PhoneField } from '../../../components/inputs/PhoneField';
 import { TextField } from '../../../components/inputs/TextField';
 import { LANGUAGES } from '../../../i18n/i18n';
-import { MAX_NAME_LENGTH, type GuardianValues } from './form-schemas';
+import type { GuardianValues } from './form-schemas';
 
 type FieldName = keyof GuardianValues;
 
@@ -39,14 +40,8 @@ export function GuardianFields({
 
   return (
     <>
-      <TextField
+      <NameField
         label={t('roster.guardian.name')}
-        maxLength={MAX_NAME_LENGTH}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => phoneRef.current?.focus()}
         {...bindField('name')}
       />

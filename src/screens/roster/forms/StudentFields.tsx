@@ -1,11 +1,11 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { NameField } from '../../../components/inputs/NameField';
 import {
   TextField,
   type TextFieldProps,
 } from '../../../components/inputs/TextField';
-import { MAX_NAME_LENGTH } from './form-schemas';
 
 const MAX_GRADE_LENGTH = 30;
 
@@ -20,14 +20,8 @@ export function StudentFields({ bindField }: StudentFieldsProps) {
   const gradeRef = useRef<TextInput>(null);
   return (
     <>
-      <TextField
+      <NameField
         label={t('roster.student.name')}
-        maxLength={MAX_NAME_LENGTH}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => gradeRef.current?.focus()}
         {...bindField('name')}
       />

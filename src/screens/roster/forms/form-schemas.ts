@@ -14,7 +14,6 @@ import type { GuardianSchema } from '../../../redux/api/generated-api';
 import { isApiError } from '../../../utils/api-errors';
 import { createPhoneSchema } from '../../../utils/phone-schemas';
 
-export const MAX_NAME_LENGTH = 100;
 export const MAX_GUARDIAN_COUNT = 10;
 
 export interface GuardianValues {

@@ -5,6 +5,7 @@ import type { TextInput } from 'react-native';
 import { z } from 'zod';
 import { SubmitButton } from '../../../components/buttons/SubmitButton';
 import { showToast } from '../../../components/feedback/toast';
+import { NameField } from '../../../components/inputs/NameField';
 import {
   buildPhoneValue,
   PhoneField,
@@ -19,10 +20,7 @@ import {
   type PickupContactSchema,
 } from '../../../redux/api/generated-api';
 import { createOptionalPhoneSchema } from '../../../utils/phone-schemas';
-import {
-  createFieldErrorHandler,
-  MAX_NAME_LENGTH,
-} from '../forms/form-schemas';
+import { createFieldErrorHandler } from '../forms/form-schemas';
 
 const MAX_RELATION_LENGTH = 50;
 
@@ -80,14 +78,8 @@ export function PickupContactSheet({
       onClose={onClose}
       footer={<SubmitButton form={form} label={t('common.save')} />}
     >
-      <TextField
+      <NameField
         label={t('roster.contact.name')}
-        maxLength={MAX_NAME_LENGTH}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => relationRef.current?.focus()}
         {...form.bindField('name')}
       />
