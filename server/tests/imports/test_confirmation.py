@@ -248,3 +248,11 @@ def test_notes_are_kept_only_on_request(admin_client, keeps_notes, expected):
     )
 
     assert list_students(admin_client)[0]["staffNotes"] == expected
+
+
+def test_new_slot_takes_the_centers_spelling_of_its_subject(admin_client, center):
+    factories.create_slot(center, subject="Reading")
+
+    import_lines(admin_client, f"{HEADER},Subject", f"{ANA_ROW},READING.")
+
+    assert list_students(admin_client)[0]["slots"][0]["subject"] == "Reading"

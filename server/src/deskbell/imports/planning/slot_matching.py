@@ -27,6 +27,9 @@ class SlotMatcher:
         self.created_slots: set[SlotState] = set()
         self.candidates_by_value: dict[SlotValue, list[SlotState]] = {}
         self.created_slot_by_value: dict[SlotValue, SlotState] = {}
+        self.subject_by_key = {
+            build_subject_key(slot.value.subject): slot.value.subject for slot in existing_slots
+        }
         self.existing_slots_by_times = defaultdict(list)
         for slot in existing_slots:
             self.existing_slots_by_times[get_times(slot.value)].append(slot)
@@ -55,10 +58,13 @@ class SlotMatcher:
         ]
 
     def create_slot(self, value: SlotValue) -> SlotState:
-        value = replace(value, subject=value.subject or self.default_subject)
+        """Return a new slot, with its subject spelled as the center or the file first spells it."""
+        subject = value.subject or self.default_subject
+        value = replace(
+            value, subject=self.subject_by_key.setdefault(build_subject_key(subject), subject)
+        )
         slot = self.created_slot_by_value.setdefault(
-            replace(value, subject=build_subject_key(value.subject)),
-            SlotState(uuid4(), value, self.capacity),
+            value, SlotState(uuid4(), value, self.capacity)
         )
         self.created_slots.add(slot)
         return slot
