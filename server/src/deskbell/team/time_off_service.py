@@ -4,7 +4,7 @@ from collections import defaultdict
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, exists, false, or_, select
+from sqlalchemy import Select, exists, select
 from sqlalchemy.orm import contains_eager
 
 from deskbell.clock import get_current_time, get_local_date
@@ -22,6 +22,7 @@ from deskbell.team.notifications import send_time_off_notifications
 from deskbell.team.shift_queries import get_interval, lock_shifts
 
 LISTED_HISTORY_DURATION = timedelta(days=30)
+UTC_OFFSET_MARGIN = timedelta(days=3)
 
 
 def select_visible_time_off(caller: StaffMember) -> Select[TimeOff]:
@@ -39,20 +40,24 @@ def list_time_off(caller: StaffMember) -> list[TimeOff]:
     return list(db.session.scalars(statement))
 
 
-def match_overlapping_shifts(time_off: TimeOff, timezone: str) -> ColumnElement[bool]:
-    """Return a condition for the requester's shifts that overlap time_off and have not ended."""
-    interval = build_date_interval(timezone, time_off.starts_on, time_off.ends_on)
-    return and_(
-        Shift.staff_id == time_off.staff_id,
-        Shift.end > max(interval.start, get_current_time()),
-        Shift.start < interval.end,
-    )
-
-
 def find_overlapping_shifts(time_off_list: list[TimeOff], timezone: str) -> dict[UUID, list[Shift]]:
-    """Return the overlapping shifts by time off id, with one query."""
-    conditions = [match_overlapping_shifts(time_off, timezone) for time_off in time_off_list]
-    statement = select(Shift).where(or_(false(), *conditions)).order_by(Shift.start)
+    """Return, by time off id, the requester's overlapping shifts that have not ended."""
+    # The margin covers any UTC offset. The exact comparison in the center's zone follows below.
+    is_near_time_off = exists().where(
+        TimeOff.id.in_([time_off.id for time_off in time_off_list]),
+        TimeOff.staff_id == Shift.staff_id,
+        TimeOff.ends_on >= Shift.start - UTC_OFFSET_MARGIN,
+        TimeOff.starts_on <= Shift.end + UTC_OFFSET_MARGIN,
+    )
+    statement = (
+        select(Shift)
+        .where(
+            Shift.staff_id.in_({time_off.staff_id for time_off in time_off_list}),
+            Shift.end > get_current_time(),
+            is_near_time_off,
+        )
+        .order_by(Shift.start)
+    )
     shifts_by_staff_id = defaultdict(list)
     for shift in db.session.scalars(statement):
         shifts_by_staff_id[shift.staff_id].append(shift)
@@ -129,8 +134,11 @@ def decline_time_off(admin: StaffMember, time_off_id: UUID) -> TimeOff:
 
 
 def request_overlapping_covers(admin: StaffMember, time_off: TimeOff) -> None:
+    interval = build_date_interval(admin.center.timezone, time_off.starts_on, time_off.ends_on)
     shifts = lock_shifts(
-        match_overlapping_shifts(time_off, admin.center.timezone),
+        Shift.staff_id == time_off.staff_id,
+        Shift.end > max(interval.start, get_current_time()),
+        Shift.start < interval.end,
         Shift.status != ShiftStatus.COVER_OPEN,
     )
     if shifts:
