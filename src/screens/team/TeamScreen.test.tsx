@@ -3,7 +3,12 @@ import { pressButton } from '../../../test/auth';
 import { createErrorResponse, mockApi } from '../../../test/fake-api';
 import { createProfile } from '../../../test/profiles';
 import { renderScreen } from '../../../test/render';
-import { createCertification, createCoverRequest, createShift, TEAMMATE } from '../../../test/team';
+import {
+  createCertification,
+  createCoverRequest,
+  createShift,
+  TEAMMATE,
+} from '../../../test/team';
 import { TeamScreen } from './TeamScreen';
 
 const EMPTY_LIST = { items: [] };
@@ -25,20 +30,33 @@ it.each([
   ['2027-01-25', 'expiring', 'Your CPR certificate expires in 12 days.'],
   ['2027-01-13', 'expiring', 'Your CPR certificate expires today.'],
   ['2027-01-12', 'expired', 'Your CPR certificate has expired.'],
-] as const)('warns about an expiry on %s', async (expiresOn, status, expectedText) => {
-  await renderTeam({ 'GET /certifications': { items: [createCertification({ expiresOn, status })] } });
+] as const)(
+  'warns about an expiry on %s',
+  async (expiresOn, status, expectedText) => {
+    await renderTeam({
+      'GET /certifications': {
+        items: [createCertification({ expiresOn, status })],
+      },
+    });
 
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-});
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 it('counts a teammate’s expiring certification for an admin', async () => {
-  await renderTeam({ 'GET /certifications': { items: [createCertification(TEAMMATE)] } }, createProfile('admin'));
+  await renderTeam(
+    { 'GET /certifications': { items: [createCertification(TEAMMATE)] } },
+    createProfile('admin'),
+  );
 
   expect(await screen.findByText('1 to renew')).toBeOnTheScreen();
 });
 
 it('marks the shift that is in progress', async () => {
-  const shift = createShift({ start: '2027-01-13T20:00:00Z', end: '2027-01-13T23:00:00Z' });
+  const shift = createShift({
+    start: '2027-01-13T20:00:00Z',
+    end: '2027-01-13T23:00:00Z',
+  });
 
   await renderTeam({ 'GET /me/shifts': { items: [shift] } });
 
@@ -46,7 +64,12 @@ it('marks the shift that is in progress', async () => {
 });
 
 it('tells a late taker that the cover is already taken', async () => {
-  await renderTeam({ 'POST /cover-requests/cover-1/take': createErrorResponse(409, 'already_taken') });
+  await renderTeam({
+    'POST /cover-requests/cover-1/take': createErrorResponse(
+      409,
+      'already_taken',
+    ),
+  });
 
   await pressButton(/^Take/);
 
@@ -54,20 +77,31 @@ it('tells a late taker that the cover is already taken', async () => {
 });
 
 it('disables Take, with the reason, for an overlapping cover', async () => {
-  await renderTeam({ 'GET /cover-requests': { items: [createCoverRequest({ callerConflict: 'shift_overlap' })] } });
+  await renderTeam({
+    'GET /cover-requests': {
+      items: [createCoverRequest({ callerConflict: 'shift_overlap' })],
+    },
+  });
 
   expect(screen.getByLabelText(/^Take/)).toBeDisabled();
   expect(screen.getByText('Overlaps another shift')).toBeOnTheScreen();
 });
 
 it('disables Take after the subscription has expired', async () => {
-  await renderTeam({}, createProfile('tutor', { subscriptionStatus: 'canceled' }));
+  await renderTeam(
+    {},
+    createProfile('tutor', { subscriptionStatus: 'canceled' }),
+  );
 
   expect(screen.getByLabelText(/^Take/)).toBeDisabled();
 });
 
 it('does not offer the caller’s own cover request', async () => {
-  await renderTeam({ 'GET /cover-requests': { items: [createCoverRequest({ shift: createShift() })] } });
+  await renderTeam({
+    'GET /cover-requests': {
+      items: [createCoverRequest({ shift: createShift() })],
+    },
+  });
 
   expect(screen.queryByText('Take')).toBeNull();
 });
@@ -75,7 +109,11 @@ it('does not offer the caller’s own cover request', async () => {
 it('cancels an open cover request from its shift', async () => {
   const cancelCoverRequest = jest.fn(() => createCoverRequest());
   await renderTeam({
-    'GET /me/shifts': { items: [createShift({ status: 'cover_open', openCoverRequestId: 'cover-2' })] },
+    'GET /me/shifts': {
+      items: [
+        createShift({ status: 'cover_open', openCoverRequestId: 'cover-2' }),
+      ],
+    },
     'POST /cover-requests/cover-2/cancel': cancelCoverRequest,
   });
 

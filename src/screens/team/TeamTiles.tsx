@@ -33,11 +33,11 @@ function TeamTile({ icon, tone, label, notice, onPress }: TeamTileProps) {
       variant="filled"
       onPress={onPress}
       style={tw.style(
-        'min-h-16 grow flex-row items-center gap-2 py-2 pl-3 pr-1',
+        'min-h-16 grow flex-row items-center gap-2 py-2 pl-2.5 pr-0',
         isNarrow ? 'w-full' : 'w-2/5',
       )}
     >
-      <IconCircle icon={icon} tone={tone} size={36} />
+      <IconCircle icon={icon} tone={tone} size={34} />
       <View style={tw`flex-1`}>
         <AppText weight="semibold" style={tw`text-[15px]`}>
           {label}

@@ -1,11 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton } from '../../../test/auth';
+import { flushAsyncWork } from '../../../test/auth';
 import { pressText } from '../../../test/desk-screens';
 import { mockApi } from '../../../test/fake-api';
 import { createFakeServices } from '../../../test/fake-services';
 import { createProfile } from '../../../test/profiles';
 import { renderScreen } from '../../../test/render';
-import { CALLER, createShift, createTeamPost, createTimeOff, STAFF_MEMBERS, TEAMMATE } from '../../../test/team';
+import {
+  CALLER,
+  createShift,
+  createTeamPost,
+  createTimeOff,
+  STAFF_MEMBERS,
+  TEAMMATE,
+} from '../../../test/team';
 import { AvailabilityScreen } from './availability/AvailabilityScreen';
 import { TeamBoardScreen } from './board/TeamBoardScreen';
 import { CertificationFormScreen } from './certifications/CertificationFormScreen';
@@ -14,17 +21,32 @@ import { TimeOffScreen } from './time-off/TimeOffScreen';
 
 const STAFF_ROUTES = { 'GET /staff-members': { items: STAFF_MEMBERS } };
 
+async function pressLabel(label: string | RegExp) {
+  fireEvent.press(screen.getByLabelText(label));
+  await flushAsyncWork();
+}
+
 describe('ShiftFormScreen', () => {
   function renderShiftForm(shift = createShift()) {
-    return renderScreen(ShiftFormScreen, { profile: createProfile('admin'), params: { shift } });
+    return renderScreen(ShiftFormScreen, {
+      profile: createProfile('admin'),
+      params: { shift },
+    });
   }
 
   it('shows a conflict before the shift is saved', async () => {
-    mockApi({ ...STAFF_ROUTES, 'GET /shift-conflicts': { items: [{ date: '2027-01-14', conflict: 'time_off_overlap' }] } });
+    mockApi({
+      ...STAFF_ROUTES,
+      'GET /shift-conflicts': {
+        items: [{ date: '2027-01-14', conflict: 'time_off_overlap' }],
+      },
+    });
 
     await renderShiftForm();
 
-    expect(await screen.findByText('During approved time off: Jan 14')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('During approved time off: Jan 14'),
+    ).toBeOnTheScreen();
   });
 
   it('reassigns a shift and the following weeks at the same times', async () => {
@@ -33,12 +55,17 @@ describe('ShiftFormScreen', () => {
     mockApi({ ...STAFF_ROUTES, 'PUT /shifts/shift-1': updateShift });
     await renderShiftForm(shift);
 
-    await pressButton(/^Staff member/);
+    await pressLabel(/^Staff member/);
     await pressText('Marcus Bell');
     await pressText('This and the following weeks');
-    await pressButton('Save shift');
+    await pressLabel('Save shift');
 
-    expect(updateShift).toHaveBeenCalledWith({ staffId: TEAMMATE.staffId, start: shift.start, end: shift.end, includesFollowing: true });
+    expect(updateShift).toHaveBeenCalledWith({
+      staffId: TEAMMATE.staffId,
+      start: shift.start,
+      end: shift.end,
+      includesFollowing: true,
+    });
   });
 });
 
@@ -48,7 +75,13 @@ describe('AvailabilityScreen', () => {
   async function renderAvailability() {
     const replaceAvailability = jest.fn(() => ({ items: [] }));
     mockApi({
-      'GET /availability': { items: [CALLER, TEAMMATE].map(({ staffId }) => ({ id: staffId, staffId, ...morning })) },
+      'GET /availability': {
+        items: [CALLER, TEAMMATE].map(({ staffId }) => ({
+          id: staffId,
+          staffId,
+          ...morning,
+        })),
+      },
       'PUT /me/availability': replaceAvailability,
     });
     await renderScreen(AvailabilityScreen, { profile: createProfile('admin') });
@@ -59,19 +92,21 @@ describe('AvailabilityScreen', () => {
   it('adds a second range to a day', async () => {
     const replaceAvailability = await renderAvailability();
 
-    await pressButton('Add hours on Monday');
-    await pressButton('Done');
-    await pressButton('Save');
+    await pressLabel('Add hours on Monday');
+    await pressLabel('Done');
+    await pressLabel('Save');
 
-    expect(replaceAvailability).toHaveBeenCalledWith({ items: [morning, { weekday: 1, start: '15:00', end: '19:00' }] });
+    expect(replaceAvailability).toHaveBeenCalledWith({
+      items: [morning, { weekday: 1, start: '15:00', end: '19:00' }],
+    });
   });
 
   it('removes a range', async () => {
     const replaceAvailability = await renderAvailability();
 
-    await pressButton(/^Monday, 9:00/);
-    await pressButton('Remove these hours');
-    await pressButton('Save');
+    await pressLabel(/^Monday, 9:00/);
+    await pressLabel('Remove these hours');
+    await pressLabel('Save');
 
     expect(replaceAvailability).toHaveBeenCalledWith({ items: [] });
   });
@@ -79,19 +114,28 @@ describe('AvailabilityScreen', () => {
 
 describe('TimeOffScreen', () => {
   it('requests covers with the approval of overlapping time off', async () => {
-    const timeOff = createTimeOff({ ...TEAMMATE, overlappingShifts: [createShift(TEAMMATE)] });
+    const timeOff = createTimeOff({
+      ...TEAMMATE,
+      overlappingShifts: [createShift(TEAMMATE)],
+    });
     const approveTimeOff = jest.fn(() => timeOff);
-    mockApi({ 'GET /time-off': { items: [timeOff] }, 'POST /time-off/time-off-1/approve': approveTimeOff });
+    mockApi({
+      'GET /time-off': { items: [timeOff] },
+      'POST /time-off/time-off-1/approve': approveTimeOff,
+    });
     await renderScreen(TimeOffScreen, { profile: createProfile('admin') });
     await screen.findByText('Thu, Jan 14 · 3:00 – 6:00 PM');
 
-    await pressButton('Approve for Marcus Bell');
+    await pressLabel('Approve for Marcus Bell');
 
     expect(approveTimeOff).toHaveBeenCalledWith({ requestsCovers: true });
   });
 
   it('withdraws a request after a confirmation', async () => {
-    mockApi({ 'GET /time-off': { items: [createTimeOff()] }, 'DELETE /time-off/time-off-1': new Response(null, { status: 204 }) });
+    mockApi({
+      'GET /time-off': { items: [createTimeOff()] },
+      'DELETE /time-off/time-off-1': new Response(null, { status: 204 }),
+    });
     await renderScreen(TimeOffScreen, { profile: createProfile('tutor') });
 
     fireEvent.press(await screen.findByText('Withdraw'));
@@ -104,7 +148,11 @@ describe('TimeOffScreen', () => {
 describe('CertificationFormScreen', () => {
   function renderCertificationForm(services = createFakeServices()) {
     mockApi(STAFF_ROUTES);
-    return renderScreen(CertificationFormScreen, { profile: createProfile('tutor'), params: {}, services });
+    return renderScreen(CertificationFormScreen, {
+      profile: createProfile('tutor'),
+      params: {},
+      services,
+    });
   }
 
   it.each([
@@ -115,7 +163,7 @@ describe('CertificationFormScreen', () => {
     const photoPicker = { pickPhoto: jest.fn().mockResolvedValue(result) };
     await renderCertificationForm(createFakeServices({ photoPicker }));
 
-    await pressButton('Take photo');
+    await pressLabel('Take photo');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
@@ -123,9 +171,9 @@ describe('CertificationFormScreen', () => {
   it('picks an expiry date in a later year', async () => {
     await renderCertificationForm();
 
-    await pressButton(/^Expiry date/);
+    await pressLabel(/^Expiry date/);
     await pressText('January 2027');
-    await pressButton('Next year');
+    await pressLabel('Next year');
     await pressText('May');
     await pressText('15');
 
@@ -134,11 +182,22 @@ describe('CertificationFormScreen', () => {
 });
 
 describe('TeamBoardScreen', () => {
-  it.each([['tutor', 1], ['admin', 2]] as const)('lets a %s delete %i of two posts', async (role, expectedCount) => {
-    mockApi({ 'GET /team-posts': { items: [CALLER, TEAMMATE].map(createTeamPost), nextCursor: null } });
+  it.each([
+    ['tutor', 1],
+    ['admin', 2],
+  ] as const)(
+    'lets the %s delete %i of two posts',
+    async (role, expectedCount) => {
+      mockApi({
+        'GET /team-posts': {
+          items: [CALLER, TEAMMATE].map(createTeamPost),
+          nextCursor: null,
+        },
+      });
 
-    await renderScreen(TeamBoardScreen, { profile: createProfile(role) });
+      await renderScreen(TeamBoardScreen, { profile: createProfile(role) });
 
-    expect(await screen.findAllByText('Delete')).toHaveLength(expectedCount);
-  });
+      expect(await screen.findAllByText('Delete')).toHaveLength(expectedCount);
+    },
+  );
 });

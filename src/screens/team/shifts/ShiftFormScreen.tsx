@@ -33,6 +33,8 @@ import {
 } from './shift-form';
 import { WEEK_DAY_COUNT } from './shift-weeks';
 
+const DEFAULT_SERIES_DAY_COUNT = 12 * WEEK_DAY_COUNT;
+
 export function ShiftFormScreen({ route }: RootScreenProps<'ShiftForm'>) {
   const { shift, date, staffId } = route.params;
   const { t } = useTranslation();
@@ -68,6 +70,14 @@ export function ShiftFormScreen({ route }: RootScreenProps<'ShiftForm'>) {
     draft.staffId !== null &&
     draft.staffId !== shift.staffId;
 
+  async function changeIsWeekly(isWeekly: boolean) {
+    await form.setFieldValue(
+      'repeatUntil',
+      isWeekly ? addDays(values.date, DEFAULT_SERIES_DAY_COUNT) : '',
+    );
+    await form.setFieldValue('isWeekly', isWeekly);
+  }
+
   return (
     <FormScreen
       title={t(shift ? 'team.shiftForm.editTitle' : 'team.shiftForm.addTitle')}
@@ -86,13 +96,16 @@ export function ShiftFormScreen({ route }: RootScreenProps<'ShiftForm'>) {
         hint={closesCover ? t('team.shiftForm.closesCover') : undefined}
         {...form.bindField('staffId')}
       />
+      {/* A saved draft would overlap its own shift while the screen slides away. */}
+      {!isSaved && <ShiftConflictWarnings draft={draft} shiftId={shift?.id} />}
       {!shift && (
         <ListGroup>
           <SwitchRow
             leading={<IconCircle icon={Repeat} tone="info" />}
             title={t('team.shiftForm.repeat')}
             subtitle={formatWeekday(getWeekday(values.date), 'plural')}
-            {...form.bindField('isWeekly')}
+            value={values.isWeekly}
+            onChange={changeIsWeekly}
           />
         </ListGroup>
       )}
@@ -110,8 +123,6 @@ export function ShiftFormScreen({ route }: RootScreenProps<'ShiftForm'>) {
           <SeriesScopeField {...form.bindField('includesFollowing')} />
         </FieldFrame>
       ) : null}
-      {/* A saved draft would overlap its own shift while the screen slides away. */}
-      {!isSaved && <ShiftConflictWarnings draft={draft} shiftId={shift?.id} />}
     </FormScreen>
   );
 }

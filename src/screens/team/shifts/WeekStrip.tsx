@@ -6,6 +6,7 @@ import { useToday } from '../../../hooks/useToday';
 import type { ShiftSchema } from '../../../redux/api/generated-api';
 import { useTheme } from '../../../themes/ThemeProvider';
 import type { ColorName } from '../../../themes/colors';
+import { useWindowSize } from '../../../themes/useWindowSize';
 import { getWeekday } from '../../../utils/dates';
 import { listWeekDates } from './shift-weeks';
 
@@ -34,6 +35,7 @@ export function WeekStrip({
   onChange,
 }: WeekStripProps) {
   const { tw } = useTheme();
+  const { isNarrow } = useWindowSize();
   const today = useToday();
   const { formatDate, formatWeekday, getLocalDate } = useFormats();
 
@@ -88,7 +90,7 @@ export function WeekStrip({
   }
 
   return (
-    <View style={tw`-mx-3.5 flex-row`}>
+    <View style={tw.style('flex-row', isNarrow && '-mx-3.5')}>
       {listWeekDates(weekStart).map(renderDay)}
     </View>
   );

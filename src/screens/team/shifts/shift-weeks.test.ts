@@ -5,7 +5,9 @@ it('starts a week at Monday midnight in the center’s time zone', () => {
   const sundayShift = createShift({ start: '2027-01-18T04:00:00Z' });
   const mondayShift = createShift({ start: '2027-01-18T05:00:00Z' });
 
-  expect(groupShiftsByWeek([sundayShift, mondayShift], 'America/New_York')).toEqual([
+  expect(
+    groupShiftsByWeek([sundayShift, mondayShift], 'America/New_York'),
+  ).toEqual([
     { weekStart: '2027-01-11', shifts: [sundayShift] },
     { weekStart: '2027-01-18', shifts: [mondayShift] },
   ]);
