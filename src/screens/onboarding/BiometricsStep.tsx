@@ -51,7 +51,7 @@ export function BiometricsStep({ biometry, onDone }: BiometricsStepProps) {
       />
       {isPinSheetOpen && (
         <CurrentPinSheet
-          description={t('settings.biometrics.pinReason', { name })}
+          description={t('settings.biometrics.sharedDeviceWarning')}
           onSubmit={completeSetup}
           onClose={() => setIsPinSheetOpen(false)}
         />

@@ -37,7 +37,7 @@ export function BiometricsRow({ biometry }: { biometry: Biometry }) {
       />
       {isPinSheetOpen && (
         <CurrentPinSheet
-          description={t('settings.biometrics.pinReason', { name })}
+          description={t('settings.biometrics.sharedDeviceWarning')}
           onSubmit={handlePinSubmit}
           onClose={() => setIsPinSheetOpen(false)}
         />

@@ -65,6 +65,14 @@ it.each([
     'keyInvalidated',
     true,
   ],
+  [
+    'Signature error: Error Domain=com.apple.LocalAuthentication Code=-3',
+    'canceled',
+    true,
+  ],
+  ['Key not found: -128', 'canceled', true],
+  ['Fingerprint operation canceled.', 'canceled', true],
+  ['Key not found: error item authentication failed', 'failed', true],
   ['Key not found: error item not found', 'keyInvalidated', false],
   ['Too many attempts. Try again later.', 'failed', true],
 ])('reports the error "%s" as %s', async (message, failure, keysExist) => {

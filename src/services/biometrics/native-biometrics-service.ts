@@ -8,8 +8,14 @@ const BIOMETRY_TYPES = {
 } as const;
 
 // The library has no error codes for these, so they are matched in the platform's own message.
-// LAError -2, -4 and -9 are cancellations by the user, the system and the app.
-const IOS_CANCELLATION = /LocalAuthentication Code=-[249]\b/;
+const CANCELLATION_PATTERNS = [
+  // iOS LAError: canceled by the user, the fallback button, the system or the app.
+  /LocalAuthentication Code=-[2349]\b/,
+  // iOS errSecUserCanceled, which the library reports as a missing key during the key's lookup.
+  /Key not found: -128\b/,
+  // Android ERROR_CANCELED arrives only as localized text. This covers English and Spanish.
+  /cancel/i,
+];
 const ANDROID_INVALIDATED_KEY = /permanently invalidated|auth credentials/i;
 
 // The device's passcode must not stand in for the PIN.
@@ -17,7 +23,7 @@ const library = new ReactNativeBiometrics({ allowDeviceCredentials: false });
 
 async function classifyError(error: unknown): Promise<BiometricFailure> {
   const message = String(error);
-  if (IOS_CANCELLATION.test(message)) {
+  if (CANCELLATION_PATTERNS.some(pattern => pattern.test(message))) {
     return 'canceled';
   }
   if (ANDROID_INVALIDATED_KEY.test(message)) {
