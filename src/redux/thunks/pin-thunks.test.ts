@@ -163,6 +163,30 @@ it('unlocks offline with a changed PIN', async () => {
   expect(selectAuthStatus(store.getState())).toBe('active');
 });
 
+it('completes a PIN change whose first response was lost', async () => {
+  const { store } = await unlockOnline('guardian');
+  mockApi({
+    'POST /auth/pin': createErrorResponse(401, 'invalid_pin'),
+    'POST /auth/pin/unlock': createProfile('guardian'),
+  });
+
+  await expect(
+    store.dispatch(changePin({ pin: NEW_PIN, currentPin: VALID_PIN })),
+  ).resolves.toBeUndefined();
+});
+
+it('unlocks through the server when the offline record is unreadable', async () => {
+  const { store, services } = await unlockOnline('desk');
+  store.dispatch(appLocked());
+  jest
+    .spyOn(services.credentials, 'getSecret')
+    .mockRejectedValue(new Error('Decryption failed'));
+
+  await store.dispatch(unlockWithPin(VALID_PIN));
+
+  expect(selectAuthStatus(store.getState())).toBe('active');
+});
+
 it('does not store the PIN in clear', async () => {
   const { services } = await unlockOnline('desk');
 

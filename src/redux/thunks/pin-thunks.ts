@@ -6,7 +6,11 @@ import {
   type OfflinePinRecord,
 } from '../../services/credentials/offline-pin';
 import { saveToken } from '../../services/credentials/stored-session';
-import { isApiError, type ApiError } from '../../utils/api-errors';
+import {
+  getErrorCode,
+  isApiError,
+  type ApiError,
+} from '../../utils/api-errors';
 import { api, type ProfileSchema, type SetPinBody } from '../api/generated-api';
 import { limitWaitTime } from '../api/request-timeout';
 import {
@@ -37,13 +41,25 @@ export function signInWithPin(pin: string): AppThunk<Promise<void>> {
   };
 }
 
-export function changePin(pins: {
+/** Replaces currentPin, which the server must have just accepted. */
+export function changePin({
+  pin,
+  currentPin,
+}: {
   pin: string;
   currentPin: string;
 }): AppThunk<Promise<void>> {
   return async dispatch => {
-    const profile = await dispatch(submitNewPin(pins));
-    await dispatch(updateOfflinePin(profile, pins.pin));
+    const profile = await dispatch(submitNewPin({ pin, currentPin })).catch(
+      error => {
+        if (getErrorCode(error) !== 'invalid_pin') {
+          throw error;
+        }
+        // An earlier attempt changed the PIN, and its response was lost.
+        return dispatch(submitPin(pin));
+      },
+    );
+    await dispatch(updateOfflinePin(profile, pin));
   };
 }
 

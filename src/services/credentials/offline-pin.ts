@@ -52,7 +52,8 @@ export function saveOfflinePin(services: Services, pin: string): Promise<void> {
 export async function loadOfflinePinRecord({
   credentials,
 }: Services): Promise<OfflinePinRecord | null> {
-  const json = await credentials.getSecret('offlinePin');
+  // An unreadable record must not prevent an unlock through the server, which replaces it.
+  const json = await credentials.getSecret('offlinePin').catch(() => null);
   return json ? recordSchema.parse(JSON.parse(json)) : null;
 }
 
