@@ -98,12 +98,30 @@ test('second center', async ({ openDevice }) => {
   });
   const page = await openDevice(dana);
   await captureAfterText(page, 'Invited you as a parent', 'invite-card');
+  await pressButton(page, /Decline invite/);
+  await captureAfterText(page, 'Decline this invite?', 'invite-decline');
   await pressButton(page, 'Later');
   await pressButton(page, /switch center/);
   await captureAfterText(page, 'Your centers', 'center-switcher');
   await pressButton(page, /Accept invite/);
   await captureAfterText(page, 'Isla', 'second-center');
   await revokeInvite();
+  await captureAfterText(
+    page,
+    'Your other center',
+    'invite-revoked-other-center',
+  );
+  await pressButton(page, 'Text me a new code');
+  await enterSentCode(page, dana.identifier);
+  await enterPin(page);
+  await getVisibleText(page, /Maya/).first().waitFor();
+});
+
+test('revoked invite', async ({ openDevice }) => {
+  const { admin, accounts } = await createDemoCenter();
+  const dana = accounts['Dana Okafor'];
+  const page = await openDevice(dana);
+  await callApi(`DELETE /guardians/${dana.id}/invite`, { account: admin });
   await captureAfterText(page, 'Your center ended', 'invite-revoked');
 });
 
@@ -130,4 +148,11 @@ test('new center', async ({ openDevice }) => {
     body: { name: 'Ana Ruiz', email, role: 'desk' },
   });
   await captureAfterText(page, 'You’re invited', 'no-center-invited');
+  await pressButton(page, /Decline invite/);
+  await pressButton(page, 'Yes, decline');
+  await getVisibleText(page, 'Joining a team').waitFor();
+  await pressButton(page, 'Delete account');
+  await captureAfterText(page, 'deletes your account', 'no-center-deletion');
+  await enterPin(page);
+  await getVisibleText(page, 'Your account is deleted').waitFor();
 });

@@ -24,7 +24,10 @@ export function getAuthErrorMessage(error: unknown): string {
     return describeRetryDelay(retryAfterSeconds);
   }
   if (typeof attemptsRemaining !== 'number') {
-    return getErrorMessage(error);
+    // A code that has no attempts to report was already used, as after a lost response.
+    return error.code === 'invalid_code'
+      ? i18n.t('auth.code.used')
+      : getErrorMessage(error);
   }
   return attemptsRemaining === 0
     ? i18n.t('auth.code.noTriesLeft')

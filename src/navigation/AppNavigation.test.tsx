@@ -148,6 +148,17 @@ describe('sign-in', () => {
     expect(screen.getByText('Send a new code in 0:12')).toBeOnTheScreen();
   });
 
+  it('asks for a new code when the code was already used', async () => {
+    mockAuthApi({
+      'POST /auth/verify': createErrorResponse(401, 'invalid_code'),
+    });
+    await submitPhone();
+
+    await enterCode();
+
+    expect(screen.getByText(/That code no longer works/)).toBeOnTheScreen();
+  });
+
   it('rejects consecutive digits before the PIN is typed twice', async () => {
     await submitPhone();
     await enterCode();
@@ -166,6 +177,37 @@ describe('sign-in', () => {
 
     expect(screen.getByText('Choose a 6-digit PIN')).toBeOnTheScreen();
     expect(screen.getByText(/didn’t match/)).toBeOnTheScreen();
+  });
+});
+
+describe('revocation', () => {
+  async function renderRevokedApp(hasOtherMembership: boolean) {
+    mockAuthApi({
+      'GET /profile': createErrorResponse(401, 'unauthenticated', {
+        reason: 'invite_revoked',
+        hasOtherMembership,
+      }),
+    });
+    await renderApp(await startLockedStore('guardian'));
+  }
+
+  it('offers no code to a user with no other center', async () => {
+    await renderRevokedApp(false);
+
+    expect(screen.getByRole('button')).toHaveAccessibleName('Back to sign-in');
+  });
+
+  it('opens the other center with only a code and the PIN', async () => {
+    await renderRevokedApp(true);
+    mockAuthApi({
+      'POST /auth/verify': { token: 'new-token', nextStep: 'enter_pin' },
+    });
+
+    await pressButton('Text me a new code');
+    await enterCode();
+    await enterPin(VALID_PIN);
+
+    expect(screen.getByLabelText('Note')).toBeOnTheScreen();
   });
 });
 

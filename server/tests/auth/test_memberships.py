@@ -46,6 +46,10 @@ def switch_center(client, center):
     return client.put("/profile/center", json={"centerId": str(center.id)})
 
 
+def decline_invite(client, membership):
+    return client.post(f"/memberships/{membership.id}/decline")
+
+
 def revoke_invite(guardian):
     with begin_transaction():
         guardian.invite_status = InviteStatus.REVOKED
@@ -175,6 +179,24 @@ def test_revoked_invite_cannot_be_accepted(guardian_client, second_invite):
     assert guardian_client.post(f"/memberships/{second_invite.id}/accept").status_code == 404
 
 
+def test_declined_invite_is_revoked(guardian_client, second_invite):
+    decline_invite(guardian_client, second_invite)
+
+    assert second_invite.invite_status is InviteStatus.REVOKED
+
+
+def test_declined_staff_invite_is_deactivated(tutor, tutor_client, other_center):
+    invite = factories.create_staff_member(other_center, Role.DESK, email=tutor.email, user=None)
+
+    decline_invite(tutor_client, invite)
+
+    assert not invite.active
+
+
+def test_accepted_invite_cannot_be_declined(guardian_client, second_membership):
+    assert decline_invite(guardian_client, second_membership).status_code == 404
+
+
 def test_switch_disconnects_the_socket_of_the_previous_center(guardian_client, second_membership):
     socket = connect_socket(guardian_client)
 
@@ -197,6 +219,42 @@ def test_revocation_keeps_an_auth_session_at_the_other_center(guardian, second_m
     revoke_invite(guardian)
 
     assert get_membership_id(other_center_client) == str(second_membership.id)
+
+
+@pytest.mark.usefixtures("second_membership")
+def test_revocation_event_reports_the_other_membership(guardian, guardian_client):
+    socket = connect_socket(guardian_client)
+
+    revoke_invite(guardian)
+
+    assert socket.queue[0]["args"] == [{"reason": "invite_revoked", "hasOtherMembership": True}]
+
+
+def test_revocation_event_does_not_count_the_revoked_membership(
+    guardian, guardian_client, admin_client
+):
+    socket = connect_socket(guardian_client)
+
+    admin_client.delete(f"/guardians/{guardian.id}/invite")
+
+    assert socket.queue[0]["args"] == [{"reason": "invite_revoked", "hasOtherMembership": False}]
+
+
+@pytest.mark.usefixtures("second_membership")
+def test_revoked_token_reports_the_other_membership(guardian, guardian_client):
+    revoke_invite(guardian)
+
+    assert guardian_client.get("/profile").json["details"]["hasOtherMembership"] is True
+
+
+def test_revoked_token_does_not_report_a_membership_revoked_later(
+    guardian, guardian_client, second_membership
+):
+    revoke_invite(guardian)
+
+    revoke_invite(second_membership)
+
+    assert guardian_client.get("/profile").json["details"]["hasOtherMembership"] is False
 
 
 def test_sign_in_after_a_revocation_opens_the_other_center(client, guardian, second_membership):

@@ -42,3 +42,7 @@ export const { useSetNotificationPreferenceMutation, useSetSmsOptInMutation } =
       },
     },
   });
+
+export const { useDeclineInviteMutation } = api.enhanceEndpoints({
+  endpoints: { declineInvite: { invalidatesTags: ['profile'] } },
+});

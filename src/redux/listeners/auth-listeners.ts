@@ -6,11 +6,15 @@ import {
   END_REASONS,
   appLocked,
   inviteLinkOpened,
+  otherCenterOffered,
   selectActiveToken,
   type EndReason,
 } from '../slices/auth-slice';
 import { serverReachabilityChanged } from '../slices/connection-slice';
-import { selectMembership } from '../slices/profile-slice';
+import {
+  selectMembership,
+  selectUserIdentifier,
+} from '../slices/profile-slice';
 import { createSocketAction } from '../socket-events';
 import {
   clearCenterData,
@@ -18,7 +22,12 @@ import {
   lockOut,
   restoreSession,
 } from '../thunks/session-thunks';
-import type { AppDispatch, RootState, StartListening } from '../types';
+import type {
+  AppDispatch,
+  AppThunk,
+  RootState,
+  StartListening,
+} from '../types';
 
 const BACKGROUND_LOCK_DELAY_MS = 5 * 60 * 1000;
 
@@ -57,6 +66,21 @@ function parseEndReason(serverReason: unknown): EndReason | null {
   return END_REASONS.find(reason => reason === serverReason) ?? 'expired';
 }
 
+/** Takes the payload of auth:ended, or the equivalent details of a 401 response. */
+function handleTermination({
+  reason,
+  hasOtherMembership,
+}: Record<string, unknown>): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const identifier = selectUserIdentifier(getState());
+    const removal = dispatch(clearSession(parseEndReason(reason)));
+    if (hasOtherMembership && identifier) {
+      dispatch(otherCenterOffered({ identifier }));
+    }
+    return removal;
+  };
+}
+
 function hasLeftMembership(
   state: RootState,
   previousState: RootState,
@@ -84,14 +108,13 @@ export function registerAuthListeners(startListening: StartListening): void {
       dispatch(
         error.code === 'pin_locked'
           ? lockOut()
-          : clearSession(parseEndReason(error.details.reason)),
+          : handleTermination(error.details),
       ),
   });
 
   startListening({
     actionCreator: createSocketAction('auth:ended'),
-    effect: ({ payload }, { dispatch }) =>
-      dispatch(clearSession(parseEndReason(payload.reason))),
+    effect: ({ payload }, { dispatch }) => dispatch(handleTermination(payload)),
   });
 
   // Follows the profile, so that it also covers a switch whose response was lost.

@@ -32,7 +32,7 @@ export interface AuthState {
     | 'locked'
     | 'lockedOut';
   token: string | null;
-  /** The phone or email address, while pinRequired or lockedOut. */
+  /** The phone or email address, while pinRequired or lockedOut, or while another center is offered. */
   identifier: string | null;
   pinStep: PinStep | null;
   /** Stays true through a lock, so that the screens behind it keep their state. */
@@ -95,10 +95,14 @@ export const authSlice = createSlice({
     endReasonChanged(state, action: PayloadAction<EndReason | null>) {
       state.endReason = action.payload;
     },
+    otherCenterOffered(state, action: PayloadAction<{ identifier: string }>) {
+      state.identifier = action.payload.identifier;
+    },
     inviteLinkOpened(state, action: PayloadAction<InviteAudience>) {
       if (state.status === 'signedOut') {
         state.inviteAudience = action.payload;
         state.endReason = null;
+        state.identifier = null;
       }
     },
     inviteLinkHandled(state) {
@@ -127,6 +131,7 @@ export const {
   signedOut,
   appLocked,
   endReasonChanged,
+  otherCenterOffered,
   inviteLinkOpened,
   inviteLinkHandled,
 } = authSlice.actions;

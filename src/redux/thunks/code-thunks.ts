@@ -2,6 +2,7 @@ import { isApiError } from '../../utils/api-errors';
 import { getIdentifierKind } from '../../utils/identifiers';
 import { api, type CodeSentSchema } from '../api/generated-api';
 import { codeVerified } from '../slices/auth-slice';
+import { onboardingStepChanged } from '../slices/preferences-slice';
 import type { AppThunk } from '../types';
 
 const { requestPhoneCode, requestStaffCode, verifyPhoneCode, verifyStaffCode } =
@@ -31,16 +32,19 @@ export function requestCode(
   };
 }
 
+/** otherCenter follows the end of one of several memberships on this device. */
+export type CodePurpose = 'signIn' | 'pinReset' | 'otherCenter';
+
 interface CodeSubmission {
   identifier: string;
   code: string;
-  isPinReset?: boolean;
+  purpose: CodePurpose;
 }
 
 export function verifyCode({
   identifier,
   code,
-  isPinReset,
+  purpose,
 }: CodeSubmission): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
     const body = { code, deviceName: services.device.getDeviceName() };
@@ -57,7 +61,10 @@ export function verifyCode({
             }),
           );
     const { token, nextStep, invitingCenterName } = await request.unwrap();
-    const isNewPinRequired = isPinReset || nextStep === 'set_pin';
+    if (purpose === 'otherCenter') {
+      dispatch(onboardingStepChanged('completed'));
+    }
+    const isNewPinRequired = purpose === 'pinReset' || nextStep === 'set_pin';
     dispatch(
       codeVerified({
         token,

@@ -108,7 +108,10 @@ it('keeps no name in the state after a revocation', async () => {
   const { store } = await startActiveStore();
 
   store.dispatch(
-    createSocketAction('auth:ended')({ reason: 'staff_deactivated' }),
+    createSocketAction('auth:ended')({
+      reason: 'staff_deactivated',
+      hasOtherMembership: false,
+    }),
   );
 
   expect(JSON.stringify(store.getState())).not.toMatch(/Maya|Priya|Maple/i);

@@ -6,7 +6,11 @@ import { CodeEntry } from '../../components/inputs/CodeEntry';
 import { AppText } from '../../components/text/AppText';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../redux/hooks';
-import { requestCode, verifyCode } from '../../redux/thunks/code-thunks';
+import {
+  requestCode,
+  verifyCode,
+  type CodePurpose,
+} from '../../redux/thunks/code-thunks';
 import {
   formatIdentifier,
   getIdentifierKind,
@@ -19,22 +23,22 @@ import { StepHeading } from './StepHeading';
 interface CodeStepProps {
   identifier: string;
   resendAfterSeconds: number;
-  /** Leads to a new PIN. It masks identifier, which the person at the device did not type. */
-  isPinReset?: boolean;
+  purpose: CodePurpose;
   onBack: () => void;
 }
 
 export function CodeStep({
   identifier,
   resendAfterSeconds,
-  isPinReset,
+  purpose,
   onBack,
 }: CodeStepProps) {
   const { t } = useTranslation();
   const { device } = useServices();
   const dispatch = useAppDispatch();
   const kind = getIdentifierKind(identifier);
-  const formatRecipient = isPinReset ? maskIdentifier : formatIdentifier;
+  const isIdentifierTyped = purpose === 'signIn';
+  const formatRecipient = isIdentifierTyped ? formatIdentifier : maskIdentifier;
 
   return (
     <AuthScreen header={<SignInHeader stepNumber={2} onBack={onBack} />}>
@@ -53,12 +57,10 @@ export function CodeStep({
       />
       <CodeEntry
         resendAfterSeconds={resendAfterSeconds}
-        onSubmit={code =>
-          dispatch(verifyCode({ identifier, code, isPinReset }))
-        }
+        onSubmit={code => dispatch(verifyCode({ identifier, code, purpose }))}
         onResend={() => dispatch(requestCode(identifier))}
       />
-      {!isPinReset && (
+      {isIdentifierTyped && (
         <Button
           isCompact
           variant="text"

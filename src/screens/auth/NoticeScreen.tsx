@@ -8,7 +8,7 @@ import { StackHeader } from '../../components/headers/StackHeader';
 import { useTheme } from '../../themes/ThemeProvider';
 import { AuthScreen } from './AuthScreen';
 
-interface NoticeScreenProps extends IllustratedHeadingProps {
+export interface NoticeScreenProps extends IllustratedHeadingProps {
   footer: ReactNode;
   onBack?: () => void;
   children?: ReactNode;

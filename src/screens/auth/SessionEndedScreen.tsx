@@ -2,15 +2,21 @@ import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
+import School from 'lucide-react-native/icons/school';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
-import { useAppDispatch } from '../../redux/hooks';
+import { IconCircle } from '../../components/images/IconCircle';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import {
-  endReasonChanged,
+  selectSignInIdentifier,
+  signedOut,
   type EndReason,
 } from '../../redux/slices/auth-slice';
+import { CodeRequestScreen } from './CodeRequestScreen';
 import { NoticeScreen } from './NoticeScreen';
 
 const ILLUSTRATION_BY_REASON = {
@@ -26,21 +32,44 @@ const ILLUSTRATION_BY_REASON = {
 export function SessionEndedScreen({ reason }: { reason: EndReason }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const identifier = useAppSelector(selectSignInIdentifier);
+  const headingProps = {
+    ...ILLUSTRATION_BY_REASON[reason],
+    title: t(`auth.ended.${reason}.title`),
+    description: t(`auth.ended.${reason}.description`),
+  };
+  const closeButtonProps = {
+    label: t(
+      reason === 'account_deleted' ? 'common.done' : 'auth.ended.backToSignIn',
+    ),
+    onPress: () => dispatch(signedOut()),
+  };
+
+  if (!identifier) {
+    return (
+      <NoticeScreen
+        {...headingProps}
+        footer={<Button {...closeButtonProps} />}
+      />
+    );
+  }
+
   return (
-    <NoticeScreen
-      {...ILLUSTRATION_BY_REASON[reason]}
-      title={t(`auth.ended.${reason}.title`)}
-      description={t(`auth.ended.${reason}.description`)}
-      footer={
-        <Button
-          label={t(
-            reason === 'account_deleted'
-              ? 'common.done'
-              : 'auth.ended.backToSignIn',
-          )}
-          onPress={() => dispatch(endReasonChanged(null))}
-        />
+    <CodeRequestScreen
+      {...headingProps}
+      identifier={identifier}
+      purpose="otherCenter"
+      secondaryAction={
+        <Button isCompact variant="text" {...closeButtonProps} />
       }
-    />
+    >
+      <ListGroup>
+        <ListRow
+          leading={<IconCircle icon={School} />}
+          title={t('auth.ended.otherCenter.title')}
+          subtitle={t('auth.ended.otherCenter.description')}
+        />
+      </ListGroup>
+    </CodeRequestScreen>
   );
 }

@@ -5,5 +5,7 @@ export function SignInCodeScreen({
   navigation,
   route,
 }: RootScreenProps<'SignInCode'>) {
-  return <CodeStep {...route.params} onBack={navigation.goBack} />;
+  return (
+    <CodeStep {...route.params} purpose="signIn" onBack={navigation.goBack} />
+  );
 }

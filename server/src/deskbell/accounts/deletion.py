@@ -2,17 +2,14 @@
 
 from sqlalchemy import delete
 
+from deskbell.accounts.membership_ending import end_membership, lock_membership
 from deskbell.auth.memberships import list_memberships
 from deskbell.auth.pins import verify_pin
 from deskbell.auth.sessions import end_auth_sessions
 from deskbell.errors import ApiError
 from deskbell.extensions import db
 from deskbell.models.auth_sessions import AuthSession, TerminationReason
-from deskbell.models.memberships import Guardian, Membership
 from deskbell.models.users import User
-from deskbell.roster.changes import lock_guardian
-from deskbell.roster.invites import revoke_invite
-from deskbell.staff.service import deactivate_staff_member, lock_staff_member
 
 
 def delete_account(auth_session: AuthSession, pin: str) -> ApiError | None:
@@ -29,17 +26,3 @@ def delete_account(auth_session: AuthSession, pin: str) -> ApiError | None:
         end_membership(membership)
     db.session.execute(delete(User).filter_by(id=user.id))
     return None
-
-
-def lock_membership(membership: Membership) -> Membership:
-    if isinstance(membership, Guardian):
-        return lock_guardian(membership.center_id, membership.id)
-    return lock_staff_member(membership.center_id, membership.id)
-
-
-def end_membership(membership: Membership) -> None:
-    if isinstance(membership, Guardian):
-        revoke_invite(membership.center_id, membership.id)
-        membership.sms_opt_in = False
-    else:
-        deactivate_staff_member(membership)

@@ -4,10 +4,11 @@ from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
+from pydantic import JsonValue
 from sqlalchemy import ColumnElement, bindparam, delete, func, select
 from sqlalchemy.orm import contains_eager, joinedload
 
-from deskbell.api.schemas import ResponseSchema
+from deskbell.auth.terminations import AUTH_SESSION_ENDED, serialize_termination
 from deskbell.auth.tokens import decode_token
 from deskbell.clock import get_current_time
 from deskbell.errors import LockedError, UnauthorizedError
@@ -22,7 +23,7 @@ from deskbell.models.auth_sessions import (
 from deskbell.models.centers import Center
 from deskbell.models.memberships import Guardian, Membership, StaffMember
 from deskbell.models.users import User
-from deskbell.realtime.events import SocketEvent, emit_cache_invalidation
+from deskbell.realtime.events import emit_cache_invalidation
 from deskbell.realtime.rooms import get_user_rooms
 from deskbell.transaction import run_after_commit
 
@@ -41,13 +42,6 @@ AUTH_SESSION_QUERY = (
         contains_eager(AuthSession.staff_member).contains_eager(StaffMember.center),
     )
 )
-
-
-class AuthSessionEndedSchema(ResponseSchema):
-    reason: TerminationReason
-
-
-AUTH_SESSION_ENDED = SocketEvent("auth:ended", AuthSessionEndedSchema)
 
 
 def create_auth_session(
@@ -89,8 +83,12 @@ def lock_user(auth_session: AuthSession) -> User:
 def validate_auth_session(auth_session_id: UUID, auth_session: AuthSession | None) -> AuthSession:
     if auth_session is None or is_auth_session_expired(auth_session):
         termination = db.session.get(AuthSessionTermination, auth_session_id)
-        reason = termination.reason.value if termination else "expired"
-        raise UnauthorizedError("unauthenticated", "auth session has ended", {"reason": reason})
+        details: dict[str, JsonValue] = (
+            serialize_termination(termination).model_dump(mode="json")
+            if termination
+            else {"reason": "expired"}
+        )
+        raise UnauthorizedError("unauthenticated", "auth session has ended", details)
     if auth_session.state is AuthSessionState.LOCKED:
         raise LockedError("pin_locked", "auth session is locked; verify a new code")
     return auth_session
@@ -109,23 +107,29 @@ def match_membership(membership: Membership) -> ColumnElement[bool]:
 
 
 def end_membership_auth_sessions(membership: Membership, reason: TerminationReason) -> None:
-    end_auth_sessions(match_membership(membership), reason)
+    end_auth_sessions(match_membership(membership), reason, membership)
     if membership.user_id:
         # The user's auth sessions at other centers list this one in their switcher.
         emit_cache_invalidation(get_user_rooms(membership.user_id), "profile")
 
 
-def end_auth_sessions(condition: ColumnElement[bool], reason: TerminationReason) -> None:
+def end_auth_sessions(
+    condition: ColumnElement[bool],
+    reason: TerminationReason,
+    ended_membership: Membership | None = None,
+) -> None:
     """Delete the auth sessions that match condition, and disconnect their sockets."""
     auth_session_ids = lock_auth_sessions(condition)
-    socket_ids = list_socket_ids(auth_session_ids)
-    AUTH_SESSION_ENDED.emit(AuthSessionEndedSchema(reason=reason), socket_ids)
-    disconnect_sockets(socket_ids)
+    for auth_session_id in auth_session_ids:
+        termination = AuthSessionTermination(id=auth_session_id, reason=reason)
+        if ended_membership:
+            termination.user_id = ended_membership.user_id
+            termination.center_id = ended_membership.center_id
+        db.session.add(termination)
+        socket_ids = list_socket_ids([auth_session_id])
+        AUTH_SESSION_ENDED.emit(serialize_termination(termination), socket_ids)
+        disconnect_sockets(socket_ids)
     db.session.execute(delete(AuthSession).where(AuthSession.id.in_(auth_session_ids)))
-    db.session.add_all(
-        AuthSessionTermination(id=auth_session_id, reason=reason)
-        for auth_session_id in auth_session_ids
-    )
 
 
 def reset_sockets(condition: ColumnElement[bool]) -> None:

@@ -64,6 +64,9 @@ class AuthSessionTermination(Entity):
     __tablename__ = "auth_session_terminations"
 
     reason: Mapped[TerminationReason]
+    # Both are set when the auth session ended with its membership.
+    user_id: Mapped[UUID | None] = map_foreign_key("users", ondelete="SET NULL")
+    center_id: Mapped[UUID | None] = map_foreign_key("centers", ondelete="SET NULL")
 
 
 class SocketConnection(Entity):

@@ -1,5 +1,6 @@
 from deskbell.auth.codes import issue_code
 from deskbell.extensions import db
+from deskbell.models.memberships import InviteStatus
 from deskbell.models.verification_codes import CodePurpose
 from tests.access.scenario import (
     ACTIVE_USERS,
@@ -9,7 +10,7 @@ from tests.access.scenario import (
     Actor,
     Expectation,
 )
-from tests.support.factories import VALID_PIN, generate_email
+from tests.support.factories import VALID_PIN, create_center, create_guardian, generate_email
 
 TOKEN_HOLDERS = ACTIVE_USERS | {Actor.PRE_PIN}
 NEW_CENTER = {"name": "Alder Lane", "timezone": "UTC", "countryCode": "US", "adminName": "Ana Ruiz"}
@@ -19,6 +20,13 @@ def build_verification_request(field_name, identifier):
     code = issue_code(CodePurpose.SIGN_IN, identifier)
     db.session.commit()
     return {"json": {field_name: identifier, "code": code}}
+
+
+def build_decline_request(scenario):
+    invite = create_guardian(
+        create_center(), phone=scenario.guardian.phone, invite_status=InviteStatus.PENDING
+    )
+    return {"path": f"/memberships/{invite.id}/decline"}
 
 
 EXPECTATIONS = [
@@ -55,6 +63,7 @@ EXPECTATIONS = [
         GUARDIAN,
         lambda scenario: {"path": f"/memberships/{scenario.guardian.id}/accept"},
     ),
+    Expectation("POST /memberships/<id>/decline", GUARDIAN, build_decline_request),
     Expectation(
         "PUT /profile/center",
         ACTIVE_USERS - OTHER_CENTER_ADMIN,
