@@ -2,6 +2,7 @@
 
 from pathlib import Path
 
+import email_validator
 from flask import current_app
 from flask_cors import CORS
 from flask_openapi import OpenAPI
@@ -15,6 +16,8 @@ UPLOAD_DIRECTORY = Path(__file__).parents[1] / ".uploads"
 
 
 def create_dev_app(settings: DevSettings) -> OpenAPI:
+    # Accepts addresses under .test, which the fake gateway can deliver to.
+    email_validator.TEST_ENVIRONMENT = True
     message_gateway = FakeMessageGateway()
     app = create_app(settings, create_fake_gateways(message_gateway, UPLOAD_DIRECTORY))
     app.extensions["fake_message_gateway"] = message_gateway
