@@ -9,6 +9,8 @@ import { Icon } from '../images/Icon';
 import { AppText } from '../text/AppText';
 
 const DIGIT_ROWS = ['123', '456', '789'];
+// A tablet in landscape, at 768, has room for the round keys.
+const COMPACT_KEYS_MAX_WINDOW_HEIGHT = 760;
 
 interface KeypadProps {
   onDigit: (digit: string) => void;
@@ -20,7 +22,7 @@ interface KeypadProps {
 export function Keypad({ onDigit, onDelete, extraKey }: KeypadProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const isShortWindow = useIsShortWindow();
+  const isShortWindow = useIsShortWindow(COMPACT_KEYS_MAX_WINDOW_HEIGHT);
   const rowStyle = tw.style(
     'flex-row justify-center',
     isShortWindow ? 'gap-3' : 'gap-6.5',
