@@ -56,6 +56,21 @@ test('code and first PIN', async ({ openDevice }) => {
   await captureAfterText(page, 'didn’t match', 'pin-mismatch');
 });
 
+test('code with no tries left', async ({ openDevice }) => {
+  const { phone } = await createGuardianInvite();
+  const page = await openDevice();
+  await submitIdentifier(page, phone);
+  const codeInput = page.getByLabel('6-digit code');
+  for (const triesLeft of ['4 tries', '3 tries', '2 tries', '1 try']) {
+    await codeInput.fill('000000');
+    await getVisibleText(page, `${triesLeft} left`).waitFor();
+  }
+  await codeInput.fill('000000');
+  await captureAfterText(page, 'Too many wrong tries', 'code-no-tries-left');
+  await enterSentCode(page, phone);
+  await captureAfterText(page, 'has expired', 'code-expired');
+});
+
 test('second phone', async ({ openDevice }) => {
   const { identifier } = (await createDemoCenter()).accounts['Dana Okafor'];
   const page = await openDevice();
@@ -104,6 +119,8 @@ test('second center', async ({ openDevice }) => {
   await pressButton(page, /switch center/);
   await captureAfterText(page, 'Your centers', 'center-switcher');
   await pressButton(page, /Accept invite/);
+  await captureAfterText(page, 'Get texts from', 'second-center-texts');
+  await pressButton(page, 'Turn on texts');
   await captureAfterText(page, 'Isla', 'second-center');
   await revokeInvite();
   await captureAfterText(

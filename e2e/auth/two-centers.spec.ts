@@ -11,6 +11,7 @@ test('a parent who accepts a second invite gets that center’s live updates', a
   const page = await openDevice(dana);
   const { admin, guardianId } = await createGuardianInvite(dana.identifier);
   await pressButton(page, /Accept invite/);
+  await pressButton(page, 'Not now');
   await getVisibleText(page, /Isla/).first().waitFor();
   await openTab(page, 'Messages');
   await page.getByRole('textbox').waitFor();

@@ -4,7 +4,7 @@ import type { Appearance } from '../../themes/ThemeProvider';
 import { signedOut } from './auth-slice';
 
 type OnboardingStep =
-  'notStarted' | 'notifications' | 'biometrics' | 'completed';
+  'notStarted' | 'notifications' | 'biometrics' | 'smsOptIn' | 'completed';
 
 interface PreferencesState {
   language: Language | 'system';

@@ -5,7 +5,7 @@ import {
   saveLockedOutIdentifier,
 } from '../../services/credentials/stored-session';
 import { centerDataCleared } from '../actions';
-import { api } from '../api/generated-api';
+import { api, type MembershipSummarySchema } from '../api/generated-api';
 import { refetchProfile } from '../api/refetch';
 import { limitWaitTime } from '../api/request-timeout';
 import {
@@ -16,6 +16,7 @@ import {
   signedOut,
   type EndReason,
 } from '../slices/auth-slice';
+import { onboardingStepChanged } from '../slices/preferences-slice';
 import {
   profileReceived,
   selectMembership,
@@ -113,6 +114,23 @@ export function switchCenter(centerId: string): AppThunk<Promise<void>> {
     // The switch drops the socket, whose profile refetch can finish first and abort this request.
     if (!isCenterOpen()) {
       throw error;
+    }
+  };
+}
+
+/** Accepts invite and opens its center. Rejects with the API's error. */
+export function joinCenter(
+  invite: MembershipSummarySchema,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    await dispatch(
+      api.endpoints.acceptInvite.initiate({ id: invite.id }),
+    ).unwrap();
+    await dispatch(switchCenter(invite.centerId));
+    const membership = selectMembership(getState());
+    // Consent to texts is per center, so the one given at sign-in does not cover this center.
+    if (membership?.role === 'guardian' && membership.center.smsEnabled) {
+      dispatch(onboardingStepChanged('smsOptIn'));
     }
   };
 }

@@ -12,12 +12,9 @@ import { AppText } from '../../components/text/AppText';
 import { Caption } from '../../components/text/Caption';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDeclineInviteMutation } from '../../redux/api/account-api';
-import {
-  useAcceptInviteMutation,
-  type MembershipSummarySchema,
-} from '../../redux/api/generated-api';
+import type { MembershipSummarySchema } from '../../redux/api/generated-api';
 import { useAppDispatch } from '../../redux/hooks';
-import { switchCenter } from '../../redux/thunks/session-thunks';
+import { joinCenter } from '../../redux/thunks/session-thunks';
 import { useTheme } from '../../themes/ThemeProvider';
 
 interface InviteCardProps {
@@ -30,14 +27,12 @@ export function InviteCard({ invite, onDismiss }: InviteCardProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const dispatch = useAppDispatch();
-  const { id, centerId, centerName, role } = invite;
-  const [acceptInvite] = useAcceptInviteMutation();
+  const { id, centerName, role } = invite;
   const [declineInvite] = useDeclineInviteMutation();
   const [isConfirmingDecline, setIsConfirmingDecline] = useState(false);
-  const [handleAccept, isAccepting] = useAsyncAction(async () => {
-    await acceptInvite({ id }).unwrap();
-    await dispatch(switchCenter(centerId));
-  });
+  const [handleAccept, isAccepting] = useAsyncAction(() =>
+    dispatch(joinCenter(invite)),
+  );
   const [handleDecline, isDeclining] = useAsyncAction(async () => {
     await declineInvite({ id }).unwrap();
     showToast(t('auth.invite.declined'));

@@ -12,6 +12,7 @@ import {
   onboardingStepChanged,
   selectOnboardingStep,
 } from '../../redux/slices/preferences-slice';
+import { joinCenter } from '../../redux/thunks/session-thunks';
 import type { BiometricsService } from '../../services/biometrics/biometrics-service';
 import { OnboardingGate } from './OnboardingGate';
 
@@ -111,6 +112,48 @@ it('asks for the PIN when the sign-in is no longer recent', async () => {
   await pressButton('Use Face ID');
 
   expect(await screen.findByText('Enter your PIN')).toBeOnTheScreen();
+});
+
+describe('after a further invite', () => {
+  async function renderJoinedCenter(smsEnabled: boolean) {
+    const requests = mockApi({
+      'POST /memberships/membership-2/accept': {},
+      'PUT /profile/center': createProfile('guardian', {
+        id: 'center-2',
+        smsEnabled,
+      }),
+      'PUT /account/sms-opt-in': {},
+    });
+    const store = createTestStore({ profile });
+    await store.dispatch(
+      joinCenter({
+        id: 'membership-2',
+        centerId: 'center-2',
+        centerName: 'Alder Lane Tutoring',
+        role: 'guardian',
+        isPending: true,
+      }),
+    );
+    await renderScreen(GatedHome, { store });
+    return requests;
+  }
+
+  it('offers the texts of that center', async () => {
+    const requests = await renderJoinedCenter(true);
+
+    await pressButton('Turn on texts');
+
+    expect(requests).toContainEqual({
+      route: 'PUT /account/sms-opt-in',
+      body: { enabled: true },
+    });
+  });
+
+  it('opens the app at a center that sends no texts', async () => {
+    await renderJoinedCenter(false);
+
+    expect(screen.getByText('Home')).toBeOnTheScreen();
+  });
 });
 
 describe('after it has been completed', () => {

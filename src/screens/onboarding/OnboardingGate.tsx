@@ -7,12 +7,14 @@ import {
 } from '../../redux/slices/preferences-slice';
 import { BiometricsStep } from './BiometricsStep';
 import { NotificationsStep } from './NotificationsStep';
+import { SmsOptInStep } from './SmsOptInStep';
 
-/** Shows the steps that follow a user's first PIN on this device, then children. */
+/** Shows the steps that follow a user's first PIN on this device or a further invite, then children. */
 export function OnboardingGate({ children }: { children: ReactNode }) {
   const dispatch = useAppDispatch();
   const step = useAppSelector(selectOnboardingStep);
   const biometry = useBiometry();
+  const completeOnboarding = () => dispatch(onboardingStepChanged('completed'));
 
   if (step === 'notifications') {
     const nextStep = biometry ? 'biometrics' : 'completed';
@@ -23,12 +25,10 @@ export function OnboardingGate({ children }: { children: ReactNode }) {
     );
   }
   if (step === 'biometrics' && biometry) {
-    return (
-      <BiometricsStep
-        biometry={biometry}
-        onDone={() => dispatch(onboardingStepChanged('completed'))}
-      />
-    );
+    return <BiometricsStep biometry={biometry} onDone={completeOnboarding} />;
+  }
+  if (step === 'smsOptIn') {
+    return <SmsOptInStep onDone={completeOnboarding} />;
   }
   return children;
 }
