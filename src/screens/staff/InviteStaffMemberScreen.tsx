@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { showToast } from '../../components/feedback/toast';
 import { FieldFrame } from '../../components/inputs/FieldFrame';
+import { NameField } from '../../components/inputs/NameField';
 import { TextField } from '../../components/inputs/TextField';
 import { useForm } from '../../hooks/useForm';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
@@ -14,7 +15,7 @@ import {
 import { getFirstName } from '../../utils/names';
 import { FormScreen } from '../shared/FormScreen';
 import { RoleSelect } from './RoleSelect';
-import { buildStaffMemberSchema, MAX_NAME_LENGTH } from './staff-member-schema';
+import { buildStaffMemberSchema } from './staff-member-schema';
 
 const INITIAL_VALUES: CreateStaffMemberBody = {
   name: '',
@@ -47,15 +48,9 @@ export function InviteStaffMemberScreen() {
       submitLabel={t('staff.invite.send')}
       isSubmitDisabled={isReadOnly}
     >
-      <TextField
+      <NameField
         {...form.bindField('name')}
         label={t('staff.form.name')}
-        maxLength={MAX_NAME_LENGTH}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => emailInputRef.current?.focus()}
       />
       <TextField

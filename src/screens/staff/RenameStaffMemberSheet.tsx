@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '../../components/buttons/SubmitButton';
 import { showToast } from '../../components/feedback/toast';
-import { TextField } from '../../components/inputs/TextField';
+import { NameField } from '../../components/inputs/NameField';
 import { FormSheet } from '../../components/modals/FormSheet';
 import { useForm } from '../../hooks/useForm';
 import {
   useUpdateStaffMemberMutation,
   type StaffMemberSchema,
 } from '../../redux/api/generated-api';
-import { buildStaffMemberSchema, MAX_NAME_LENGTH } from './staff-member-schema';
+import { buildStaffMemberSchema } from './staff-member-schema';
 
 interface RenameStaffMemberSheetProps {
   staffMember: StaffMemberSchema;
@@ -41,12 +41,9 @@ export function RenameStaffMemberSheet({
       footer={<SubmitButton form={form} label={t('common.save')} />}
       onClose={onClose}
     >
-      <TextField
+      <NameField
         {...form.bindField('name')}
         label={t('staff.form.name')}
-        maxLength={MAX_NAME_LENGTH}
-        autoCapitalize="words"
-        autoCorrect={false}
         enterKeyHint="done"
         onSubmitEditing={form.submit}
       />

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-export const MAX_NAME_LENGTH = 100;
 export const STAFF_ROLES = ['tutor', 'desk', 'admin'] as const;
 
 export function buildStaffMemberSchema(t: TFunction) {
