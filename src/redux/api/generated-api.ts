@@ -2,6 +2,7 @@ import { baseApi as api } from "./base-api";
 export const addTagTypes = [
   "accountDeletion",
   "devices",
+  "membershipEnding",
   "accountSettings",
   "unlockMethods",
   "unlock",
@@ -63,6 +64,16 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["devices"],
+      }),
+      declineInvite: build.mutation<
+        DeclineInviteApiResponse,
+        DeclineInviteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/memberships/${queryArg.id}/decline`,
+          method: "POST",
+        }),
+        invalidatesTags: ["membershipEnding"],
       }),
       getAccountSettings: build.query<
         GetAccountSettingsApiResponse,
@@ -1336,6 +1347,10 @@ export type ListDevicesApiResponse = /** status 200 OK */ DeviceListSchema;
 export type ListDevicesApiArg = void;
 export type SignOutDeviceApiResponse = unknown;
 export type SignOutDeviceApiArg = {
+  id: string;
+};
+export type DeclineInviteApiResponse = unknown;
+export type DeclineInviteApiArg = {
   id: string;
 };
 export type GetAccountSettingsApiResponse =
@@ -3070,6 +3085,7 @@ export type TerminationReason =
   | "account_deleted";
 export type AuthSessionEndedSchema = {
   reason: TerminationReason;
+  hasOtherMembership: boolean;
 };
 export type CacheInvalidationSchema = {
   tags: string[];
@@ -3089,6 +3105,7 @@ export const {
   useListDevicesQuery,
   useLazyListDevicesQuery,
   useSignOutDeviceMutation,
+  useDeclineInviteMutation,
   useGetAccountSettingsQuery,
   useLazyGetAccountSettingsQuery,
   useSetNotificationPreferenceMutation,

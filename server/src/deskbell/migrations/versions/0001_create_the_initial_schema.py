@@ -10,28 +10,6 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
-        "auth_session_terminations",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "reason",
-            sa.Enum(
-                "signed_out",
-                "signed_out_remotely",
-                "invite_revoked",
-                "phone_changed",
-                "staff_deactivated",
-                "pin_changed",
-                "account_deleted",
-                name="terminationreason",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_session_terminations")),
-    )
-    op.create_table(
         "centers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -146,6 +124,54 @@ def upgrade() -> None:
             "client_event_id",
             name=op.f("uq_attendance_rejections_center_id_client_event_id"),
         ),
+    )
+    op.create_table(
+        "auth_session_terminations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "signed_out",
+                "signed_out_remotely",
+                "invite_revoked",
+                "phone_changed",
+                "staff_deactivated",
+                "pin_changed",
+                "account_deleted",
+                name="terminationreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("center_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["centers.id"],
+            name=op.f("fk_auth_session_terminations_center_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_auth_session_terminations_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_session_terminations")),
+    )
+    op.create_index(
+        op.f("ix_auth_session_terminations_center_id"),
+        "auth_session_terminations",
+        ["center_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_auth_session_terminations_user_id"),
+        "auth_session_terminations",
+        ["user_id"],
+        unique=False,
     )
     op.create_table(
         "closures",
@@ -1689,6 +1715,13 @@ def downgrade() -> None:
     op.drop_table("guardians")
     op.drop_index(op.f("ix_closures_center_id"), table_name="closures")
     op.drop_table("closures")
+    op.drop_index(
+        op.f("ix_auth_session_terminations_user_id"), table_name="auth_session_terminations"
+    )
+    op.drop_index(
+        op.f("ix_auth_session_terminations_center_id"), table_name="auth_session_terminations"
+    )
+    op.drop_table("auth_session_terminations")
     op.drop_table("attendance_rejections")
     op.drop_index(
         "uq_verification_codes_current",
@@ -1701,4 +1734,3 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_code_failures_identifier"), table_name="code_failures")
     op.drop_table("code_failures")
     op.drop_table("centers")
-    op.drop_table("auth_session_terminations")
