@@ -25,7 +25,9 @@ MAX_REQUEST_BYTES = 11 * 1024 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 DATABASE_POOL_TIMEOUT_SECONDS = 10
 DATABASE_CONNECTION_PARAMETERS = {
-    "options": "-c timezone=UTC",
+    # With the default page cost, which is for spinning disks, joins scan every center's rows.
+    # JIT compilation takes longer than any of these queries.
+    "options": "-c timezone=UTC -c random_page_cost=1.1 -c jit=off",
     "connect_timeout": 5,
     # An unreachable host fails a query after about 10 s, instead of the kernel's 15 minutes.
     "keepalives_idle": 5,
@@ -59,6 +61,8 @@ def create_app(
         ),
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_pre_ping": True,
+            # Prepared statements belong to a connection, so the latest one is the fastest.
+            "pool_use_lifo": True,
             "pool_size": settings.database_pool_size,
             "max_overflow": settings.database_pool_size,
             "pool_timeout": DATABASE_POOL_TIMEOUT_SECONDS,

@@ -17,3 +17,5 @@ socketio.start_background_task(run_socket_reconciliation, app)
 
 # A full collection would otherwise traverse every imported module, and pause all sockets.
 gc.freeze()
+# With the default of 700, one long list triggers hundreds of collections that free nothing.
+gc.set_threshold(10_000)

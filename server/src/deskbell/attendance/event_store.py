@@ -4,31 +4,45 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import bindparam, insert, select
+from sqlalchemy import Executable, Uuid, bindparam, insert, null, select, union_all
 from sqlalchemy.exc import IntegrityError
 
+from deskbell.attendance.rejections import RejectionCodesById
 from deskbell.attendance.schemas import AttendanceEventBody
 from deskbell.attendance.visits import Event
 from deskbell.errors import ConflictError
 from deskbell.extensions import db
-from deskbell.models.attendance import AttendanceEvent
+from deskbell.models.attendance import AttendanceEvent, AttendanceRejection
 from deskbell.models.memberships import StaffMember
 
-EVENT_DATE_QUERY = select(AttendanceEvent.client_event_id, AttendanceEvent.date).where(
-    AttendanceEvent.center_id == bindparam("center_id"),
-    AttendanceEvent.client_event_id.in_(bindparam("ids", expanding=True)),
+CLIENT_EVENT_IDS = bindparam("ids", type_=Uuid, expanding=True)
+STORED_RESULT_QUERY: Executable = union_all(
+    select(AttendanceRejection.client_event_id, AttendanceRejection.code, null()).where(
+        AttendanceRejection.center_id == bindparam("center_id"),
+        AttendanceRejection.client_event_id.in_(CLIENT_EVENT_IDS),
+    ),
+    select(AttendanceEvent.client_event_id, null(), AttendanceEvent.date).where(
+        AttendanceEvent.center_id == bindparam("center_id"),
+        AttendanceEvent.client_event_id.in_(CLIENT_EVENT_IDS),
+    ),
 )
 INSERT_STATEMENT = insert(AttendanceEvent)
 
 RecordersById = dict[UUID | None, StaffMember]
 
 
-def load_event_dates(center_id: UUID, bodies: Sequence[AttendanceEventBody]) -> dict[UUID, date]:
-    """Return the date of each stored event that bodies repeat or target, by client_event_id."""
+def load_stored_results(
+    center_id: UUID, bodies: Sequence[AttendanceEventBody]
+) -> tuple[dict[UUID, date], RejectionCodesById]:
+    """Return, by client_event_id, the dates and rejection codes of repeated or targeted events."""
     ids = [body.client_event_id for body in bodies]
     ids += [body.target_event_id for body in bodies if body.target_event_id]
-    rows = db.session.connection().execute(EVENT_DATE_QUERY, {"center_id": center_id, "ids": ids})
-    return {row.client_event_id: row.date for row in rows.all()}
+    parameters = {"center_id": center_id, "ids": ids}
+    rows = db.session.connection().execute(STORED_RESULT_QUERY, parameters).all()
+    return (
+        {event_id: event_date for event_id, _code, event_date in rows if event_date},
+        {event_id: code for event_id, code, _event_date in rows if code},
+    )
 
 
 def load_recorders(caller: StaffMember, bodies: Sequence[AttendanceEventBody]) -> RecordersById:

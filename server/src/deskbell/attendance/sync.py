@@ -4,11 +4,11 @@ from collections.abc import Sequence
 from datetime import UTC, date, datetime, timedelta
 from uuid import UUID
 
-from deskbell.attendance.event_store import insert_events, load_event_dates, load_recorders
+from deskbell.attendance.event_store import insert_events, load_recorders, load_stored_results
 from deskbell.attendance.fold import ONE_DAY, find_departing_visit, is_overnight_event
 from deskbell.attendance.live_updates import emit_attendance_invalidation
 from deskbell.attendance.projection import save_timelines
-from deskbell.attendance.rejections import insert_rejections, load_rejection_codes
+from deskbell.attendance.rejections import insert_rejections
 from deskbell.attendance.schedules import DayKey
 from deskbell.attendance.schemas import (
     AttendanceEventBody,
@@ -30,8 +30,7 @@ def sync_events(caller: StaffMember, bodies: Sequence[AttendanceEventBody]) -> A
     students = lock_students(center.id, {body.student_id for body in bodies})
     # Read after the lock, so that a student's folds never go back in time.
     now = get_current_time()
-    stored_date_by_id = load_event_dates(center.id, bodies)
-    rejection_codes = load_rejection_codes(center.id, [body.client_event_id for body in bodies])
+    stored_date_by_id, rejection_codes = load_stored_results(center.id, bodies)
     recorders = load_recorders(caller, bodies)
     events = [build_event(body, recorders[body.recorded_by_id], now) for body in bodies]
     affected_dates = [
