@@ -21,7 +21,7 @@ test('a cover request appears live on a teammate’s Team tab', async ({
   await openTab(teammatePage, 'Team');
   await getVisibleText(teammatePage, 'Nothing to take right now').waitFor();
 
-  await openTeamItem(requesterPage, /9:00 AM/);
+  await openTeamItem(requesterPage, /9:00\sAM/);
   await pressButton(requesterPage, 'Ask for cover');
 
   await expect(getVisibleText(teammatePage, 'For Marcus Bell')).toBeVisible();
@@ -42,7 +42,7 @@ test('a weekly shift appears in the next week of the schedule', async ({
   await pressButton(page, 'Next week');
 
   await expect(
-    page.getByRole('button', { name: 'Hannah Cho 3:00 – 6:00 PM' }),
+    page.getByRole('button', { name: /^Hannah Cho 3:00.+6:00\sPM/ }),
   ).toBeVisible();
 });
 

@@ -124,7 +124,7 @@ describe('TimeOffScreen', () => {
       'POST /time-off/time-off-1/approve': approveTimeOff,
     });
     await renderScreen(TimeOffScreen, { profile: createProfile('admin') });
-    await screen.findByText('Thu, Jan 14 · 3:00 – 6:00 PM');
+    await screen.findByText(/^Thu, Jan 14.+3:00.+6:00/);
 
     await pressLabel('Approve for Marcus Bell');
 
