@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../themes/ThemeProvider';
+import { useWindowSize } from '../../themes/useWindowSize';
 import { Avatar } from '../images/Avatar';
 import { AppText } from '../text/AppText';
 import { Caption } from '../text/Caption';
@@ -10,7 +11,7 @@ interface PersonHeaderProps {
   /** Defaults to name. */
   title?: string;
   subtitle?: string;
-  /** The size for the top of a screen. The default suits a card or a sheet. */
+  /** The size for the top of a screen that is not narrow. The default suits a card or a sheet. */
   isLarge?: boolean;
   trailing?: ReactNode;
 }
@@ -23,11 +24,13 @@ export function PersonHeader({
   trailing,
 }: PersonHeaderProps) {
   const { tw } = useTheme();
+  const { isNarrow } = useWindowSize();
+  const hasLargeSize = isLarge && !isNarrow;
   return (
     <View style={tw`flex-row items-center gap-3`}>
-      <Avatar name={name} size={isLarge ? 64 : 52} />
+      <Avatar name={name} size={hasLargeSize ? 64 : 52} />
       <View style={tw`flex-1`}>
-        <AppText role="heading" variant={isLarge ? 'title' : 'heading'}>
+        <AppText role="heading" variant={hasLargeSize ? 'title' : 'heading'}>
           {title}
         </AppText>
         {subtitle ? <Caption>{subtitle}</Caption> : null}

@@ -54,6 +54,7 @@ export function TextField({
           <TextInput
             aria-label={label}
             readOnly={isDisabled}
+            maxFontSizeMultiplier={2}
             keyboardAppearance={scheme}
             placeholderTextColor={colors.textSecondary}
             cursorColor={colors.primaryText}
