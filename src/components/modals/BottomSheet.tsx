@@ -4,7 +4,6 @@ import {
   BackHandler,
   Keyboard,
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   View,
@@ -16,6 +15,7 @@ import { ToastHost } from '../feedback/ToastHost';
 import { LockableWindow, LockScreenContext } from '../layout/LockableWindow';
 import { PrivacyCover } from '../layout/PrivacyCover';
 import { AppText } from '../text/AppText';
+import { SheetWindow } from './SheetWindow';
 import { useSheetMotion } from './useSheetMotion';
 
 const MIN_TOP_GAP = 32;
@@ -34,7 +34,7 @@ interface BottomSheetProps {
 }
 
 /**
- * A sheet that is open while it is mounted. iOS presents one modal per parent, so render a
+ * A sheet that is open while it is mounted. iOS presents one modal at a time, so render a
  * second sheet inside the first one's children, never beside it.
  */
 export function BottomSheet({
@@ -54,12 +54,8 @@ export function BottomSheet({
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
+    <SheetWindow
+      label={title}
       onRequestClose={isLocked ? BackHandler.exitApp : onClose}
     >
       <LockableWindow>
@@ -113,6 +109,6 @@ export function BottomSheet({
         <ToastHost />
       </LockableWindow>
       <PrivacyCover />
-    </Modal>
+    </SheetWindow>
   );
 }
