@@ -3,8 +3,9 @@ import {
   useNavigation,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import { showErrorToast } from '../components/feedback/toast';
+import { IsTopWindowContext } from '../components/layout/LockableWindow';
 import { useMembership } from '../hooks/useMembership';
 import type { Role } from '../redux/api/generated-api';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
@@ -60,9 +61,11 @@ export function useNotificationNavigation(): void {
   const userId = useAppSelector(selectUser)?.id;
   const isUnlocked = useAppSelector(selectAuthStatus) === 'active';
   const message = useAppSelector(selectTappedMessage);
+  // An open sheet would cover the new screen on iOS, and stay mounted but invisible on Android.
+  const isSheetOpen = !use(IsTopWindowContext);
 
   useEffect(() => {
-    if (!message || !isUnlocked) {
+    if (!message || !isUnlocked || isSheetOpen) {
       return;
     }
     const isOwnMessage = message.userId === userId;
@@ -78,5 +81,14 @@ export function useNotificationNavigation(): void {
     if (isOwnMessage && action) {
       navigation.dispatch(action);
     }
-  }, [message, isUnlocked, userId, center.id, role, dispatch, navigation]);
+  }, [
+    message,
+    isUnlocked,
+    isSheetOpen,
+    userId,
+    center.id,
+    role,
+    dispatch,
+    navigation,
+  ]);
 }

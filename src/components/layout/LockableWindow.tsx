@@ -7,11 +7,18 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useTheme } from '../../themes/ThemeProvider';
+
+// On iOS, display: none destroys the native views, including the navigator's screen stack.
+const REPLACED_CONTENT_CLASSES =
+  Platform.OS === 'ios' ? 'pointer-events-none absolute inset-0' : 'hidden';
 
 /** The lock screen while the app is locked, else null. */
 export const LockScreenContext = createContext<ReactNode>(null);
+
+/** False while a sheet is open above the current window. */
+export const IsTopWindowContext = createContext(true);
 
 const ChildWindowCountContext = createContext<Dispatch<
   SetStateAction<number>
@@ -28,8 +35,7 @@ export function LockableWindow({ children }: { children: ReactNode }) {
   const [childWindowCount, setChildWindowCount] = useState(0);
   const isLocked = lockScreen !== null;
   const isTopWindow = childWindowCount === 0;
-  // iOS removes every native view under display: none, which would dismiss a child's modal.
-  const hiddenStyle = isTopWindow ? 'hidden' : 'opacity-0';
+  const isShowingLockScreen = isLocked && isTopWindow;
 
   useEffect(() => {
     setCountInParent?.(count => count + 1);
@@ -38,12 +44,23 @@ export function LockableWindow({ children }: { children: ReactNode }) {
 
   return (
     <>
-      <View style={tw.style('flex-1', isLocked && hiddenStyle)}>
+      {/* Unflattening this view would detach its children, and Android dismisses a detached modal. */}
+      <View
+        collapsable={false}
+        aria-hidden={isShowingLockScreen}
+        style={tw.style(
+          'flex-1',
+          isLocked && 'opacity-0',
+          isShowingLockScreen && REPLACED_CONTENT_CLASSES,
+        )}
+      >
         <ChildWindowCountContext value={setChildWindowCount}>
-          {children}
+          <IsTopWindowContext value={isTopWindow}>
+            {children}
+          </IsTopWindowContext>
         </ChildWindowCountContext>
       </View>
-      {isLocked && isTopWindow && (
+      {isShowingLockScreen && (
         <LockScreenContext value={null}>{lockScreen}</LockScreenContext>
       )}
     </>

@@ -1,7 +1,10 @@
-import { act } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { mockApi } from '../../test/fake-api';
 import { createProfile } from '../../test/profiles';
 import { renderScreen } from '../../test/render';
+import { LockableWindow } from '../components/layout/LockableWindow';
+import { BottomSheet } from '../components/modals/BottomSheet';
 import { appLocked, sessionActivated } from '../redux/slices/auth-slice';
 import { notificationTapped } from '../redux/slices/notifications-slice';
 import { useNotificationNavigation } from './useNotificationNavigation';
@@ -64,4 +67,39 @@ it('ignores a notification of a previous user', async () => {
   const { onNavigate } = await dispatchActions(createTap({ userId: 'user-2' }));
 
   expect(onNavigate).not.toHaveBeenCalled();
+});
+
+describe('with a sheet open', () => {
+  function SheetScreen() {
+    const [isSheetOpen, setIsSheetOpen] = useState(true);
+    return (
+      <LockableWindow>
+        <NavigationProbe />
+        {isSheetOpen && (
+          <BottomSheet title="Note" onClose={() => setIsSheetOpen(false)} />
+        )}
+      </LockableWindow>
+    );
+  }
+
+  async function tapNotification() {
+    mockApi({});
+    const { store, onNavigate } = await renderScreen(SheetScreen, {
+      profile: createProfile('guardian'),
+    });
+    await act(async () => store.dispatch(createTap()));
+    return onNavigate;
+  }
+
+  it('opens nothing', async () => {
+    expect(await tapNotification()).not.toHaveBeenCalled();
+  });
+
+  it('opens the target after the sheet closes', async () => {
+    const onNavigate = await tapNotification();
+
+    fireEvent.press(screen.getByLabelText('Close'));
+
+    expect(onNavigate).toHaveBeenCalledWith(CHILD_DETAIL);
+  });
 });
