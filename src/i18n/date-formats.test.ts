@@ -6,13 +6,16 @@ function getFormats(language) {
 }
 
 it.each([
-  ['16:00', '17:00', '4:00 – 5:00\u00a0PM'],
-  ['09:00', '12:00', '9:00\u00a0AM – 12:00\u00a0PM'],
-])('formats the range from %s to %s', (startTime, endTime, expected) => {
-  expect(getFormats('en').formatLocalTimeRange(startTime, endTime)).toBe(
-    expected,
-  );
-});
+  ['16:00', '17:00', '4:00\u00a0–\u2060\u00a05:00\u00a0PM'],
+  ['09:00', '12:00', '9:00\u00a0AM\u00a0–\u2060\u00a012:00\u00a0PM'],
+])(
+  'formats the range from %s to %s without a line break',
+  (startTime, endTime, expected) => {
+    expect(getFormats('en').formatLocalTimeRange(startTime, endTime)).toBe(
+      expected,
+    );
+  },
+);
 
 it.each([
   ['en', '2027-01-12', 'Yesterday'],

@@ -13,6 +13,9 @@ export type DateStyle =
   | 'month'
   | 'day';
 
+// A line can break after a dash even before a no-break space, unless a word joiner follows it.
+const RANGE_SEPARATOR = '\u00a0–\u2060\u00a0';
+
 function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
@@ -47,7 +50,7 @@ export function createDateFormats(t: TFunction, language: string) {
     const start = isSameMeridiem
       ? formatShortLocalTime(startTime)
       : formatLocalTime(startTime);
-    return `${start} – ${formatLocalTime(endTime)}`;
+    return `${start}${RANGE_SEPARATOR}${formatLocalTime(endTime)}`;
   }
 
   /** "Monday", "Mon" or "Mondays" */
