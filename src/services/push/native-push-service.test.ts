@@ -41,6 +41,14 @@ it.each([
   },
 );
 
+it('reports a notification that the system refuses as not displayed', async () => {
+  notifee.createChannel.mockRejectedValueOnce(new Error('channel refused'));
+
+  await expect(
+    createNativePushService().send('user-1', 'pickup', PAYLOAD),
+  ).resolves.toBe(false);
+});
+
 it('delivers a tap in the background', async () => {
   const listener = jest.fn();
   createNativePushService().onMessage(listener);

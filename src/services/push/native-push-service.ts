@@ -54,6 +54,8 @@ async function displayMessage(message: PushMessage): Promise<boolean> {
     data: { message: JSON.stringify(message) },
     android: {
       channelId: category,
+      // After a lost acknowledgement, the server sends the same notification again.
+      onlyAlertOnce: true,
       smallIcon: 'ic_notification',
       pressAction: { id: 'default' },
       style: {
@@ -104,8 +106,9 @@ export function createNativePushService(): PushService {
     register: async () => readPermission(await notifee.requestPermission()),
     getPermission,
     openSettings: () => Linking.openSettings(),
+    // A notification that the system refuses stays unacknowledged, and does not block the next.
     send: (userId, category, payload) =>
-      displayMessage({ userId, category, payload }),
+      displayMessage({ userId, category, payload }).catch(() => false),
     onMessage(listener) {
       currentListener = listener;
       deliverMessage();
