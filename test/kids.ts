@@ -3,6 +3,7 @@ import type {
   AttendanceSlotSchema,
   StudentDaySchema,
 } from '../src/redux/api/generated-api';
+import { createExpectedAttendance } from '../src/redux/desk/attendances';
 import { createStudent } from './roster';
 
 const TODAY = '2027-01-13';
@@ -33,29 +34,8 @@ export function createAttendance(
 ): AttendanceSchema {
   const { slot = createDatedSlot('15:30', '16:45') } = overrides;
   return {
+    ...createExpectedAttendance(MAYA.id, TODAY, slot),
     id: 'attendance-1',
-    studentId: MAYA.id,
-    date: TODAY,
-    status: 'expected',
-    slotId: slot?.id ?? null,
-    slot,
-    clientEventId: null,
-    checkInAt: null,
-    checkOutAt: null,
-    note: null,
-    noteAuthorName: null,
-    pickedUpAt: null,
-    pickupMethod: null,
-    collectorType: null,
-    collectorName: null,
-    autoCloseAt: null,
-    parentSignal: 'none',
-    signalAt: null,
-    signalGuardianName: null,
-    isAbsenceReported: false,
-    absenceReason: null,
-    isGuardianUnreached: false,
-    undoEventIds: [],
     ...overrides,
   };
 }

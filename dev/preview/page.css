@@ -31,3 +31,9 @@ textarea {
   min-width: 0;
   outline: none;
 }
+
+/* A hidden screen keeps its size, as on a phone. A list of zero-height rows would render them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

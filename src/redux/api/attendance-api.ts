@@ -34,6 +34,7 @@ export const attendanceApi = api.injectEndpoints({
         url: `/students/${queryArg.studentId}/attendance`,
         params: {
           beforeDate: queryArg.beforeDate,
+          includeReportedAbsences: true,
           cursor: pageParam ?? undefined,
         },
       }),

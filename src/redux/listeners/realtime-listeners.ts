@@ -2,7 +2,10 @@ import { socketConnected } from '../actions';
 import { addTagTypes, api } from '../api/generated-api';
 import { refetchAllQueries, refetchProfile } from '../api/refetch';
 import { selectActiveToken } from '../slices/auth-slice';
-import { selectIsNetworkConnected } from '../slices/connection-slice';
+import {
+  selectIsNetworkConnected,
+  socketDisconnected,
+} from '../slices/connection-slice';
 import { createSocketAction, getSocketActionType } from '../socket-events';
 import type { RootState, StartListening } from '../types';
 import { matchStateChange } from './state-changes';
@@ -26,6 +29,7 @@ export function registerRealtimeListeners(
     effect(_action, { dispatch, getState, extra: services }) {
       disconnect?.();
       disconnect = undefined;
+      dispatch(socketDisconnected());
       const token = selectSocketToken(getState());
       if (!token) {
         return;
@@ -36,8 +40,11 @@ export function registerRealtimeListeners(
           dispatch(socketConnected());
           dispatch(refetchAllQueries());
         },
-        // The answer tells an outage from an ended auth session.
-        onDisconnect: () => dispatch(refetchProfile()),
+        onDisconnect() {
+          dispatch(socketDisconnected());
+          // The answer tells an outage from an ended auth session.
+          dispatch(refetchProfile());
+        },
         onEvent: (name, payload) =>
           dispatch({ type: getSocketActionType(name), payload }),
       });

@@ -1,8 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { socketConnected } from '../actions';
 
 export const connectionSlice = createSlice({
   name: 'connection',
-  initialState: { isNetworkConnected: true, isServerReachable: true },
+  initialState: {
+    isNetworkConnected: true,
+    isServerReachable: true,
+    isSocketConnected: false,
+  },
   reducers: {
     networkChanged(state, action: PayloadAction<boolean>) {
       state.isNetworkConnected = action.payload;
@@ -11,15 +16,26 @@ export const connectionSlice = createSlice({
     serverReachabilityChanged(state, action: PayloadAction<boolean>) {
       state.isServerReachable = action.payload;
     },
+    socketDisconnected(state) {
+      state.isSocketConnected = false;
+    },
   },
+  extraReducers: builder =>
+    builder.addCase(socketConnected, state => {
+      state.isSocketConnected = true;
+    }),
   selectors: {
+    selectIsSocketConnected: state => state.isSocketConnected,
     selectIsNetworkConnected: state => state.isNetworkConnected,
     selectIsOnline: state =>
       state.isNetworkConnected && state.isServerReachable,
   },
 });
 
-export const { networkChanged, serverReachabilityChanged } =
+export const { networkChanged, serverReachabilityChanged, socketDisconnected } =
   connectionSlice.actions;
-export const { selectIsNetworkConnected, selectIsOnline } =
-  connectionSlice.selectors;
+export const {
+  selectIsNetworkConnected,
+  selectIsOnline,
+  selectIsSocketConnected,
+} = connectionSlice.selectors;

@@ -16,6 +16,7 @@ export const eventQueueSlice = createSlice({
     selectEventQueue: state => state,
     selectPendingEvents: state => state.pendingEvents,
     selectRejectedEvents: state => state.rejectedEvents,
+    selectHasUnreadableEvents: state => state.hasUnreadableEvents,
     selectQueuedEventCount: state => state.pendingEvents.length,
     selectIsSyncFailing: state =>
       state.pendingEvents.some(event => event.tries > 0),
@@ -27,6 +28,7 @@ export const {
   selectEventQueue,
   selectPendingEvents,
   selectRejectedEvents,
+  selectHasUnreadableEvents,
   selectQueuedEventCount,
   selectIsSyncFailing,
 } = eventQueueSlice.selectors;

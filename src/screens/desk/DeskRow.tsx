@@ -81,7 +81,7 @@ export const DeskRow = memo(function DeskRowContent({
             tone="danger"
             icon={HeartPulse}
             text={student.healthNote}
-            numberOfLines={1}
+            numberOfLines={2}
           />
         ) : null}
       </View>

@@ -77,6 +77,14 @@ describe('list', () => {
     );
   });
 
+  it('opens the quick actions on a long press', async () => {
+    await renderDeskScreen(DeskScreen, { days: [createDay(MAYA)] });
+
+    await act(async () => fireEvent(screen.getByText(MAYA), 'longPress'));
+
+    expect(screen.getByText('Mark absent')).toBeOnTheScreen();
+  });
+
   it('tells namesakes apart by grade and guardian', async () => {
     const namesake = createStudent(MAYA, {
       id: 'namesake',

@@ -6,7 +6,6 @@ import {
   SkeletonBlock,
   SkeletonRow,
 } from '../../components/feedback/Skeleton';
-import { useIsTabSelected } from '../../hooks/useIsTabSelected';
 import { useTheme } from '../../themes/ThemeProvider';
 import { TabScreen } from '../shared/TabScreen';
 import { ReadOnlyNotice } from '../subscription/ReadOnlyNotice';
@@ -32,7 +31,6 @@ function DeskSkeleton() {
 
 export function DeskScreen() {
   const { t } = useTranslation();
-  const isTabSelected = useIsTabSelected();
   const deskQuery = useDeskData();
   return (
     <TabScreen
@@ -43,11 +41,7 @@ export function DeskScreen() {
       pinnedContent={<ReadOnlyNotice isProminent />}
     >
       <QueryBoundary isPadded query={deskQuery} skeleton={<DeskSkeleton />}>
-        {data =>
-          isTabSelected && (
-            <DeskContent data={data} onRefresh={deskQuery.refetch} />
-          )
-        }
+        {data => <DeskContent data={data} onRefresh={deskQuery.refetch} />}
       </QueryBoundary>
     </TabScreen>
   );

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createStudent, TODAY } from '../../../test/desk';
 import { pressText } from '../../../test/desk-screens';
 import { mockApi, throwNetworkError } from '../../../test/fake-api';
+import { createFakeServices } from '../../../test/fake-services';
 import { createProfile } from '../../../test/profiles';
 import { createTestStore, renderScreen } from '../../../test/render';
 import type { AttendanceEventBatchBody } from '../../redux/api/generated-api';
@@ -49,4 +50,32 @@ it('removes a rejected event when it is dismissed', async () => {
   await pressText('Dismiss');
 
   expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
+});
+
+describe('after a stored queue could not be read', () => {
+  async function renderAfterRestart() {
+    mockApi({});
+    const profile = createProfile('desk');
+    const services = createFakeServices();
+    services.storage.setItem(
+      `event-queue:${profile.membership?.center.id}`,
+      '{"version":2}',
+    );
+    createTestStore({ profile, services });
+    await renderScreen(EventQueueScreen, { profile, services });
+  }
+
+  it('still tells staff after a restart', async () => {
+    await renderAfterRestart();
+
+    expect(screen.getByText(/may not have been saved/)).toBeOnTheScreen();
+  });
+
+  it('removes the notice when it is dismissed', async () => {
+    await renderAfterRestart();
+
+    await pressText('Dismiss');
+
+    expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
+  });
 });

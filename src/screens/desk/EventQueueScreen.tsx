@@ -15,13 +15,15 @@ import {
 import { selectEventQueue } from '../../redux/slices/event-queue-slice';
 import { StackScreen } from '../shared/StackScreen';
 import { QueuedEventCard } from './QueuedEventCard';
+import { UnreadableEventsCard } from './UnreadableEventsCard';
 
 export function EventQueueScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
   const isNetworkConnected = useAppSelector(selectIsNetworkConnected);
-  const { pendingEvents, rejectedEvents } = useAppSelector(selectEventQueue);
+  const { pendingEvents, rejectedEvents, hasUnreadableEvents } =
+    useAppSelector(selectEventQueue);
   const requestSync = () => dispatch(syncRequested());
 
   return (
@@ -56,12 +58,17 @@ export function EventQueueScreen() {
         keyExtractor={event => event.body.clientEventId}
         renderItem={({ item }) => <QueuedEventCard event={item} />}
         onRefresh={requestSync}
+        ListHeaderComponent={
+          hasUnreadableEvents ? <UnreadableEventsCard /> : null
+        }
         ListEmptyComponent={
-          <EmptyState
-            icon={CloudCheck}
-            title={t('desk.queue.empty.title')}
-            description={t('desk.queue.empty.description')}
-          />
+          hasUnreadableEvents ? null : (
+            <EmptyState
+              icon={CloudCheck}
+              title={t('desk.queue.empty.title')}
+              description={t('desk.queue.empty.description')}
+            />
+          )
         }
       />
     </StackScreen>

@@ -17,7 +17,7 @@ import type {
   RejectedEvent,
 } from '../../services/sync/event-queue-storage';
 import { useTheme } from '../../themes/ThemeProvider';
-import { joinDetails } from './useEntryTexts';
+import { joinDetails } from '../../utils/details';
 
 const REJECTION_CODES = [
   'unknown_student',

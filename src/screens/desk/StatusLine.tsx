@@ -1,7 +1,7 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../utils/details';
 import { DetailLine } from './DetailLine';
-import { joinDetails } from './useEntryTexts';
 
 interface StatusLineProps {
   text: string;

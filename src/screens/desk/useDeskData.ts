@@ -2,6 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useMembership } from '../../hooks/useMembership';
+import { usePollingInterval } from '../../hooks/usePollingInterval';
 import { useToday } from '../../hooks/useToday';
 import {
   useListAttendanceDaysQuery,
@@ -50,7 +51,10 @@ function useDeskDays(today: string) {
 export function useDeskData() {
   const dispatch = useAppDispatch();
   const rosterQuery = useListStudentsQuery();
-  const daysQuery = useListAttendanceDaysQuery({ dayCount: CACHED_DAY_COUNT });
+  const daysQuery = useListAttendanceDaysQuery(
+    { dayCount: CACHED_DAY_COUNT },
+    { pollingInterval: usePollingInterval() },
+  );
   const now = useCurrentTime();
   const today = useToday();
   const students = useAppSelector(selectDeskStudents);

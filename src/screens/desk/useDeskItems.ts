@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
 import {
   compareStudents,
   selectScheduledStudentIds,
@@ -46,6 +47,9 @@ export function useDeskItems(data: DeskData, query: string) {
   const [filter, setFilter] = useState<DeskFilter>('all');
   // Under a filter, rows are only appended, so that none moves when its status changes.
   const [listedIds, setListedIds] = useState(new Set<string>());
+  const resetListedIds = useCallback(() => setListedIds(new Set()), []);
+  // A return to Desk drops the rows that no longer match.
+  useFocusEffect(resetListedIds);
 
   const matchingEntries = filter === 'all' ? [] : data.groups[filter];
   const unlistedIds = matchingEntries
@@ -67,7 +71,7 @@ export function useDeskItems(data: DeskData, query: string) {
     filter,
     selectFilter(nextFilter: DeskFilter) {
       setFilter(nextFilter);
-      setListedIds(new Set());
+      resetListedIds();
     },
   };
 }

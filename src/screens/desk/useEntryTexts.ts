@@ -2,16 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../hooks/useFormats';
 import type { AttendanceSchema } from '../../redux/api/generated-api';
 import type { DeskStudent } from '../../redux/desk/desk-selectors';
+import { joinDetails } from '../../utils/details';
 import { countMinutesSince, type DeskEntry } from './desk-entries';
 
 const MINUTES_PER_HOUR = 60;
 const BARE_GRADE_PATTERN = /^(\d+|K)$/i;
-
-export function joinDetails(
-  ...details: (string | false | null | undefined)[]
-): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 /** The lines that describe a student's status on Desk, on Today and in the sheets. */
 export function useEntryTexts() {

@@ -7,12 +7,13 @@ import type { BannerProps } from '../../components/feedback/Banner';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIsOnline } from '../../redux/slices/connection-slice';
 import {
+  selectHasUnreadableEvents,
   selectIsSyncFailing,
   selectQueuedEventCount,
   selectRejectedEvents,
 } from '../../redux/slices/event-queue-slice';
 
-/** The banner for an outage, a failing sync or rejected events. Undefined while sync is healthy. */
+/** The banner for an outage, a failing sync or unsaved events. Undefined while sync is healthy. */
 export function useSyncBanner(): BannerProps | undefined {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -20,6 +21,7 @@ export function useSyncBanner(): BannerProps | undefined {
   const isSyncFailing = useAppSelector(selectIsSyncFailing);
   const queuedCount = useAppSelector(selectQueuedEventCount);
   const rejectedCount = useAppSelector(selectRejectedEvents).length;
+  const hasUnreadableEvents = useAppSelector(selectHasUnreadableEvents);
   const action = {
     label: t('desk.view'),
     accessibilityLabel: t('desk.sync.viewQueue'),
@@ -44,11 +46,13 @@ export function useSyncBanner(): BannerProps | undefined {
       action,
     };
   }
-  if (rejectedCount > 0) {
+  if (rejectedCount > 0 || hasUnreadableEvents) {
     return {
       tone: 'danger',
       icon: CircleAlert,
-      title: t('desk.sync.rejected', { count: rejectedCount }),
+      title: hasUnreadableEvents
+        ? t('desk.sync.unreadable')
+        : t('desk.sync.rejected', { count: rejectedCount }),
       action,
     };
   }

@@ -50,13 +50,16 @@ function SlotProgress({ slot }: { slot: AttendanceSlotSchema }) {
   );
 }
 
-export function AttendancePanel({
-  attendance,
-}: {
+interface AttendancePanelProps {
   attendance: AttendanceSchema;
-}) {
+  /** Removes the color and the countdown, which would make the status look live. */
+  isStale: boolean;
+}
+
+export function AttendancePanel({ attendance, isStale }: AttendancePanelProps) {
   const { t } = useTranslation();
   const label = useAttendanceLabels().describeStatus(attendance);
+  const tone = isStale ? 'neutral' : label.tone;
   const { status, slot, note, noteAuthorName } = attendance;
   return (
     <LayoutAnimationConfig skipEntering>
@@ -64,11 +67,13 @@ export function AttendancePanel({
         key={status}
         entering={FadeIn.duration(ANIMATION_DURATION_MS)}
       >
-        <StatusPanel {...label}>
-          {status === 'checked_in' && slot && <SlotProgress slot={slot} />}
+        <StatusPanel {...label} tone={tone}>
+          {status === 'checked_in' && slot && !isStale && (
+            <SlotProgress slot={slot} />
+          )}
           {note ? <AppText>{note}</AppText> : null}
           {noteAuthorName ? (
-            <Caption color={TONES[label.tone].text}>
+            <Caption color={TONES[tone].text}>
               {t('kids.noteFrom', { name: getFirstName(noteAuthorName) })}
             </Caption>
           ) : null}

@@ -82,6 +82,23 @@ it('marks a past visit whose pickup was not confirmed', async () => {
   expect(await screen.findByText('Pickup not confirmed')).toBeOnTheScreen();
 });
 
+it('lists an absence that the family reported', async () => {
+  const absence = createAttendance({
+    date: '2027-01-11',
+    status: 'absent',
+    slot: null,
+    isAbsenceReported: true,
+  });
+
+  await renderChildDetail({
+    [HISTORY_ROUTE]: { items: [absence], nextCursor: null },
+  });
+
+  expect(
+    await screen.findByText('Your family reported this absence.'),
+  ).toBeOnTheScreen();
+});
+
 it("keeps today's note when the history cannot be loaded", async () => {
   await renderChildDetail({ [HISTORY_ROUTE]: throwNetworkError });
 

@@ -14,6 +14,7 @@ import { useToday } from '../../hooks/useToday';
 import { useListPastVisitsInfiniteQuery } from '../../redux/api/attendance-api';
 import { useTheme } from '../../themes/ThemeProvider';
 import type { RootScreenProps } from '../../types/navigation/root-params';
+import { joinDetails } from '../../utils/details';
 import { StackScreen } from '../shared/StackScreen';
 import { DayPanels } from './DayPanels';
 import { ChildDetailSkeleton } from './KidsSkeleton';
@@ -34,11 +35,10 @@ function ChildOverview({ kid, sender }: PickupActionsProps) {
       <PersonHeader
         isLarge
         name={name}
-        subtitle={
-          grade
-            ? `${t('common.grade', { grade })} · ${center.name}`
-            : center.name
-        }
+        subtitle={joinDetails(
+          grade && t('common.grade', { grade }),
+          center.name,
+        )}
       />
       <SectionHeader title={t('common.today')} />
       <DayPanels kid={kid} />

@@ -7,6 +7,7 @@ import { useFormats } from '../../hooks/useFormats';
 import { useToday } from '../../hooks/useToday';
 import { useTheme } from '../../themes/ThemeProvider';
 import { AttendancePanel } from './AttendancePanel';
+import { StaleStatusNotice } from './StaleStatusNotice';
 import { StatusPanel } from './StatusPanel';
 import { getAttendanceKey, type KidSummary } from './kids';
 import { useAttendanceLabels } from './useAttendanceLabels';
@@ -43,17 +44,23 @@ export function DayPanels({ kid }: { kid: KidSummary }) {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { describeSlot } = useAttendanceLabels();
-  if (kid.attendances.length === 0) {
-    return <NoSessionPanel nextSlot={kid.nextSlot} />;
-  }
   return (
     <>
+      {kid.staleSince !== null && (
+        <StaleStatusNotice staleSince={kid.staleSince} />
+      )}
+      {kid.attendances.length === 0 && (
+        <NoSessionPanel nextSlot={kid.nextSlot} />
+      )}
       {kid.attendances.map(attendance => (
         <View key={getAttendanceKey(attendance)} style={tw`gap-1.5`}>
           {kid.attendances.length > 1 && (
             <Caption weight="semibold">{describeSlot(attendance.slot)}</Caption>
           )}
-          <AttendancePanel attendance={attendance} />
+          <AttendancePanel
+            attendance={attendance}
+            isStale={kid.staleSince !== null}
+          />
         </View>
       ))}
       {kid.otherSlots.map(slot => (

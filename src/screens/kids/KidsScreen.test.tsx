@@ -1,5 +1,9 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { mockApi, throwNetworkError } from '../../../test/fake-api';
+import {
+  createErrorResponse,
+  mockApi,
+  throwNetworkError,
+} from '../../../test/fake-api';
 import {
   buildLocalInstant,
   createAttendance,
@@ -11,10 +15,12 @@ import {
 } from '../../../test/kids';
 import { createProfile } from '../../../test/profiles';
 import { renderScreen } from '../../../test/render';
+import { appForegrounded, socketConnected } from '../../redux/actions';
 import type {
   AttendanceSchema,
   StudentDaySchema,
 } from '../../redux/api/generated-api';
+import { networkChanged } from '../../redux/slices/connection-slice';
 import { getSocketActionType } from '../../redux/socket-events';
 import type { AppStore } from '../../redux/store';
 import { KidsScreen } from './KidsScreen';
@@ -234,4 +240,71 @@ it('shows an error, and no status, when attendance cannot be loaded', async () =
 
   expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   expect(screen.queryByText('No session today')).not.toBeOnTheScreen();
+});
+
+describe('a status that may have changed', () => {
+  const STALE_NOTICE = /^Last updated 4:00 PM/;
+
+  function renderCheckedInKid(respondToRefetch: () => unknown) {
+    return renderKids([], {
+      'GET /attendance/days': jest
+        .fn(respondToRefetch)
+        .mockReturnValueOnce(
+          createDaysResponse([createStudentDay([CHECKED_IN])]),
+        ),
+    });
+  }
+  const respondWithReady = () =>
+    createDaysResponse([createStudentDay([READY], 2)]);
+
+  it('shows its time while the phone is offline', async () => {
+    const { store } = await renderCheckedInKid(throwNetworkError);
+
+    await act(async () => store.dispatch(networkChanged(false)));
+
+    expect(getMayaCard().getByText(STALE_NOTICE)).toBeOnTheScreen();
+  });
+
+  it('has no countdown', async () => {
+    const { store } = await renderCheckedInKid(throwNetworkError);
+
+    await act(async () => store.dispatch(networkChanged(false)));
+
+    expect(screen.queryByText(/min left/)).not.toBeOnTheScreen();
+  });
+
+  it('shows its time after a refetch fails', async () => {
+    await renderCheckedInKid(() => createErrorResponse(500, 'internal_error'));
+
+    await advanceTime(11_000);
+
+    expect(getMayaCard().getByText(STALE_NOTICE)).toBeOnTheScreen();
+  });
+
+  it('shows its time on a return to the app, until the refetch answers', async () => {
+    const { store } = await renderCheckedInKid(() => new Promise(() => {}));
+    jest.setSystemTime(new Date(buildLocalInstant('16:03')));
+
+    await act(async () => store.dispatch(appForegrounded()));
+    await advanceTime();
+
+    expect(getMayaCard().getByText(STALE_NOTICE)).toBeOnTheScreen();
+  });
+
+  it('is replaced by polling while the socket is down', async () => {
+    await renderCheckedInKid(respondWithReady);
+
+    await advanceTime(11_000);
+
+    expect(screen.getByText('Ready for pickup')).toBeOnTheScreen();
+  });
+
+  it('has no notice while the server keeps confirming it', async () => {
+    const { store } = await renderCheckedInKid(respondWithReady);
+    await act(async () => store.dispatch(socketConnected()));
+
+    await advanceTime(55_000);
+
+    expect(screen.queryByText(/^Last updated/)).not.toBeOnTheScreen();
+  });
 });

@@ -5,6 +5,7 @@ import { ListRow } from '../../components/lists/ListRow';
 import { Caption } from '../../components/text/Caption';
 import { useFormats } from '../../hooks/useFormats';
 import type { AttendanceSchema } from '../../redux/api/generated-api';
+import { joinDetails } from '../../utils/details';
 import { isPickupUnconfirmed } from '../../utils/visits';
 
 interface PastVisitProps {
@@ -40,12 +41,21 @@ export function PastVisitRow({ visit }: PastVisitProps) {
   function buildTitle() {
     const endedAt = visit.pickedUpAt ?? visit.checkOutAt;
     if (checkInAt && endedAt) {
-      return `${subject} · ${formatTimeRange(checkInAt, endedAt)}`;
+      return joinDetails(subject, formatTimeRange(checkInAt, endedAt));
     }
     const recordedAt = checkInAt ?? endedAt;
-    return recordedAt ? `${subject} · ${formatTime(recordedAt)}` : subject;
+    return joinDetails(subject, recordedAt && formatTime(recordedAt));
   }
 
+  if (visit.isAbsenceReported) {
+    return (
+      <ListRow
+        leading={dateTile}
+        title={t('kids.status.absent')}
+        subtitle={t('kids.status.absenceReported')}
+      />
+    );
+  }
   if (visit.status === 'absent') {
     return (
       <ListRow

@@ -29,7 +29,6 @@ export function SignalStatus({ attendance, sender }: SignalStatusProps) {
           tone="danger"
           icon={CircleAlert}
           title={t('kids.signal.notSent')}
-
           action={{
             label: t('common.retry'),
             onPress: () => sender.sendSignal(failedSignal),

@@ -26,12 +26,15 @@ export interface KidSummary {
   otherSlots: AttendanceSlotSchema[];
   /** The first slot after today that the student is expected in. */
   nextSlot: AttendanceSlotSchema | null;
+  /** When the server last confirmed attendances, in epoch milliseconds. Null while they are live. */
+  staleSince: number | null;
 }
 
 export function buildKidSummary(
   student: StudentSchema,
   days: StudentDaySchema[],
   today: string,
+  staleSince: number | null,
 ): KidSummary {
   const ownAttendances = days
     .filter(day => day.studentId === student.id)
@@ -51,6 +54,7 @@ export function buildKidSummary(
       .filter(isOtherSlot)
       .flatMap(({ slot }) => slot ?? []),
     nextSlot: nextAttendance?.slot ?? null,
+    staleSince,
   };
 }
 

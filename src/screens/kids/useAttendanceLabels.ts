@@ -12,6 +12,7 @@ import type {
   AttendanceSlotSchema,
 } from '../../redux/api/generated-api';
 import type { Tone } from '../../themes/colors';
+import { joinDetails } from '../../utils/details';
 
 export interface StatusLabel {
   tone: Tone;
@@ -30,7 +31,7 @@ export function useAttendanceLabels() {
 
   function describeSlot(slot: AttendanceSlotSchema | null): string {
     return slot
-      ? `${slot.subject} · ${formatTimeRange(slot.startsAt, slot.endsAt)}`
+      ? joinDetails(slot.subject, formatTimeRange(slot.startsAt, slot.endsAt))
       : t('kids.walkIn');
   }
 

@@ -5,6 +5,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { AppPressable } from '../../components/buttons/AppPressable';
 import { Badge, type BadgeProps } from '../../components/feedback/Badge';
 import { Avatar } from '../../components/images/Avatar';
@@ -22,6 +23,7 @@ import {
   type DeskEntry,
 } from '../desk/desk-entries';
 import { useEntryTexts } from '../desk/useEntryTexts';
+import { useStatusFade } from '../desk/useStatusFade';
 
 const LONG_WAIT_MS = 15 * MINUTE_MS;
 
@@ -86,12 +88,16 @@ export const BoardRow = memo(function BoardRowContent({
   const { describeForBoard, describeIdentity } = useEntryTexts();
   const badge = useBoardBadge(entry, now);
   const { student, status, isPending } = entry;
+  const fadeStyle = useStatusFade(
+    student.id,
+    `${status}/${getParentSignal(entry)}`,
+  );
   const isUnreached = isFamilyUnreached(entry);
   const needsCall = isUnreached || status === 'unconfirmed';
   const [guardian] = listContactableGuardians(student);
 
   return (
-    <View style={tw`flex-row items-center gap-2`}>
+    <Animated.View style={[tw`flex-row items-center gap-2`, fadeStyle]}>
       <AppPressable
         onPress={() => onPress(entry)}
         style={tw`flex-1 flex-row items-center gap-3 py-2.5`}
@@ -121,6 +127,6 @@ export const BoardRow = memo(function BoardRowContent({
       {needsCall && guardian && (
         <CallButton name={guardian.name} phone={guardian.phone} />
       )}
-    </View>
+    </Animated.View>
   );
 });

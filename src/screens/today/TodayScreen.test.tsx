@@ -135,6 +135,37 @@ it('opens the guardian’s thread from the quick actions', async () => {
   );
 });
 
+it('opens the thread of the guardian who is chosen from two', async () => {
+  const guardians = [
+    createGuardian('Dana Okafor'),
+    createGuardian('Chidi Okafor'),
+  ];
+  const { onNavigate } = await renderDeskScreen(TodayScreen, {
+    students: [createStudent(MAYA, { guardians })],
+    days: [createDay(MAYA)],
+  });
+  await pressText(MAYA);
+  await pressText('Message');
+
+  await pressText('Chidi Okafor');
+
+  expect(onNavigate).toHaveBeenCalledWith(
+    expect.objectContaining({
+      name: 'Thread',
+      params: { guardianId: 'Chidi Okafor' },
+    }),
+  );
+});
+
+it('polls the board while the socket is down', async () => {
+  const { requests } = await renderDeskScreen(TodayScreen, { isOnline: true });
+  requests.length = 0;
+
+  await act(() => jest.advanceTimersByTimeAsync(11_000));
+
+  expect(requests).toMatchObject([{ route: 'GET /attendance/days' }]);
+});
+
 it('withdraws Confirm pickup when another desk confirms first', async () => {
   const { store } = await renderDeskScreen(TodayScreen, {
     days: [createDay(MAYA, READY)],

@@ -2,16 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/feedback/Banner';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
 import { useFormats } from '../../hooks/useFormats';
-import { useIsTabSelected } from '../../hooks/useIsTabSelected';
 import { useMembership } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useToday';
 import type { Role } from '../../redux/api/generated-api';
 import { useWindowSize } from '../../themes/useWindowSize';
+import { joinDetails } from '../../utils/details';
 import { SetupChecklist } from '../center/SetupChecklist';
 import { NoStudentsState } from '../desk/NoStudentsState';
 import { countStudentsInBuilding } from '../desk/desk-entries';
 import { useDeskData, type DeskData } from '../desk/useDeskData';
-import { joinDetails } from '../desk/useEntryTexts';
 import { useSyncBanner } from '../desk/useSyncBanner';
 import { TabScreen } from '../shared/TabScreen';
 import { TrialCountdownBanner } from '../subscription/TrialCountdownBanner';
@@ -34,7 +33,6 @@ export function TodayScreen() {
   const { isTablet } = useWindowSize();
   const { formatDate } = useFormats();
   const today = useToday();
-  const isTabSelected = useIsTabSelected();
   const syncBanner = useSyncBanner();
   const deskQuery = useDeskData();
   const { currentData, refetch } = deskQuery;
@@ -53,8 +51,7 @@ export function TodayScreen() {
 
   function renderContent(data: DeskData) {
     if (hasBoard) {
-      // A hidden board would be sorted and rendered again for each check-in on Desk.
-      return isTabSelected && <TodayBoard data={data} onRefresh={refetch} />;
+      return <TodayBoard data={data} onRefresh={refetch} />;
     }
     return role === 'admin' ? (
       <SetupChecklist studentCount={data.students.size} />

@@ -38,6 +38,8 @@ const eventQueueSchema = z.object({
   pendingEvents: z.array(queuedEventSchema),
   rejectedEvents: z.array(rejectedEventSchema),
   lastEventTimeMs: z.number(),
+  /** Set when a stored queue could not be parsed, until staff dismiss the notice. */
+  hasUnreadableEvents: z.boolean().default(false),
 });
 
 const storedQueueSchema = z.object({
@@ -54,6 +56,7 @@ export const EMPTY_EVENT_QUEUE: EventQueue = {
   pendingEvents: [],
   rejectedEvents: [],
   lastEventTimeMs: 0,
+  hasUnreadableEvents: false,
 };
 
 function getStorageKey(centerId: string): string {
@@ -74,8 +77,9 @@ export function readEventQueue(
   } catch {
     // The next write would destroy a queue in an unknown format, so it moves to its own key.
     storage.setItem(`${storageKey}:unreadable:${Date.now()}`, storedText);
-    storage.removeItem(storageKey);
-    return EMPTY_EVENT_QUEUE;
+    const queue = { ...EMPTY_EVENT_QUEUE, hasUnreadableEvents: true };
+    writeEventQueue(storage, centerId, queue);
+    return queue;
   }
 }
 

@@ -48,6 +48,7 @@ export function NoteField({ value, onChange }: NoteFieldProps) {
                 value.includes(phrase) || extendedNote.length > MAX_NOTE_LENGTH
               }
               onPress={() => onChange(extendedNote)}
+              style={tw`px-3`}
             />
           );
         })}

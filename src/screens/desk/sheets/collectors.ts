@@ -3,7 +3,7 @@ import type {
   CollectorType,
   StudentSchema,
 } from '../../../redux/api/generated-api';
-import { joinDetails } from '../useEntryTexts';
+import { joinDetails } from '../../../utils/details';
 
 export interface CollectorOption {
   id: string;
