@@ -1,6 +1,7 @@
 import Globe from 'lucide-react-native/icons/globe';
 import moment from 'moment-timezone';
 import { useMemo } from 'react';
+import { joinDetails } from '../../utils/details';
 import type { SheetOption } from '../modals/OptionSheet';
 import type { FieldProps } from './FieldFrame';
 import { SelectField } from './SelectField';
@@ -21,7 +22,7 @@ function buildTimezoneOption(timezone: string): SheetOption<string> {
   return {
     value: timezone,
     label: locations.reverse().join(', '),
-    description: `${region} · ${offset}`,
+    description: joinDetails(region, offset),
   };
 }
 

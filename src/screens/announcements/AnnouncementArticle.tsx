@@ -11,6 +11,7 @@ import { useMembership } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useToday';
 import type { AnnouncementSchema } from '../../redux/api/generated-api';
 import { useTheme } from '../../themes/ThemeProvider';
+import { joinDetails } from '../../utils/details';
 import { getFirstName } from '../../utils/names';
 import { Readership } from './Readership';
 
@@ -40,7 +41,7 @@ export function AnnouncementArticle({
         </AppText>
         <ListRow
           title={center.name}
-          subtitle={details.filter(Boolean).join(' · ')}
+          subtitle={joinDetails(...details)}
           leading={<IconCircle icon={Megaphone} tone="accent" size={44} />}
         />
         <Divider />

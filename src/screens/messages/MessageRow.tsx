@@ -8,6 +8,7 @@ import {
   type MessageSchema,
   type SenderType,
 } from '../../redux/api/generated-api';
+import { joinDetails } from '../../utils/details';
 import { getFirstName } from '../../utils/names';
 import { MessageBubble } from './MessageBubble';
 import { MessageFootnote } from './MessageFootnote';
@@ -74,7 +75,7 @@ function MessageDetails({ message, viewerType }: MessageRowProps) {
   return (
     <MessageFootnote
       icon={isChannelShown ? CHANNEL_ICONS[channel] : undefined}
-      text={details.filter(Boolean).join(' · ')}
+      text={joinDetails(...details)}
     />
   );
 }

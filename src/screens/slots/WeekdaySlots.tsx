@@ -11,6 +11,7 @@ import { useToday } from '../../hooks/useToday';
 import type { SlotSeatsSchema } from '../../redux/api/generated-api';
 import { useTheme } from '../../themes/ThemeProvider';
 import { getWeekday } from '../../utils/dates';
+import { joinDetails } from '../../utils/details';
 import { SeatBar } from './SeatBar';
 import { useSlotFormats } from './useSlotFormats';
 
@@ -34,7 +35,7 @@ export function WeekdaySlots({ weekday, slots }: WeekdaySlotsProps) {
   return (
     <>
       <SectionHeader
-        title={isToday ? `${weekdayName} · ${t('common.today')}` : weekdayName}
+        title={joinDetails(weekdayName, isToday && t('common.today'))}
       />
       <ListGroup>
         {slots.map(slot => (
@@ -44,7 +45,7 @@ export function WeekdaySlots({ weekday, slots }: WeekdaySlotsProps) {
             title={formatSlotHours(slot)}
             subtitle={
               slot.availableSeatCount === 0
-                ? `${slot.subject} · ${t('schedule.full')}`
+                ? joinDetails(slot.subject, t('schedule.full'))
                 : slot.subject
             }
             trailing={

@@ -1,5 +1,6 @@
 import { useDateFormats } from '../../i18n/useDateFormats';
 import type { SlotSchema } from '../../redux/api/generated-api';
+import { joinDetails } from '../../utils/details';
 
 export function useSlotFormats() {
   const { formatWeekday, formatLocalTime, formatLocalTimeRange } =
@@ -17,7 +18,7 @@ export function useSlotFormats() {
 
   /** "Math · 4:00 – 5:00 PM" */
   function formatSlotSummary(slot: SlotSchema): string {
-    return `${slot.subject} · ${formatSlotHours(slot)}`;
+    return joinDetails(slot.subject, formatSlotHours(slot));
   }
 
   /** "Mondays, 4:00 – 5:00 PM" */

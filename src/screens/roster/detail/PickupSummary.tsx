@@ -7,6 +7,7 @@ import { IconCircle } from '../../../components/images/IconCircle';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { ListRow } from '../../../components/lists/ListRow';
 import type { StudentSchema } from '../../../redux/api/generated-api';
+import { joinDetails } from '../../../utils/details';
 
 export function PickupSummary({ student }: { student: StudentSchema }) {
   const { t } = useTranslation();
@@ -33,7 +34,7 @@ export function PickupSummary({ student }: { student: StudentSchema }) {
               ? t('roster.safety.contactCount', { count: contactCount })
               : t('roster.safety.noContacts')
           }
-          subtitle={details.filter(Boolean).join(' · ') || null}
+          subtitle={joinDetails(...details) || null}
           onPress={openPickupSafety}
         />
         {student.healthNote ? (

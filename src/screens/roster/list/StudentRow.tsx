@@ -5,6 +5,7 @@ import { Avatar } from '../../../components/images/Avatar';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Caption } from '../../../components/text/Caption';
 import type { StudentSchema } from '../../../redux/api/generated-api';
+import { joinDetails } from '../../../utils/details';
 import { joinNames } from '../families';
 import { InviteBadge } from '../invites/InviteBadge';
 import { getFamilyInviteState } from './student-filters';
@@ -30,11 +31,7 @@ export function StudentRow({ student }: { student: StudentSchema }) {
       hasChevron
       leading={<Avatar name={student.name} />}
       title={student.name}
-      subtitle={
-        <Caption numberOfLines={1}>
-          {details.filter(Boolean).join(' · ')}
-        </Caption>
-      }
+      subtitle={<Caption numberOfLines={1}>{joinDetails(...details)}</Caption>}
       badge={renderBadge()}
       onPress={() =>
         navigation.navigate('StudentDetail', { studentId: student.id })
