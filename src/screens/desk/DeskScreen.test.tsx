@@ -232,6 +232,17 @@ describe('check-out', () => {
     ]);
   });
 
+  it('says which namesake it is for', async () => {
+    await renderDeskScreen(DeskScreen, {
+      students: [createStudent(MAYA), createStudent(MAYA, { id: 'namesake', grade: '5' })],
+      days: [createDay(MAYA, CHECKED_IN)],
+    });
+
+    await pressText('Check out');
+
+    expect(screen.getByText(/^Grade 3 · Dana Okafor · Math/)).toBeOnTheScreen();
+  });
+
   it('adds a common phrase to the note', async () => {
     await openCheckOutSheet();
 

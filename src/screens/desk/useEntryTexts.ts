@@ -28,6 +28,11 @@ export function useEntryTexts() {
       : grade;
   }
 
+  /** What tells student apart from a namesake. */
+  function describeIdentity(student: DeskStudent): string {
+    return joinDetails(describeGrade(student), student.guardians[0]?.name);
+  }
+
   function describePickup(visit: AttendanceSchema): string {
     const time = visit.pickedUpAt && formatShortTime(visit.pickedUpAt);
     return visit.collectorType === 'alone'
@@ -88,7 +93,7 @@ export function useEntryTexts() {
     }
   }
 
-  function describeForSheet(entry: DeskEntry, now: number): string {
+  function describeAttendance(entry: DeskEntry, now: number): string {
     const { status, attendance } = entry;
     const { slot, checkInAt, checkOutAt } = attendance ?? {};
     if (status === 'here' && checkInAt) {
@@ -112,13 +117,18 @@ export function useEntryTexts() {
     );
   }
 
+  function describeForSheet(entry: DeskEntry, now: number): string {
+    return joinDetails(
+      entry.student.hasNamesake && describeIdentity(entry.student),
+      describeAttendance(entry, now),
+    );
+  }
+
   return {
     formatElapsedTime,
     describeForDesk,
     describeForBoard,
     describeForSheet,
-    /** What tells student apart from a namesake. */
-    describeIdentity: (student: DeskStudent) =>
-      joinDetails(describeGrade(student), student.guardians[0]?.name),
+    describeIdentity,
   };
 }
