@@ -37,3 +37,6 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+[aria-hidden='true'][style*='display: none'] * {
+  visibility: hidden !important;
+}
