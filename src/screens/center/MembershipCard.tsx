@@ -5,6 +5,7 @@ import { PersonHeader } from '../../components/headers/PersonHeader';
 import { Card } from '../../components/layout/Card';
 import { useMembership } from '../../hooks/useMembership';
 import { usePhoneCall } from '../../hooks/usePhoneCall';
+import { joinDetails } from '../../utils/details';
 
 export function MembershipCard() {
   const { t } = useTranslation();
@@ -15,7 +16,7 @@ export function MembershipCard() {
     <Card>
       <PersonHeader
         name={name}
-        subtitle={`${t(`common.roles.${role}`)} · ${center.name}`}
+        subtitle={joinDetails(t(`common.roles.${role}`), center.name)}
       />
       {phone && role === 'tutor' ? (
         <Button

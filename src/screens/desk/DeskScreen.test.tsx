@@ -234,7 +234,10 @@ describe('check-out', () => {
 
   it('says which namesake it is for', async () => {
     await renderDeskScreen(DeskScreen, {
-      students: [createStudent(MAYA), createStudent(MAYA, { id: 'namesake', grade: '5' })],
+      students: [
+        createStudent(MAYA),
+        createStudent(MAYA, { id: 'namesake', grade: '5' }),
+      ],
       days: [createDay(MAYA, CHECKED_IN)],
     });
 

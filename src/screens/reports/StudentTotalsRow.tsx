@@ -3,6 +3,7 @@ import { Badge } from '../../components/feedback/Badge';
 import { Avatar } from '../../components/images/Avatar';
 import { ListRow } from '../../components/lists/ListRow';
 import type { ReportStudentSchema } from '../../redux/api/generated-api';
+import { joinDetails } from '../../utils/details';
 import { METRICS, TONE_BY_METRIC, type Metric } from './metrics';
 
 interface StudentTotalsRowProps {
@@ -23,7 +24,7 @@ export function StudentTotalsRow({ student, metric }: StudentTotalsRowProps) {
   return (
     <ListRow
       title={student.name}
-      subtitle={details.length > 0 && details.join(' · ')}
+      subtitle={details.length > 0 && joinDetails(...details)}
       leading={<Avatar name={student.name} size={40} />}
       badge={
         <Badge tone={TONE_BY_METRIC[metric]} label={formatCount(metric)} />

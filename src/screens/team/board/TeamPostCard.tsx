@@ -7,6 +7,7 @@ import { useFormats } from '../../../hooks/useFormats';
 import { useToday } from '../../../hooks/useToday';
 import type { TeamPostSchema } from '../../../redux/api/generated-api';
 import { useTheme } from '../../../themes/ThemeProvider';
+import { joinDetails } from '../../../utils/details';
 
 interface TeamPostCardProps {
   post: TeamPostSchema;
@@ -35,7 +36,7 @@ export function TeamPostCard({
       <ListRow
         leading={<Avatar name={post.authorName} size={40} />}
         title={post.authorName}
-        subtitle={`${dateText} · ${formatTime(post.createdAt)}`}
+        subtitle={joinDetails(dateText, formatTime(post.createdAt))}
         action={action}
       />
       <AppText selectable={!onPress} numberOfLines={numberOfLines}>

@@ -16,6 +16,7 @@ import {
 import { useTheme } from '../../../themes/ThemeProvider';
 import { useWindowSize } from '../../../themes/useWindowSize';
 import { countDaysBetween } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/details';
 import { WEEK_DAY_COUNT } from '../shifts/shift-weeks';
 import { useShiftText } from '../shifts/useShiftText';
 
@@ -68,7 +69,7 @@ export function CoverCard({
             <Caption>
               {isWithinWeek
                 ? ownerText
-                : `${formatDate(date, 'short')} · ${ownerText}`}
+                : joinDetails(formatDate(date, 'short'), ownerText)}
             </Caption>
             {callerConflict && (
               <Caption color="warningText">

@@ -14,6 +14,7 @@ import type {
   ShiftSchema,
   TimeOffSchema,
 } from '../../../redux/api/generated-api';
+import { joinDetails } from '../../../utils/details';
 import { filterApprovedTimeOff } from '../time-off/time-off-filters';
 import { ShiftAvatar } from './ShiftAvatar';
 import { getShiftBadge } from './shift-badges';
@@ -61,7 +62,7 @@ export function ScheduleDay({
   return (
     <>
       <SectionHeader
-        title={date === today ? `${t('common.today')} · ${dateText}` : dateText}
+        title={joinDetails(date === today && t('common.today'), dateText)}
         action={{
           label: t('common.add'),
           accessibilityLabel: t('team.schedule.addOn', { date: dateText }),

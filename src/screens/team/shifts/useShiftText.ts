@@ -3,6 +3,7 @@ import { useFormats } from '../../../hooks/useFormats';
 import { useToday } from '../../../hooks/useToday';
 import type { ShiftSummarySchema } from '../../../redux/api/generated-api';
 import { addDays, countDaysBetween } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/details';
 import { getWeekStart, sumShiftHours, WEEK_DAY_COUNT } from './shift-weeks';
 
 export function useShiftText() {
@@ -22,7 +23,10 @@ export function useShiftText() {
 
   /** "Sat, Jan 16 · 9:00 AM – 12:00 PM" */
   function formatShiftPeriod({ start, end }: ShiftSummarySchema): string {
-    return `${formatDate(getLocalDate(start), 'weekdayShort')} · ${formatTimeRange(start, end)}`;
+    return joinDetails(
+      formatDate(getLocalDate(start), 'weekdayShort'),
+      formatTimeRange(start, end),
+    );
   }
 
   /** "7.5 h" */

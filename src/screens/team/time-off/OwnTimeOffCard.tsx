@@ -16,6 +16,7 @@ import {
   type TimeOffSchema,
 } from '../../../redux/api/generated-api';
 import { useTheme } from '../../../themes/ThemeProvider';
+import { joinDetails } from '../../../utils/details';
 import { OverlappingShifts } from './OverlappingShifts';
 import { useTimeOffText } from './useTimeOffText';
 
@@ -48,7 +49,7 @@ export function OwnTimeOffCard({ timeOff }: { timeOff: TimeOffSchema }) {
       <ListRow
         leading={<DateTile date={timeOff.from} caption="weekday" />}
         title={formatTimeOffDates(timeOff)}
-        subtitle={[formatDayCount(timeOff), reason].filter(Boolean).join(' · ')}
+        subtitle={joinDetails(formatDayCount(timeOff), reason)}
         badge={
           <Badge
             tone={TONE_BY_STATUS[status]}

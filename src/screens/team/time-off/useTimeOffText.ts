@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../hooks/useFormats';
 import type { TimeOffSchema } from '../../../redux/api/generated-api';
 import { countDaysBetween } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/details';
 
 export function useTimeOffText() {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export function useTimeOffText() {
 
   /** "Jan 18 – Jan 20 · 3 days" */
   function formatTimeOffPeriod(timeOff: TimeOffSchema): string {
-    return `${formatTimeOffDates(timeOff)} · ${formatDayCount(timeOff)}`;
+    return joinDetails(formatTimeOffDates(timeOff), formatDayCount(timeOff));
   }
 
   return { formatTimeOffDates, formatDayCount, formatTimeOffPeriod };
