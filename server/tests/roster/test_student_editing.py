@@ -1,4 +1,5 @@
 from functools import partial
+from uuid import uuid4
 
 import pytest
 
@@ -122,3 +123,10 @@ def test_empty_text_clears_a_field(admin_client, student):
     response = admin_client.patch(f"/students/{student.id}", json={"healthNote": " "})
 
     assert response.json["healthNote"] is None
+
+
+def test_resubmitted_form_does_not_add_the_student_twice(admin_client):
+    body = {"name": "Maya Okafor", "guardians": [], "clientStudentId": uuid4()}
+    admin_client.post("/students", json=body)
+
+    assert admin_client.post("/students", json=body).json["code"] == "student_already_added"

@@ -2739,6 +2739,7 @@ export type CreateStudentBody = {
   guardians: GuardianBody[];
   slotIds?: string[];
   allowOverfill?: boolean;
+  clientStudentId?: string | null;
 };
 export type UpdateStudentBody = {
   name?: string | null;

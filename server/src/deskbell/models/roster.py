@@ -50,6 +50,7 @@ class Student(Entity):
     center_id: Mapped[UUID] = map_foreign_key("centers")
     name: Mapped[str]
     grade: Mapped[str | None]
+    client_student_id: Mapped[UUID | None]
     active: Mapped[bool] = mapped_column(default=True)
     deleted_at: Mapped[datetime | None]
     may_leave_alone: Mapped[bool] = mapped_column(default=False)

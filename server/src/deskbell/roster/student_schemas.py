@@ -22,6 +22,7 @@ class CreateStudentBody(Schema):
     guardians: Annotated[list[GuardianBody], Field(max_length=MAX_GUARDIAN_COUNT)]
     slot_ids: list[UUID] = Field(default_factory=list, max_length=MAX_SLOT_COUNT)
     allow_overfill: bool = False
+    client_student_id: UUID | None = None
 
 
 class UpdateStudentBody(Schema):

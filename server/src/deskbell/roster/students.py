@@ -27,7 +27,15 @@ def create_student(staff_member: StaffMember, details: CreateStudentBody) -> Stu
         raise ForbiddenError("forbidden", "role must be admin to set allowOverfill")
     center = staff_member.center
     lock_roster(center.id)
-    student = Student(center=center, name=details.name, grade=details.grade or None, guardians=[])
+    if details.client_student_id:
+        validate_first_submission(center.id, details.client_student_id)
+    student = Student(
+        center=center,
+        name=details.name,
+        grade=details.grade or None,
+        guardians=[],
+        client_student_id=details.client_student_id,
+    )
     db.session.add(student)
     for index, guardian_details in enumerate(details.guardians):
         link_guardian(student, guardian_details, f"guardians.{index}.phone")
@@ -35,6 +43,17 @@ def create_student(staff_member: StaffMember, details: CreateStudentBody) -> Stu
     enroll_student(student, details.slot_ids, allow_overfill=details.allow_overfill)
     emit_roster_change(center.id, student.guardians)
     return student
+
+
+def validate_first_submission(center_id: UUID, client_student_id: UUID) -> None:
+    """Refuse a retry after a lost response, which would add the student twice."""
+    is_repeated = exists().where(
+        Student.center_id == center_id, Student.client_student_id == client_student_id
+    )
+    if db.session.scalar(select(is_repeated)):
+        raise ConflictError(
+            "student_already_added", f"clientStudentId {client_student_id} was already used"
+        )
 
 
 def update_student(staff_member: StaffMember, student_id: UUID, changes: UpdateStudentBody) -> None:

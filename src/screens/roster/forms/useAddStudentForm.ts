@@ -1,5 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
 import { showToast } from '../../../components/feedback/toast';
 import { useForm } from '../../../hooks/useForm';
 import { useMembership } from '../../../hooks/useMembership';
@@ -28,6 +30,7 @@ export function useAddStudentForm(params: RosterParams['AddStudent']) {
   const navigation = useNavigation();
   const students = useStudents();
   const emptyGuardian = buildGuardianValues(useMembership().center.countryCode);
+  const [clientStudentId] = useState(() => generateUuid());
   const [createStudent] = useCreateStudentMutation();
   const { linkConfirmation, confirmLinks } = useLinkConfirmation();
 
@@ -65,6 +68,7 @@ export function useAddStudentForm(params: RosterParams['AddStudent']) {
         .map(guardian => ({ name: guardian.name, phone: guardian.phone }));
       const student = await createStudent({
         createStudentBody: {
+          clientStudentId,
           name,
           grade,
           guardians: [...guardians, ...sharedGuardians],

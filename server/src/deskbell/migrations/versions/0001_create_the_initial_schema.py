@@ -393,6 +393,7 @@ def upgrade() -> None:
         sa.Column("center_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("grade", sa.Text(), nullable=True),
+        sa.Column("client_student_id", sa.Uuid(), nullable=True),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("may_leave_alone", sa.Boolean(), nullable=False),
