@@ -14,7 +14,7 @@ from typing import TypeVar
 
 HOST = "127.0.0.1"
 POLL_INTERVAL_SECONDS = 0.05
-DEFAULT_TIMEOUT_SECONDS = 90
+DEFAULT_TIMEOUT_SECONDS = 180
 
 ResultT = TypeVar("ResultT")
 

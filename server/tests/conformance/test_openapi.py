@@ -78,36 +78,47 @@ def build_case(generated_case, valid_request, random):
     )
 
 
-def send_case(app, generated_case, actor, random):
-    expectation = EXPECTATION_BY_LABEL[generated_case.operation.label]
+def prepare_request(expectation, actor):
+    """Return a valid request on new records, and the token of actor."""
     scenario = Scenario()
-    valid_request = build_request_arguments(expectation, scenario)
+    arguments = build_request_arguments(expectation, scenario)
     client = scenario.create_actor_client(actor)
-    valid_request |= expectation.build_caller_request(client)
-    case = build_case(generated_case, valid_request, random)
+    return arguments | expectation.build_caller_request(client), client.token
+
+
+def send_case(app, case, token):
     limiter.reset()
     with app.app_context():
-        response = case.call(app=app, headers={"Authorization": f"Bearer {client.token}"})
-    case.validate_response(response, checks=CHECKS)
+        return case.call(app=app, headers={"Authorization": f"Bearer {token}"})
 
 
 @pytest.mark.usefixtures("database")
 @pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
 def test_response_is_documented_and_not_a_server_error(app, operation):
-    actors = sorted(EXPECTATION_BY_LABEL[operation.label].allowed_actors & (STAFF | GUARDIAN))
-    cases = strategies.one_of(
-        operation.as_strategy(generation_mode=mode) for mode in GenerationMode
-    )
-
+    expectation = EXPECTATION_BY_LABEL[operation.label]
     random = Random(operation.label)
-    example_count = EXAMPLE_COUNT if operation.body or operation.query else 1
+    prepared_by_actor = {}
 
     @settings(
-        max_examples=example_count, phases=[Phase.generate], suppress_health_check=list(HealthCheck)
+        max_examples=EXAMPLE_COUNT if operation.body or operation.query else 1,
+        phases=[Phase.generate],
+        suppress_health_check=list(HealthCheck),
     )
-    @given(cases)
+    @given(
+        strategies.one_of(operation.as_strategy(generation_mode=mode) for mode in GenerationMode)
+    )
     def send_as_each_role(generated_case):
-        for actor in actors:
-            send_case(app, generated_case, actor, random)
+        for actor in sorted(expectation.allowed_actors & (STAFF | GUARDIAN)):
+            if actor not in prepared_by_actor:
+                prepared_by_actor[actor] = prepare_request(expectation, actor)
+            valid_request, token = prepared_by_actor[actor]
+            case = build_case(generated_case, valid_request, random)
+
+            response = send_case(app, case, token)
+
+            case.validate_response(response, checks=CHECKS)
+            if case.method != "GET" and response.status_code != 422:
+                # The request may have changed its records, or ended its auth session.
+                del prepared_by_actor[actor]
 
     send_as_each_role()

@@ -65,13 +65,14 @@ class FakeApp:
         self.day_by_student_id = {}
         self.lock = Lock()
         self.is_stale = False
+        self.has_fetched = False
         self.closed = Event()
         self.thread = Thread(target=self.maintain_connection, daemon=True)
         self.socket = None
 
     def __enter__(self):
         self.thread.start()
-        self.wait_until_connected()
+        wait_until(lambda: self.has_fetched, "the app has connected and fetched its data")
         return self
 
     def __exit__(self, *_error):
@@ -80,9 +81,6 @@ class FakeApp:
     @property
     def is_connected(self):
         return self.socket is not None and self.socket.connected
-
-    def wait_until_connected(self):
-        wait_until(lambda: self.is_connected, "the app is connected")
 
     def wait_for_status(self, student, expected_status):
         wait_until(
@@ -140,6 +138,7 @@ class FakeApp:
             return
         for day in response.json()["items"]:
             self.store_day(day)
+        self.has_fetched = True
 
     def store_day(self, day):
         with self.lock:

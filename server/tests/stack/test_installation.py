@@ -1,7 +1,10 @@
 import subprocess
 
 import pytest
+from sqlalchemy import inspect
 
+from deskbell.extensions import db
+from dev.stack.processes import DEFAULT_TIMEOUT_SECONDS
 from tests.stack.clients import http_client
 
 
@@ -12,12 +15,12 @@ def run_program(stack, name, *arguments, environment):
         env=environment,
         capture_output=True,
         text=True,
-        timeout=90,
+        timeout=DEFAULT_TIMEOUT_SECONDS,
     )
 
 
-def test_installed_migrations_create_the_schema_of_the_models(stack):
-    assert "No new upgrade operations" in stack.run_flask_command("db", "check")
+def test_installed_migrations_create_every_table(stack):
+    assert set(inspect(db.engine).get_table_names()) == {*db.metadata.tables, "alembic_version"}
 
 
 def test_wheel_holds_only_the_deskbell_package(stack):

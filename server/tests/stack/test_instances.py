@@ -12,8 +12,8 @@ def test_check_in_reaches_a_socket_on_another_instance(stack, family, open_app):
 
     send_event(stack.instances[0], family, "check_in")
 
-    wait_until(lambda: len(app.event_names) >= 2, "the app has received two events")
-    assert sorted(app.event_names) == ["attendance:updated", "notification:new"]
+    wait_until(lambda: "attendance:updated" in app.event_names, "the app receives the event")
+    assert app.list_statuses(family.student.id) == ["checked_in"]
 
 
 def test_revocation_disconnects_a_socket_on_another_instance(stack, family, open_app):

@@ -53,6 +53,20 @@ def test_app_shows_a_check_in_from_a_redis_outage(stack, family, open_app, simul
     app.wait_for_status(family.student, "checked_in")
 
 
+def test_app_on_a_subscribed_instance_shows_a_check_in_whose_publish_failed(
+    stack, family, open_app
+):
+    app = open_app(stack.instances[1], family.guardian)
+
+    with Redis.from_url(stack.redis_url) as redis:
+        # Blocks writes, and leaves subscriptions open.
+        redis.client_pause(timeout=60_000, all=False)
+        send_event(stack.instances[0], family, "check_in")
+        redis.client_unpause()
+
+    app.wait_for_status(family.student, "checked_in")
+
+
 def test_staff_member_deactivated_during_a_redis_outage_receives_nothing(stack, family, open_app):
     tutor = factories.create_staff_member(family.admin.center, Role.TUTOR)
     app = open_app(stack.instances[1], tutor)
