@@ -46,7 +46,8 @@ export function createDateFormats(t: TFunction, language: string) {
 
   /** "4:00 – 5:00 PM" */
   function formatLocalTimeRange(startTime: string, endTime: string): string {
-    const isSameMeridiem = startTime < '12:00' === endTime < '12:00';
+    const isSameMeridiem =
+      startTime <= endTime && startTime < '12:00' === endTime < '12:00';
     const start = isSameMeridiem
       ? formatShortLocalTime(startTime)
       : formatLocalTime(startTime);

@@ -112,7 +112,7 @@ export function MonthCalendar({
           onPress={() => setMonthStart(getMonthStart(monthStart, -1))}
         />
         <AppPressable
-          aria-label={t('team.calendar.changeMonth', { month: monthText })}
+          aria-label={t('common.changeMonth', { month: monthText })}
           onPress={() => setIsPickingMonth(true)}
           style={tw`min-h-target shrink flex-row items-center gap-1 rounded-full px-3`}
         >

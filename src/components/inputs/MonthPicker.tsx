@@ -38,14 +38,14 @@ export function MonthPicker({
       <View style={tw`flex-row items-center justify-between`}>
         <IconButton
           icon={ChevronLeft}
-          label={t('team.calendar.previousYear')}
+          label={t('common.previousYear')}
           isDisabled={`${year}-01-01` <= minMonth}
           onPress={() => setYear(year - 1)}
         />
         <AppText variant="heading">{year}</AppText>
         <IconButton
           icon={ChevronRight}
-          label={t('team.calendar.nextYear')}
+          label={t('common.nextYear')}
           isDisabled={`${year}-12-01` >= maxMonth}
           onPress={() => setYear(year + 1)}
         />

@@ -23,7 +23,7 @@ export function createSlotFormSchema(t: TFunction) {
     })
     .refine(({ startTime, endTime }) => startTime < endTime, {
       path: ['endTime'],
-      error: t('schedule.slotForm.endBeforeStart'),
+      error: t('common.timeRange.endBeforeStart'),
     });
 }
 

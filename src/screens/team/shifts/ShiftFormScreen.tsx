@@ -50,7 +50,7 @@ export function ShiftFormScreen({ route }: RootScreenProps<'ShiftForm'>) {
     initialValues: shift
       ? buildShiftValues(shift, timezone)
       : buildNewShiftValues(date ?? today, staffId),
-    schema: createShiftFormSchema(t),
+    schema: createShiftFormSchema(t, timezone),
     async onSubmit(output) {
       const body = buildShiftBody(output, timezone);
       if (shift) {
@@ -90,7 +90,7 @@ export function ShiftFormScreen({ route }: RootScreenProps<'ShiftForm'>) {
         today={today}
         {...form.bindField('date')}
       />
-      <TimeRangeFields {...form.bindField('times')} />
+      <TimeRangeFields canEndNextDay {...form.bindField('times')} />
       <AssigneeField
         date={values.date}
         hint={closesCover ? t('team.shiftForm.closesCover') : undefined}

@@ -15,6 +15,7 @@ import { useFormats } from '../../../hooks/useFormats';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { useMembership } from '../../../hooks/useMembership';
 import type { ShiftSchema } from '../../../redux/api/generated-api';
+import { joinDetails } from '../../../utils/details';
 import { CoverRequestButton } from '../covers/CoverRequestButton';
 import { DeleteShiftButton } from './DeleteShiftButton';
 import { ShiftAvatar } from './ShiftAvatar';
@@ -35,7 +36,6 @@ export function ShiftSheet({ shift, onClose }: ShiftSheetProps) {
   const hasEnded = hasShiftEnded(shift, useCurrentTime());
   const { formatDate, formatTimeRange, getLocalDate } = useFormats();
   const { formatTotalHours } = useShiftText();
-  const duration = formatTotalHours([shift]);
 
   function openForm() {
     onClose();
@@ -51,11 +51,10 @@ export function ShiftSheet({ shift, onClose }: ShiftSheetProps) {
         <ListRow
           leading={<IconCircle icon={Clock} />}
           title={formatTimeRange(shift.start, shift.end)}
-          subtitle={
-            shift.seriesId
-              ? t('team.shifts.weeklyDuration', { duration })
-              : duration
-          }
+          subtitle={joinDetails(
+            formatTotalHours([shift]),
+            shift.seriesId !== null && t('team.shifts.repeatsWeekly'),
+          )}
         />
         <ListRow
           leading={<ShiftAvatar shift={shift} />}

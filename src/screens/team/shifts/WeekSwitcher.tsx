@@ -8,6 +8,7 @@ import { Caption } from '../../../components/text/Caption';
 import type { ShiftSchema } from '../../../redux/api/generated-api';
 import { useTheme } from '../../../themes/ThemeProvider';
 import { addDays } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/details';
 import { WEEK_DAY_COUNT } from './shift-weeks';
 import { useShiftText } from './useShiftText';
 
@@ -41,10 +42,10 @@ export function WeekSwitcher({
         </AppText>
         {shifts && (
           <Caption isCentered>
-            {t('team.schedule.totals', {
-              count: shifts.length,
-              duration: formatTotalHours(shifts),
-            })}
+            {joinDetails(
+              t('team.schedule.shiftCount', { count: shifts.length }),
+              formatTotalHours(shifts),
+            )}
           </Caption>
         )}
       </View>

@@ -1,6 +1,9 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
-import { createTimeRangeSchema } from '../../../components/inputs/time-range';
+import {
+  endsNextDay,
+  type TimeRange,
+} from '../../../components/inputs/time-range';
 import type {
   CreateShiftBody,
   ShiftSchema,
@@ -12,22 +15,33 @@ import {
   getLocalDate,
   getLocalTime,
 } from '../../../utils/dates';
-import { WEEK_DAY_COUNT } from './shift-weeks';
+import { sumShiftHours, WEEK_DAY_COUNT } from './shift-weeks';
 
 /** The staffId field's value for an unassigned shift. */
 export const UNASSIGNED = 'unassigned';
 export const MAX_SERIES_DAY_COUNT = 366;
+const MAX_SHIFT_HOURS = 24;
 const DEFAULT_TIMES = { startTime: '15:00', endTime: '18:00' };
 
-export function createShiftFormSchema(t: TFunction) {
+export function createShiftFormSchema(t: TFunction, timezone: string) {
+  const getHours = (date: string, times: TimeRange) =>
+    sumShiftHours([buildShiftInterval(date, times, timezone)]);
   return z
     .object({
       staffId: z.string().min(1, t('team.shiftForm.staffRequired')),
       date: z.string(),
-      times: createTimeRangeSchema(t),
+      times: z.object({ startTime: z.string(), endTime: z.string() }),
       isWeekly: z.boolean(),
       repeatUntil: z.string(),
       includesFollowing: z.boolean(),
+    })
+    .refine(({ date, times }) => getHours(date, times) > 0, {
+      path: ['times'],
+      error: t('common.timeRange.endBeforeStart'),
+    })
+    .refine(({ date, times }) => getHours(date, times) <= MAX_SHIFT_HOURS, {
+      path: ['times'],
+      error: t('team.shiftForm.tooLong'),
     })
     .refine(
       ({ isWeekly, date, repeatUntil }) =>
@@ -48,6 +62,16 @@ function isSeriesEndValid(date: string, repeatUntil: string): boolean {
     repeatUntil >= addDays(date, WEEK_DAY_COUNT) &&
     repeatUntil <= addDays(date, MAX_SERIES_DAY_COUNT)
   );
+}
+
+function buildShiftInterval(date: string, times: TimeRange, timezone: string) {
+  const endDate = endsNextDay(times) ? addDays(date, 1) : date;
+  const formatInstant = (localDate: string, time: string) =>
+    new Date(buildInstant(localDate, time, timezone)).toISOString();
+  return {
+    start: formatInstant(date, times.startTime),
+    end: formatInstant(endDate, times.endTime),
+  };
 }
 
 export function buildNewShiftValues(
@@ -86,12 +110,9 @@ export function buildShiftBody(
 ): CreateShiftBody & UpdateShiftBody {
   const { staffId, date, times, isWeekly, repeatUntil, includesFollowing } =
     values;
-  const formatInstant = (time: string) =>
-    new Date(buildInstant(date, time, timezone)).toISOString();
   return {
     staffId: staffId === UNASSIGNED ? null : staffId,
-    start: formatInstant(times.startTime),
-    end: formatInstant(times.endTime),
+    ...buildShiftInterval(date, times, timezone),
     repeatUntil:
       isWeekly && isSeriesEndValid(date, repeatUntil) ? repeatUntil : undefined,
     includesFollowing,

@@ -46,7 +46,9 @@ export function groupShiftsByWeek(
 }
 
 /** Returns the total duration in hours, to two decimals. */
-export function sumShiftHours(shifts: ShiftSummarySchema[]): number {
+export function sumShiftHours(
+  shifts: Pick<ShiftSummarySchema, 'start' | 'end'>[],
+): number {
   const totalMs = shifts.reduce(
     (sum, { start, end }) => sum + Date.parse(end) - Date.parse(start),
     0,
