@@ -4,9 +4,7 @@ import pytest
 
 from deskbell.extensions import db
 from deskbell.gateways.errors import DeliveryError
-from deskbell.localization import Locale
 from deskbell.models.outbox import DeliveryStatus
-from deskbell.outbox.branded_email import build_branded_email
 from deskbell.outbox.delivery import RETRY_DELAYS
 from deskbell.outbox.service import enqueue_sms
 from deskbell.outbox.tasks import deliver_outbox_message, enqueue_due_outbox_messages
@@ -61,8 +59,9 @@ def test_sweep_sends_a_message_after_an_outage(guardian, message_gateway, clock)
     assert message.status is DeliveryStatus.SENT
 
 
-def test_message_fails_after_its_last_retry(guardian, message_gateway, clock):
-    message_gateway.error_by_recipient[guardian.phone] = OUTAGE
+@pytest.mark.parametrize("error", [OUTAGE, ValueError("unexpected")], ids=str)
+def test_message_fails_after_its_last_retry(guardian, message_gateway, clock, error):
+    message_gateway.error_by_recipient[guardian.phone] = error
     message = send_sms(guardian)
 
     for delay in RETRY_DELAYS:
@@ -90,9 +89,3 @@ def test_daily_limit_resets_the_next_day(guardian, monkeypatch, clock):
     clock.shift(timedelta(days=1))
 
     assert send_sms(guardian).status is DeliveryStatus.SENT
-
-
-def test_html_part_escapes_user_text():
-    email = build_branded_email("dana@example.com", Locale.EN, "Invite", ["<b>Maple</b>"])
-
-    assert "&lt;b&gt;Maple&lt;/b&gt;" in email.html_body

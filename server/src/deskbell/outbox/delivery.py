@@ -43,13 +43,21 @@ def attempt_delivery(message_id: UUID) -> None:
         send_message(message)
     except DeliveryError as error:
         logger.warning("delivery_failed", outbox_message_id=str(message.id), reason=str(error))
-        if error.is_permanent or message.attempt_count > len(RETRY_DELAYS):
-            set_delivery_status(message, DeliveryStatus.FAILED)
-        else:
-            message.next_attempt_at = get_current_time() + RETRY_DELAYS[message.attempt_count - 1]
+        record_failed_attempt(message, is_permanent=error.is_permanent)
+    except Exception:
+        # A rollback would leave the attempt uncounted, and the message queued forever.
+        logger.exception("delivery_failed", outbox_message_id=str(message.id))
+        record_failed_attempt(message, is_permanent=False)
     else:
         logger.info("delivery_accepted", outbox_message_id=str(message.id))
         set_delivery_status(message, DeliveryStatus.SENT)
+
+
+def record_failed_attempt(message: OutboxMessage, *, is_permanent: bool) -> None:
+    if is_permanent or message.attempt_count > len(RETRY_DELAYS):
+        set_delivery_status(message, DeliveryStatus.FAILED)
+    else:
+        message.next_attempt_at = get_current_time() + RETRY_DELAYS[message.attempt_count - 1]
 
 
 def set_delivery_status(message: OutboxMessage, status: DeliveryStatus) -> None:
