@@ -25,6 +25,7 @@ from deskbell.extensions import limiter
 from dev.export_openapi import OUTPUT_PATH
 from tests.access.scenario import GUARDIAN, STAFF, Scenario
 from tests.access.test_route_access import EXPECTATIONS, build_request_arguments
+from tests.support.clients import create_new_staff_client
 
 EXAMPLE_COUNT = int(os.environ.get("SCHEMATHESIS_EXAMPLE_COUNT", "4"))
 CHECKS = [
@@ -78,11 +79,16 @@ def build_case(generated_case, valid_request, random):
     )
 
 
+def list_actors(expectation):
+    """Return the roles that the route admits, or else None, a user without a membership."""
+    return sorted(expectation.allowed_actors & (STAFF | GUARDIAN)) or [None]
+
+
 def prepare_request(expectation, actor):
     """Return a valid request on new records, and the token of actor."""
     scenario = Scenario()
     arguments = build_request_arguments(expectation, scenario)
-    client = scenario.create_actor_client(actor)
+    client = scenario.create_actor_client(actor) if actor else create_new_staff_client()
     return arguments | expectation.build_caller_request(client), client.token
 
 
@@ -108,7 +114,7 @@ def test_response_is_documented_and_not_a_server_error(app, operation):
         strategies.one_of(operation.as_strategy(generation_mode=mode) for mode in GenerationMode)
     )
     def send_as_each_role(generated_case):
-        for actor in sorted(expectation.allowed_actors & (STAFF | GUARDIAN)):
+        for actor in list_actors(expectation):
             if actor not in prepared_by_actor:
                 prepared_by_actor[actor] = prepare_request(expectation, actor)
             valid_request, token = prepared_by_actor[actor]

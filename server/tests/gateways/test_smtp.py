@@ -41,7 +41,12 @@ def smtp_server(certificate_authority):
     with socket.create_server(("127.0.0.1", 0)) as probe:
         port = probe.getsockname()[1]
     controller = Controller(
-        RecordingHandler(), "127.0.0.1", port, tls_context=tls_context, require_starttls=True
+        RecordingHandler(),
+        "127.0.0.1",
+        port,
+        ready_timeout=30,
+        tls_context=tls_context,
+        require_starttls=True,
     )
     controller.start()
     yield controller

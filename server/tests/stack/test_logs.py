@@ -41,9 +41,8 @@ def test_sign_in_logs_no_phone_code_pin_or_token(stack, family):
 
     http_client.post(f"{url}/auth/code", json={"phone": phone})
     code = re.search(r"\d{6}", wait_for_sms(stack, phone).body).group()
-    token = http_client.post(f"{url}/auth/verify", json={"phone": phone, "code": code}).json()[
-        "token"
-    ]
+    verification = http_client.post(f"{url}/auth/verify", json={"phone": phone, "code": code})
+    token = verification.json()["token"]
     http_client.post(
         f"{url}/auth/pin/unlock", headers=build_headers(token), json={"pin": VALID_PIN}
     ).raise_for_status()

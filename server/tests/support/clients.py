@@ -10,6 +10,7 @@ from deskbell.auth.sessions import create_auth_session
 from deskbell.auth.tokens import encode_token
 from deskbell.extensions import db, socketio
 from deskbell.models.auth_sessions import AuthSessionState
+from tests.support.factories import create_user, generate_email, save_row
 
 
 class IsolatedClient(FlaskClient):
@@ -40,6 +41,13 @@ def create_token_client(token):
 
 def create_client(membership, state=AuthSessionState.ACTIVE):
     return create_token_client(create_token(membership, state))
+
+
+def create_new_staff_client():
+    """Return the client of a signed-in staff user who has no membership."""
+    user = create_user(email=generate_email())
+    auth_session = save_row(create_auth_session(user, None, AuthSessionState.ACTIVE))
+    return create_token_client(encode_token(auth_session))
 
 
 def connect_socket(client):
