@@ -1,4 +1,4 @@
-"""The one place that commits. Each request, task and socket handler is one transaction."""
+"""Transactions. Each request, task and socket handler runs in one, and services never commit."""
 
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
