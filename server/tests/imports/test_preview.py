@@ -8,6 +8,7 @@ from tests.imports.factories import (
     ANA_ROW,
     BEN_ROW,
     HEADER,
+    build_csv,
     build_upload,
     confirm_job,
     list_issue_codes,
@@ -38,6 +39,14 @@ def test_stored_job_equals_its_preview(admin_client):
     job = preview_lines(admin_client, HEADER, ANA_ROW, ROW_WITHOUT_PHONE)
 
     assert admin_client.get(f"/imports/{job['id']}").json == job
+
+
+def test_percent_encoded_file_name_is_decoded(admin_client):
+    upload = build_upload(build_csv(HEADER, ANA_ROW), "Horario%20de%20oto%C3%B1o.csv")
+
+    job = admin_client.post("/imports", data=upload).json
+
+    assert job["fileName"] == "Horario de otoño.csv"
 
 
 def test_every_row_but_the_header_has_an_outcome(admin_client):

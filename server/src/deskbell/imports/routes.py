@@ -1,4 +1,5 @@
 from http import HTTPStatus
+from urllib.parse import unquote
 
 from deskbell.api.access import ADMIN
 from deskbell.api.pagination import PageQuery
@@ -29,8 +30,10 @@ def list_imports(query: PageQuery) -> ImportListSchema:
 
 @router.post("/imports", access=ADMIN, status=HTTPStatus.CREATED)
 def create_import(form: CreateImportForm) -> ImportJobSchema | ApiError:
+    # React Native's FormData percent-encodes the file name.
+    file_name = unquote(form.file.filename or "")
     result = service.create_job(
-        get_current_center(), get_current_user().locale, form.file.filename or "", form.file.read()
+        get_current_center(), get_current_user().locale, file_name, form.file.read()
     )
     return result if isinstance(result, ApiError) else serialize_job(*result)
 
