@@ -33,10 +33,11 @@ textarea {
 }
 
 /* A hidden screen keeps its size, as on a phone. A list of zero-height rows would render them all. */
-[aria-hidden='true'][style*='display: none'] {
+[style*='display: none'][aria-hidden='true'],
+[style*='display: none']:has(> [aria-hidden='true']) {
   display: flex !important;
   visibility: hidden;
 }
-[aria-hidden='true'][style*='display: none'] * {
+[style*='display: none'] * {
   visibility: hidden !important;
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useMembership } from '../../hooks/useMembership';
 import { useWindowSize } from '../../themes/useWindowSize';
@@ -18,6 +19,13 @@ export function TodayBoard({ data, onRefresh }: TodayBoardProps) {
   const [sheet, setSheet] = useState<SheetRequest>();
   const Board = isTablet ? TabletBoard : PhoneBoard;
 
+  // A hidden board keeps its last data, so that a check-in on Desk does not wait for its update.
+  const isFocused = useIsFocused();
+  const [boardData, setBoardData] = useState(data);
+  if (isFocused && boardData !== data) {
+    setBoardData(data);
+  }
+
   const openEntry = useCallback(
     (entry: DeskEntry) =>
       setSheet({
@@ -30,8 +38,8 @@ export function TodayBoard({ data, onRefresh }: TodayBoardProps) {
   return (
     <>
       <Board
-        groups={data.groups}
-        now={data.clock.now}
+        groups={boardData.groups}
+        now={boardData.clock.now}
         onOpenEntry={openEntry}
         onRefresh={onRefresh}
       />
