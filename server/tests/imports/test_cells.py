@@ -102,7 +102,7 @@ def test_weekdays_are_parsed(text, is_spanish, expected):
     assert [part.weekday for part in parse_schedule(text, is_spanish).parts] == expected
 
 
-@pytest.mark.parametrize("text", ["Mon-Wed 4-5", "Mon/Wed 4-5, 5-6", "Mon 4:00 PM 5:00 PM"])
+@pytest.mark.parametrize("text", ["Mon-Wed 4-5", "Mon/Wed 4-5, 5-6", "Mon 4:00 PM, 5:00 PM"])
 def test_schedule_with_two_readings_is_ambiguous(text):
     assert parse_schedule(text).is_ambiguous
 

@@ -203,6 +203,25 @@ def test_history_lists_previews_and_refusals_newest_first(admin_client, clock):
     ]
 
 
+@pytest.fixture
+def job_with_center_phone(admin_client, center):
+    return preview_lines(
+        admin_client, "Student,Phone,Phone 2", f"Ana Ruiz,415-555-0101,{center.phone}"
+    )
+
+
+def test_editing_another_cell_keeps_the_center_phone_out(admin_client, job_with_center_phone):
+    response = edit_row(admin_client, job_with_center_phone, 0, grade="4")
+
+    assert response.json["summary"]["guardianCount"] == 1
+
+
+def test_row_omits_a_phone_that_is_left_out(job_with_center_phone):
+    guardians = job_with_center_phone["rows"][0]["guardians"]
+
+    assert [guardian["phone"] for guardian in guardians] == ["+14155550101"]
+
+
 def test_discarded_job_leaves_the_history(admin_client):
     job = preview_lines(admin_client, HEADER, ANA_ROW)
 

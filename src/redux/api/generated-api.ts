@@ -2462,6 +2462,7 @@ export type ImportIssueCode =
   | "phone_of_many_families"
   | "phone_already_invited"
   | "pickup_restricted"
+  | "custody_note"
   | "unreadable_schedule"
   | "uncertain_schedule"
   | "copied_schedule"

@@ -31,6 +31,7 @@ def apply_edit(record: Record, edit: UpdateImportRowBody, country_code: str) -> 
         edited.guardians = tuple(
             convert_guardian(guardian, country_code) for guardian in edit.guardians
         )
+        edited.has_edited_guardians = True
         kept_codes -= GUARDIAN_LOSS_CODES
     if edit.slots is not None:
         edited.slots = tuple(dict.fromkeys(SlotValue(**dict(slot)) for slot in edit.slots))

@@ -9,6 +9,7 @@ from pydantic import TypeAdapter
 from deskbell.imports import schemas
 from deskbell.imports.parser import ParsedFile, build_column_key
 from deskbell.imports.planning.plan import ImportRowStatus, Plan, PlannedRow
+from deskbell.imports.records.record import GuardianValue, ImportIssueCode, Issue
 from deskbell.models.imports import ImportJob
 
 ROWS_ADAPTER = TypeAdapter(list[PlannedRow])
@@ -48,12 +49,21 @@ def serialize_rows(rows: list[PlannedRow]) -> list[schemas.ImportRowSchema]:
             skip_reason=row.skip_reason,
             student_name=row.record.student_name,
             grade=row.record.grade,
-            guardians=row.record.guardians,
+            guardians=omit_third_parties(row) if row.issues else row.record.guardians,
             slots=[serialize_slot(slot) for slot in row.record.slots],
             issues=row.issues,
             changes=row.changes,
         )
         for row in rows
+    ]
+
+
+def omit_third_parties(row: PlannedRow) -> list[GuardianValue]:
+    """The app saves the guardians that it receives, which would admit a phone that was left out."""
+    return [
+        guardian
+        for guardian in row.record.guardians
+        if Issue(ImportIssueCode.THIRD_PARTY_PHONE, guardian.phone or "") not in row.issues
     ]
 
 

@@ -43,7 +43,7 @@ def validate_record(record: Record, staff: StaffDirectory) -> Validation:
             issues.append(Issue(ImportIssueCode.INVALID_PHONE, guardian.invalid_phone_text))
         elif not guardian.phone:
             names_without_phone.append(guardian.name or guardian.email or "")
-        elif is_staff_phone(guardian, staff) and not record.is_edited:
+        elif is_staff_phone(guardian, staff) and not record.has_edited_guardians:
             issues.append(Issue(ImportIssueCode.THIRD_PARTY_PHONE, guardian.phone))
         else:
             guardian_by_phone.setdefault(guardian.phone, guardian)

@@ -21,15 +21,26 @@ PLAIN_PHONE_PATTERN = re.compile(r"[\d+(). -]{1,20}")
 EMAIL_PATTERN = re.compile(r"[\w.+'-]{1,64}@[\w-]+(?:\.[\w-]+)+")
 EXTENSION_PATTERN = re.compile(r"(?<=\d),? ?(?:x|ext\.?|#) ?\d{1,5}\b", re.IGNORECASE)
 FLOAT_PATTERN = re.compile(r"\d+\.0+|\d(?:\.\d+)?[eE]\+?\d\d?")
-SEPARATOR_PATTERN = re.compile(r"[\n;/|,&]|\b(?:or|and|o|y)\b")
+# A bracket that is still open at the next phone starts that phone's label.
+SEPARATOR_PATTERN = re.compile(r"[\n;/|,&]|\b(?:or|and|o|y)\b|\((?![^(]*\))")
 PUNCTUATION_PATTERN = re.compile(r"[()\[\]<>:;/|=\"]|(?<!\w)[-–—]|[-–—](?!\w)")
 
 THIRD_PARTY_WORDS = build_word_set("""
     emergency emerg ice doctor physician pediatrician dentist nanny babysitter sitter neighbor
-    neighbour driver friend authorized authorised referred counselor caseworker emergencia
-    emergencias urgencia urgencias medico pediatra ninera vecino vecina autorizado autorizada
-    autorizados autorizadas urgence notfall notfallkontakt
+    neighbour driver carpool chofer friend authorized authorised referred counselor caseworker
+    emergencia emergencias urgencia urgencias medico pediatra ninera vecino vecina autorizado
+    autorizada autorizados autorizadas urgence notfall notfallkontakt
 """)
+RESTRICTION = (
+    r"no contact|no pick.?up|(?:do not|don't|never) (?:contact|release)|not allowed to pick"
+    r"|(?:restraining|court|protective) order|non.?custodial|no custody|sin custodia"
+    r"|no (?:contactar|entregar)|orden de (?:alejamiento|restriccion)"
+)
+CUSTODY_PATTERN = re.compile(rf"\b(?:{RESTRICTION}|custody|custodia)\b")
+UNUSABLE_CONTACT_PATTERN = re.compile(
+    rf"\b(?:{RESTRICTION}|(?:do not|don't) use|(?:do not call|don't call|no llamar)(?=\W*$)"
+    r"|deceased|fallecid[oa]|disconnected|wrong number|old|antiguo)\b"
+)
 NOT_FAMILY_WORDS = STAFF_WORDS | THIRD_PARTY_WORDS
 MOBILE_WORDS = build_word_set("""
     cell cellphone cellular mobile mob text sms whatsapp celular cel movil portable handy telemovel
@@ -64,10 +75,16 @@ class LabeledPhone:
 
 
 def is_third_party_label(text: str) -> bool:
-    """Return whether text, beside a phone, says that it is not the family's."""
+    """Return whether text, beside a phone, says that it must not become a guardian's."""
+    if UNUSABLE_CONTACT_PATTERN.search(fold_text(text)):
+        return True
     words = set(split_words(text))
     # A Spanish "tutor legal" is a guardian.
     return not words.isdisjoint(NOT_FAMILY_WORDS) and "legal" not in words
+
+
+def mentions_custody(text: str) -> bool:
+    return CUSTODY_PATTERN.search(fold_text(text)) is not None
 
 
 def has_phone(text: str) -> bool:
@@ -120,7 +137,7 @@ def split_labels(gap: str, are_labels_first: bool) -> tuple[str, str]:
     """Divide the text between two phones into the first one's label and the second one's."""
     if separator := SEPARATOR_PATTERN.search(gap):
         return gap[: separator.start()], gap[separator.end() :]
-    return ("", gap) if are_labels_first else (gap, "")
+    return ("", gap) if are_labels_first or gap.rstrip().endswith(":") else (gap, "")
 
 
 def remove_contact_details(text: str) -> str:

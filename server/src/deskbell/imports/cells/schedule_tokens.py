@@ -14,7 +14,7 @@ from deskbell.imports.cells.times import (
     parse_clock,
 )
 from deskbell.imports.cells.vocabulary import HONORIFIC
-from deskbell.imports.cells.weekdays import parse_weekday_codes, parse_weekday_name
+from deskbell.imports.cells.weekdays import WEEKDAY_BY_NAME, parse_weekday_codes, parse_weekday_name
 
 TEACHER_TITLE = rf"(?:{HONORIFIC}|teacher|tutor|instructor|coach|prof[a-z]*|maestr[oa])"
 # Phrases whose digits and initials would otherwise be read as times and weekdays.
@@ -23,7 +23,8 @@ NOISE_PATTERN = re.compile(
     r"\.? ?#?(?:\d+(?:-\d+)?[a-d]?|k-\d+|[a-z])\b(?![:.-]\d| ?[ap]m)"
     r"|\b(?:session|sesion|class|clase|slot|lesson|option|day|dia) ?#?\d\b"
     r"(?![:.]\d| ?- ?\d\d?\b(?!:)| ?[ap]\.?m| to \d)"
-    r"|\b\d+ ?(?:students?|kids|seats?|spots?|alumnos?)\b|\(\d\d?\)|\$ ?\d+|\b\d+(?:st|nd|rd|th)\b"
+    r"|\b\d+ ?(?:students?|kids|seats?|spots?|alumnos?)\b|\(\d\d?\)|\b\d+(?:st|nd|rd|th)\b"
+    r"|\$ ?\d+(?:\.\d\d)?(?: ?(?:/|per )(?:month|week|hour|hr))?|^\d (?=\(\d\d?[:-])"
     r"|\b\d ?(?:x|times|days|veces)(?: ?(?:/|a|per|por) ?(?:week|wk|semana))?\b"
     rf"|\b(?:with |con |w/ )(?:{TEACHER_TITLE}\b\.? ?)?[a-z'-]{{3,}}|\b{TEACHER_TITLE}\b[.:]? ?"
     rf"(?:{HONORIFIC}\b\.? ?)?[a-z'-]+|-feira|\bk-\d+"
@@ -40,6 +41,8 @@ REPLACEMENTS = [
         (r"(?<=\d) (?:(?:de|por) la manana|in the morning)", "am"),
         (r"(?<=[a-z])'s\b", "s"),
         (r"\bentre semana\b", "weekdays"),
+        # A remark about other days becomes an unknown word, so the result is marked as uncertain.
+        (r"\((?:was|previously|formerly|antes|no class(?:es)?) [^()]*\d[^()]*\)", " remark "),
     )
 ]
 TOKEN_PATTERN = re.compile(
@@ -83,6 +86,9 @@ def remove_partial_date(text: str) -> str:
 
 def tokenize_schedule(text: str, is_spanish: bool) -> list[Token]:
     folded_text = fold_text(remove_date(text))
+    # A tall merged cell often has a spaced or vertical label: "M O N D A Y".
+    if (joined_text := "".join(folded_text.split())) in WEEKDAY_BY_NAME:
+        folded_text = joined_text
     for pattern, replacement in REPLACEMENTS:
         folded_text = pattern.sub(replacement, folded_text)
     # The word that replaces a partial date is unknown, so the result is marked as uncertain.

@@ -20,8 +20,10 @@ CLOCK = (
     rf"(?:{MERIDIEM}| ?(?:h|hs|hrs?|horas|uhr|o'clock)\b\.?)?"
 )
 RANGE_SEPARATOR = r" ?(?:-+>?|~|→|to|till?|until|a las?|as|a|hasta(?: las?)?|bis) ?"
+# The space or cell boundary in "4:00 PM 5:00 PM", where neither value can be an ordinary number.
+IMPLIED_SEPARATOR = r"(?:(?<=:\d\d)|(?<=[ap]m))(?: \|)? (?=\d\d?(?::\d\d| ?[ap]m))"
 # In "Algebra 1 - 4:30-5:30" the range starts at 4:30.
-RANGE_END = rf"{RANGE_SEPARATOR}(?P<end>{CLOCK})(?![:.]\d| ?- ?\d\d?:)"
+RANGE_END = rf"(?:{RANGE_SEPARATOR}|{IMPLIED_SEPARATOR})(?P<end>{CLOCK})(?![:.]\d| ?- ?\d\d?:)"
 TIME_RANGE = rf"(?P<start>{CLOCK})(?:{RANGE_END})?(?![a-z])"
 DURATION = (
     r"(?P<hours>[0-3](?:[.,]\d\d?)?) ?(?:hours?|horas?|hrs?|h)"

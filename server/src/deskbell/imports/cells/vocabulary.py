@@ -35,14 +35,15 @@ INACTIVE_PATTERN = re.compile(
     r"|drop(?![ -]?(?:ins?|off))|quit|left|former|alumni|graduated|archived?|paused|(?:on )?hold"
     r"|suspended|discontinued|stopped|terminated|unenrolled|declined|deleted|rescheduled|moved"
     r"|wait(?:ing)?[ -]?list(?:ed)?|waiting|prospects?|prospective|leads?|(?:past|old) students"
+    r"|[ei]nquir(?:y|ies)|interested|interesad[oa]s?"
     r"|(?:not|no|no longer) (?:activ[eoa]|enrolled|attending|returning|inscrit[oa])"
     r"|bajas?|(?:cancel|retir|anul|paus)ad[oa]s?|suspendid[oa]s?|(?:lista de|en) espera"
     r"|exalumnos|inactif|annulee?|inativ[oa]|inaktiv|abgemeldet)\b"
 )
 ACTIVE_PATTERN = re.compile(
     r"\b(?:activ[eoa]s?|enrolled|current|confirmed|scheduled|booked|registered|attended|attending"
-    r"|completed?|present|absent|no.?show|new|returning|trial|paid|ok|alta|vigente|actif|aktiv"
-    r"|(?:inscrit|matriculad|confirmad|programad|completad|nuev|ativ)[oa]s?)\b"
+    r"|accepted|completed?|present|absent|no.?show|new|returning|trial|paid|ok|alta|vigente"
+    r"|actif|aktiv|(?:inscrit|matriculad|confirmad|programad|completad|nuev|ativ)[oa]s?)\b"
 )
 ONE_TIME_PATTERN = re.compile(r"\b(?:make[ -]?up|one[ -](?:time|off)|recuperacion|reposicion)\b")
 VACANCY_WORDS = build_word_set("""

@@ -52,7 +52,7 @@ def parse_weekday_codes(word: str, is_spanish: bool) -> tuple[int, ...]:
     """Return the weekdays of a folded word such as "th", "mwf" or, if is_spanish, "lxv"."""
     if is_spanish and (match := SPANISH_CODES_PATTERN.fullmatch(word)):
         return tuple((index + 1) % 7 for index, code in enumerate(match.groups()) if code)
-    if match := ENGLISH_CODES_PATTERN.fullmatch(word):
+    if word != "month" and (match := ENGLISH_CODES_PATTERN.fullmatch(word)):
         return tuple(index % 7 for index, code in enumerate(match.groups()) if code)
     return (GERMAN_CODES[word],) if word in GERMAN_CODES else ()
 

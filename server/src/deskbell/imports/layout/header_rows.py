@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from deskbell.imports.cells.schedules import Schedule, complete_parts
 from deskbell.imports.cells.text import split_words
-from deskbell.imports.cells.weekdays import ENGLISH_NAMES
+from deskbell.imports.cells.weekdays import ENGLISH_NAMES, WEEKDAY_BY_NAME
 from deskbell.imports.layout import header_vocabulary as vocabulary
 from deskbell.imports.layout.headers import Header, Owner, parse_header
 
@@ -30,6 +30,7 @@ def parse_headers(cells: list[str], group_cells: list[str] | None = None) -> lis
     headers = [
         parse_header(cell, is_spanish, is_tutor_guardian) for cell in expand_weekday_initials(cells)
     ]
+    headers = unmark_lone_weekday_code(headers)
     if not group_cells:
         return headers
 
@@ -55,6 +56,19 @@ def expand_weekday_initials(cells: list[str]) -> list[str]:
                 ]
                 return [*cells[:start_index], *names, *cells[start_index + length :]]
     return cells
+
+
+def unmark_lone_weekday_code(headers: list[Header]) -> list[Header]:
+    """With no other weekday in the row, "MI", "M/F" and "H. inicio" are not weekdays."""
+    day_headers = [header for header in headers if header.schedule.has_weekday]
+    if len({header.schedule.parts for header in day_headers}) > 1 or any(
+        header.schedule.has_time or header.words & WEEKDAY_BY_NAME.keys() for header in day_headers
+    ):
+        return headers
+    return [
+        replace(header, schedule=Schedule()) if header in day_headers else header
+        for header in headers
+    ]
 
 
 def apply_group(header: Header, group: Header) -> Header:

@@ -36,6 +36,11 @@ PLACE_WORDS = build_word_set("""
     office desk reception fax school center centre site branch location room campus studio
     oficina recepcion escuela colegio centro sede aula sala salon academia
 """)
+# These are also last names or ordinary words, so they mark staff only in a header.
+STAFF_HEADER_WORDS = build_word_set("""
+    led taught leader trainer aide supervisor advisor worker asesor asesora entrenador atiende
+    orientador orientadora
+""")
 PICKUP_WORDS = build_word_set("pick picks pickup pickups collect collects recoge recoger")
 OTHER_PERSON_WORDS = build_word_set("who else other person people anyone allowed quien persona")
 NUMBER_BY_WORD = {
@@ -69,11 +74,25 @@ IGNORED_WORDS = build_word_set("""
 # Columns about times at which the student does not regularly attend.
 IRREGULAR_WORDS = build_word_set("""
     makeup make unavailable absent absences call previous old former not cannot conflicts
-    recuperacion anterior
+    trial assessment evaluation interview reminder recuperacion anterior prueba
 """)
+RECURRENCE_WORDS = build_word_set("recurs recurrence recurring repeat repeats frequency frecuencia")
 RANK_WORDS = build_word_set("choice preference option alternate alternative backup opcion")
 PREFERENCE_WORDS = RANK_WORDS | build_word_set(
     "preferred requested available availability preferido disponibilidad"
+)
+WITHDRAWAL_WORDS = build_word_set(
+    "drop dropped withdrawal withdrawn cancel canceled cancelled cancellation baja cancelacion"
+)
+FAMILY_RELATION_WORDS = (
+    GUARDIAN_WORDS
+    | SPANISH_GUARDIAN_WORDS
+    | frozenset(NUMBER_BY_WORD) - {"other", "otro"}
+    | build_word_set("""
+        stepmother stepfather stepmom stepdad stepparent grandmother grandfather grandparent
+        grandparents grandma grandpa aunt uncle sister brother son daughter child self foster family
+        madrastra padrastro abuela abuelo tia tio hermana hermano hija hijo familiar
+    """)
 )
 RELATION_WORDS = build_word_set("relationship relation parentesco relacion")
 EMAIL_WORDS = build_word_set("email emails mail correo courriel")
@@ -83,7 +102,7 @@ PHONE_WORDS = MOBILE_WORDS | build_word_set("""
 """)
 ID_WORDS = build_word_set("id code number no num ref codigo numero matricula expediente")
 NAME_WORDS = build_word_set(
-    "name names fullname who client customer member nombre nombres cliente nom nome"
+    "name names fullname who client customer member invitee nombre nombres cliente nom nome"
 )
 FIRST_NAME_WORDS = build_word_set("first firstname fname given forename pila prenom vorname")
 LAST_NAME_WORDS = build_word_set(
@@ -135,7 +154,7 @@ PERSON_LABEL_WORDS = (
     | LAST_NAME_WORDS
     | frozenset(NUMBER_BY_WORD)
     | build_word_set("or and o y a b in de del la el st nd rd up legal holder party")
-    | build_word_set("full completo paterno materno et e do")
+    | build_word_set("full completo paterno materno et e do du l of the")
 )
 # A phone or email header with any other word, such as "Host phone", may be a stranger's.
 CONTACT_LABEL_WORDS = (
@@ -146,7 +165,7 @@ CONTACT_LABEL_WORDS = (
     | NAME_WORDS
     | PERSON_LABEL_WORDS
     | build_word_set(
-        "best preferred billing info details address e electronico direccion day to for"
+        "best current preferred billing info details address e electronico direccion day eve to for"
     )
 )
 CAPTION_WORDS = WEEKDAY_WORDS | TIME_WORDS | SUBJECT_HEADER_WORDS | PLACE_WORDS | TEACHER_WORDS

@@ -16,7 +16,7 @@ from deskbell.imports.cells.schedules import (
 )
 from deskbell.imports.cells.text import fold_text, is_placeholder, split_words
 from deskbell.imports.cells.vocabulary import TEACHER_WORDS
-from deskbell.imports.cells.weekdays import has_full_weekday_name
+from deskbell.imports.cells.weekdays import WEEKDAY_BY_NAME, has_full_weekday_name
 from deskbell.imports.layout import header_vocabulary as vocabulary
 
 MAX_LABEL_WORD_COUNT = 4
@@ -28,6 +28,14 @@ EXAMPLE_PATTERN = re.compile(r"\b(?:e\.g\.|ex:|example|ej\.|ejemplo).*", re.IGNO
 CENTER_REFERENCE_PATTERN = re.compile(
     r"\b(?:can|should|may|will) (?:our |the |a )?(?:front )?(?:staff|teachers?|tutors?|desk|office)"
     r"|\b(?:staff|teachers?|tutors?|desk|office) (?:can|should|may|will|to)\b",
+    re.IGNORECASE,
+)
+# These describe an emergency contact without the word "emergency".
+FALLBACK_CONTACT_PATTERN = re.compile(
+    r"\b(?:(?:non-?|(?:not|other than) (?:an? |the )?)(?:parent|guardian)s?|someone else"
+    r"|non.?custodial"
+    r"|(?:parent|guardian)s? (?:is |are )?un(?:available|reachable)"
+    r"|(?:can['’]t|cannot) (?:be )?reach(?:ed)?)\b",
     re.IGNORECASE,
 )
 GUARDIAN_CODE_PATTERN = re.compile(r"^(?:p/?g|[pg](?=\d))(?![a-z])", re.IGNORECASE)
@@ -143,15 +151,15 @@ def parse_header(text: str, is_spanish: bool = False, is_tutor_guardian: bool = 
         return Header(text)
     label = OPTIONAL_PLURAL_PATTERN.sub(r"\1", EXAMPLE_PATTERN.sub("", text))
     label = GUARDIAN_CODE_PATTERN.sub("parent ", POSSESSIVE_PATTERN.sub("", label))
-    label = CENTER_REFERENCE_PATTERN.sub("", label)
+    label = FALLBACK_CONTACT_PATTERN.sub("emergency", CENTER_REFERENCE_PATTERN.sub("", label))
     word_list = split_words(CAMEL_CASE_PATTERN.sub(" ", label.replace("WhatsApp", "whatsapp")))
     words = frozenset(word_list)
     person_key = detect_person_key(word_list)
-    phrase = " ".join(word for word in word_list if not word.isdigit())
-    if phrase in TOPIC_BY_PHRASE:
-        return Header(text, TOPIC_BY_PHRASE[phrase], None, person_key, words)
-    owner = detect_owner(words, is_tutor_guardian)
-    topic = detect_topic(words, owner)
+    phrase = " ".join(
+        word for word in word_list if not word.isdigit() and word not in WEEKDAY_BY_NAME
+    )
+    owner = None if phrase in TOPIC_BY_PHRASE else detect_owner(words, is_tutor_guardian)
+    topic = TOPIC_BY_PHRASE.get(phrase) or detect_topic(words, owner)
     schedule = parse_header_schedule(label, topic, is_spanish)
     if schedule.has_weekday and len(word_list) == 1:
         return Header(text, words=words, schedule=schedule)
@@ -160,7 +168,7 @@ def parse_header(text: str, is_spanish: bool = False, is_tutor_guardian: bool = 
 
 def detect_owner(words: frozenset[str], is_tutor_guardian: bool) -> Owner | None:
     is_label = len(words) <= MAX_LABEL_WORD_COUNT
-    if words & THIRD_PARTY_WORDS:
+    if words & (THIRD_PARTY_WORDS | vocabulary.STAFF_HEADER_WORDS):
         return Owner.THIRD_PARTY
     if words & vocabulary.SPANISH_GUARDIAN_WORDS and (
         is_tutor_guardian or "legal" in words or words & vocabulary.GUARDIAN_WORDS
@@ -184,7 +192,7 @@ def detect_owner(words: frozenset[str], is_tutor_guardian: bool) -> Owner | None
 def detect_topic(words: frozenset[str], owner: Owner | None) -> Topic | None:
     has_name_word = bool(words & vocabulary.NAME_WORDS)
     # "Name of the student attending the class" is a name, and "Class name" is not.
-    is_person_name = has_name_word and owner is not None and "middle" not in words
+    is_person_name = "who" in words or (has_name_word and owner and "middle" not in words)
     for topic, topic_words in TOPIC_WORDS:
         if words & topic_words and (not is_person_name or topic in (Topic.PHONE, Topic.EMAIL)):
             return topic
@@ -222,8 +230,9 @@ def parse_header_schedule(label: str, topic: Topic | None, is_spanish: bool) -> 
 
     # The number in "Day 1" is not a time.
     has_time = has_explicit_time(label) or schedule.has_time_range
+    is_pickup = not vocabulary.PICKUP_WORDS.isdisjoint(split_words(label))
     is_weekday_certain = has_full_weekday_name(label) or (
-        schedule.has_weekday and (has_time or topic in SLOT_DETAIL_TOPICS)
+        schedule.has_weekday and (has_time or is_pickup or topic in SLOT_DETAIL_TOPICS)
     )
     is_time_certain = has_explicit_time(label) and topic is not Topic.TIME
     if schedule.unknown_text and not (is_weekday_certain or is_time_certain):

@@ -14,8 +14,12 @@ from deskbell.imports.layout.columns import Column, ImportField
 from deskbell.imports.layout.contact_mapping import map_contact_columns
 from deskbell.imports.layout.contents import SAMPLE_SIZE, Content, classify_values, sample_column
 from deskbell.imports.layout.header_rows import is_spanish_header_row
-from deskbell.imports.layout.header_vocabulary import IRREGULAR_WORDS
-from deskbell.imports.layout.headers import NAME_TOPICS, Owner, Topic
+from deskbell.imports.layout.header_vocabulary import (
+    IRREGULAR_WORDS,
+    PICKUP_WORDS,
+    WITHDRAWAL_WORDS,
+)
+from deskbell.imports.layout.headers import NAME_TOPICS, Header, Owner, Topic
 from deskbell.imports.layout.name_guessing import guess_name_columns
 from deskbell.imports.layout.name_mapping import map_name_columns
 from deskbell.imports.layout.schedule_mapping import refine_schedule_columns
@@ -49,6 +53,7 @@ FIELD_BY_CONTENT = {
 HOUR_COUNT_WORDS = build_word_set("hours hrs horas")
 PERIOD_WORDS = build_word_set("week weekly wk month monthly semana semanales mes")
 COMMON_DURATIONS = build_word_set("30 40 45 50 60 75 90 120")
+SCHOOL_WORDS = build_word_set("school escuela colegio")
 GENDER_CODES = build_word_set("m f h")
 
 
@@ -75,13 +80,13 @@ def map_columns(table: Table, is_spanish: bool) -> list[Column]:
             column.is_uncertain = is_guessed_time(column)
             columns.append(column)
 
-    refine_schedule_columns(columns)
+    refine_schedule_columns(columns, rows)
     map_contact_columns(columns, rows)
     if student_list_columns := find_student_list_columns(columns):
         for column in student_list_columns:
             column.field, column.is_uncertain = ImportField.STUDENT_LIST, False
     else:
-        map_name_columns(columns, table.sheet.name)
+        map_name_columns(columns, rows, table.sheet.name)
         guess_name_columns(columns, rows)
     return columns
 
@@ -93,15 +98,19 @@ def detect_field(column: Column) -> ImportField:
         return FIELD_BY_DECISIVE_TOPIC[topic]
     if topic is Topic.ID:
         return detect_id_field(column)
+    if content is Content.DATE and header.words & WITHDRAWAL_WORDS and "off" not in header.words:
+        return ImportField.STATUS
     is_contact_or_date = topic in (Topic.PHONE, Topic.EMAIL) or content in (
         Content.PHONE,
         Content.EMAIL,
         Content.DATE,
     )
-    if is_contact_or_date or header.words & IRREGULAR_WORDS:
+    if is_contact_or_date or header.words & IRREGULAR_WORDS or is_school_time(header):
         return ImportField.UNUSED
+    if header.is_slot and header.words & PICKUP_WORDS and content is Content.TIME:
+        return ImportField.END_TIME
     if topic in (Topic.END, Topic.DURATION):
-        return FIELD_BY_TOPIC[topic]
+        return ImportField.UNUSED if content is Content.NAME else FIELD_BY_TOPIC[topic]
     if header.is_slot and (
         topic in (None, Topic.TIME, Topic.WEEKDAY, Topic.SCHEDULE)
         or content in (Content.CHECKBOX, Content.TIME)
@@ -120,6 +129,15 @@ def detect_field(column: Column) -> ImportField:
     if topic is Topic.GRADE and content not in (Content.SUBJECT, Content.SCHEDULE):
         return ImportField.GRADE
     return FIELD_BY_CONTENT.get(content) or FIELD_BY_TOPIC.get(topic, ImportField.UNUSED)
+
+
+def is_school_time(header: Header) -> bool:
+    """Return whether header is like "School dismissal", and not like "After-school time"."""
+    return (
+        header.topic in (Topic.TIME, Topic.END)
+        and bool(header.words & SCHOOL_WORDS)
+        and "after" not in header.words
+    )
 
 
 def detect_id_field(column: Column) -> ImportField:

@@ -15,10 +15,9 @@ from deskbell.imports.layout.headers import Owner, Topic
 from deskbell.imports.layout.name_mapping import (
     FIELD_BY_OWNER_AND_TOPIC,
     has_name,
+    has_several_phones_per_name,
     has_single_words,
 )
-
-MIN_NAMES_PER_PHONE = 0.75
 
 # A full name, or a first name and a last name.
 NameColumns = list[Column]
@@ -27,6 +26,8 @@ NameColumns = list[Column]
 def guess_name_columns(columns: list[Column], rows: list[Row]) -> None:
     has_student = has_name(Owner.STUDENT, columns)
     candidates = [column for column in columns if is_candidate(column, has_student)]
+    if not has_student and not candidates:
+        candidates = list_event_title_columns(columns)
     sample_rows = [
         row
         for row in rows[:SAMPLE_SIZE]
@@ -58,6 +59,14 @@ def is_candidate(column: Column, has_student: bool) -> bool:
     return is_unlabeled or (names_student and not has_student)
 
 
+def list_event_title_columns(columns: list[Column]) -> list[Column]:
+    """A calendar export has the student's name as the subject of each event."""
+    if not filter_columns(columns, ImportField.DATE):
+        return []
+    subject_columns = filter_columns(columns, ImportField.SUBJECT)
+    return [column for column in subject_columns if column.content is Content.NAME]
+
+
 def pair_name_columns(candidates: list[Column], rows: list[Row]) -> list[NameColumns]:
     people: list[NameColumns] = []
     for column in candidates:
@@ -75,12 +84,8 @@ def pair_name_columns(candidates: list[Column], rows: list[Row]) -> list[NameCol
 def find_phone_owner(
     phone_column: Column, people: list[NameColumns], rows: list[Row]
 ) -> NameColumns | None:
-    # A teacher's name goes with the phones of many families.
     adults = [
-        person
-        for person in people
-        if count_distinct_values(rows, *person)
-        >= MIN_NAMES_PER_PHONE * count_distinct_values(rows, *person, phone_column)
+        person for person in people if not has_several_phones_per_name(person, phone_column, rows)
     ]
     return min(adults, key=lambda person: measure_distance(person, [phone_column]), default=None)
 

@@ -1,18 +1,21 @@
 """Maps the columns whose header says that they hold names."""
 
 from deskbell.imports.cells.names import parse_names
-from deskbell.imports.cells.text import fold_text, split_words
+from deskbell.imports.cells.text import build_word_set, fold_text, split_words
+from deskbell.imports.files.grid import Row
 from deskbell.imports.layout import header_vocabulary as vocabulary
 from deskbell.imports.layout.columns import (
     GUARDIAN_NAME_FIELDS,
     STUDENT_FIELDS,
     Column,
     ImportField,
+    count_distinct_values,
     filter_columns,
 )
 from deskbell.imports.layout.contents import Content
 from deskbell.imports.layout.headers import NAME_TOPICS, Owner, Topic
 
+MIN_NAMES_PER_PHONE = 0.75
 NOT_NAME_CONTENTS = (
     Content.NUMBER,
     Content.CHECKBOX,
@@ -30,16 +33,24 @@ FIELD_BY_OWNER_AND_TOPIC: dict[tuple[Owner | None, Topic | None], ImportField] =
     (Owner.GUARDIAN, Topic.FIRST_NAME): ImportField.GUARDIAN_FIRST_NAME,
     (Owner.GUARDIAN, Topic.LAST_NAME): ImportField.GUARDIAN_LAST_NAME,
 }
+SIBLING_WORDS = build_word_set("sibling siblings")
+CLIENT_WORDS = build_word_set("client customer cliente")
 PLAIN_NAME_WORDS = (vocabulary.NAME_WORDS | vocabulary.LAST_NAME_WORDS) - {"who", "last"}
 
 
-def map_name_columns(columns: list[Column], sheet_name: str) -> None:
+def map_name_columns(columns: list[Column], rows: list[Row], sheet_name: str) -> None:
     candidates = [
         column
         for column in filter_columns(columns, ImportField.UNUSED)
         if column.header.topic in NAME_TOPICS and column.content not in NOT_NAME_CONTENTS
     ]
-    name_columns = [column for column in candidates if not is_other_attribute(column, candidates)]
+    name_columns = [
+        column
+        for column in candidates
+        if not is_other_attribute(column, candidates)
+        and not is_group_name(column, columns, rows)
+        and not is_sibling_reference(column, columns)
+    ]
     default_owners = list_default_owners(name_columns, sheet_name)
     owner_by_index: dict[int, Owner | None] = {}
     for column in name_columns:
@@ -54,7 +65,8 @@ def map_name_columns(columns: list[Column], sheet_name: str) -> None:
         if topic is not Topic.LAST_NAME or "apellido" in column.header.words:
             owner_by_index[column.index] = owner
         if field := FIELD_BY_OWNER_AND_TOPIC.get((owner, topic)):
-            column.field, column.is_uncertain = field, not has_plain_name_header(column)
+            column.field = field
+            column.is_uncertain = not has_plain_name_header(column) or may_be_payer(column, columns)
 
 
 def list_default_owners(name_columns: list[Column], sheet_name: str) -> list[Owner]:
@@ -86,6 +98,41 @@ def is_other_attribute(column: Column, candidates: list[Column]) -> bool:
     rival_owners = (owner, None) if owner is Owner.STUDENT else (owner,)
     rivals = [candidate for candidate in candidates if candidate.header.owner in rival_owners]
     return not has_plain_name_header(column) and any(map(has_plain_name_header, rivals))
+
+
+def is_sibling_reference(column: Column, columns: list[Column]) -> bool:
+    """With no "Sibling grade" or "Sibling day", "Sibling" names a child who may not attend."""
+    return [other for other in columns if other.header.words & SIBLING_WORDS] == [column] and any(
+        other.header.topic in NAME_TOPICS and other.header.owner in (None, Owner.STUDENT)
+        for other in columns[: columns.index(column)]
+    )
+
+
+def may_be_payer(column: Column, columns: list[Column]) -> bool:
+    """Beside names under an unknown header, a "Client" can be the student or the guardian."""
+    return bool(column.header.words & CLIENT_WORDS) and any(
+        other.content is Content.NAME and not other.header.topic for other in columns
+    )
+
+
+def is_group_name(column: Column, columns: list[Column], rows: list[Row]) -> bool:
+    """Return whether a header such as "User name" has one value for several families."""
+    return (
+        column.header.owner is None
+        and not has_plain_name_header(column)
+        and any(
+            has_several_phones_per_name([column], phone_column, rows)
+            for phone_column in filter_columns(columns, ImportField.GUARDIAN_PHONE)
+        )
+    )
+
+
+def has_several_phones_per_name(
+    name_columns: list[Column], phone_column: Column, rows: list[Row]
+) -> bool:
+    """A teacher's name goes with the phones of many families."""
+    pair_count = count_distinct_values(rows, *name_columns, phone_column)
+    return count_distinct_values(rows, *name_columns) < MIN_NAMES_PER_PHONE * pair_count
 
 
 def has_plain_name_header(column: Column) -> bool:

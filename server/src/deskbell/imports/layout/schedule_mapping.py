@@ -2,13 +2,15 @@
 
 from itertools import pairwise
 
-from deskbell.imports.cells.dates import SERIAL_DATE_PATTERN, remove_date
+from deskbell.clock import get_weekday
+from deskbell.imports.cells.dates import SERIAL_DATE_PATTERN, DateOrder, parse_date, remove_date
 from deskbell.imports.cells.schedules import has_explicit_time, parse_schedule
 from deskbell.imports.cells.text import build_word_set
 from deskbell.imports.cells.times import list_possible_minutes
+from deskbell.imports.files.grid import Row
 from deskbell.imports.layout import header_vocabulary as vocabulary
 from deskbell.imports.layout.columns import DAY_FIELDS, Column, ImportField, filter_columns
-from deskbell.imports.layout.contents import Content
+from deskbell.imports.layout.contents import SAMPLE_SIZE, Content
 from deskbell.imports.layout.headers import Topic
 
 APPOINTMENT_DATE_WORDS = (
@@ -23,14 +25,15 @@ APPOINTMENT_DATE_WORDS = (
 TIME_FIELDS = (ImportField.SCHEDULE, ImportField.WEEKDAY, ImportField.TIME)
 
 
-def refine_schedule_columns(columns: list[Column]) -> None:
+def refine_schedule_columns(columns: list[Column], rows: list[Row]) -> None:
     unmap_preferences(columns)
     unmap_unconfirmed_rivals(
         columns, (ImportField.SCHEDULE, ImportField.WEEKDAY), (Content.SCHEDULE, Content.WEEKDAY)
     )
     unmap_unconfirmed_rivals(columns, (ImportField.SUBJECT,), (Content.SUBJECT,))
     unmap_guessed_times(columns)
-    map_date_columns(columns)
+    flag_unlabeled_schedules(columns)
+    map_date_columns(columns, rows)
     map_end_time_columns(columns)
     map_schedule_in_notes(columns)
 
@@ -83,6 +86,14 @@ def unmap_guessed_times(columns: list[Column]) -> None:
         unmap_columns([column for column in time_columns if column.is_uncertain])
 
 
+def flag_unlabeled_schedules(columns: list[Column]) -> None:
+    """Beside "Schedule", a column such as "Soccer" can be about another place."""
+    day_columns = filter_columns(columns, ImportField.SCHEDULE, ImportField.WEEKDAY)
+    if any(column.header.topic for column in day_columns):
+        for column in day_columns:
+            column.is_uncertain = not (column.header.topic or column.header.schedule.parts)
+
+
 def is_date_column(column: Column) -> bool:
     def is_partial_date(text: str) -> bool:
         return bool(SERIAL_DATE_PATTERN.fullmatch(text)) or parse_schedule(text).has_weekday
@@ -91,7 +102,7 @@ def is_date_column(column: Column) -> bool:
     return column.content is Content.DATE or (is_labeled and column.has_mostly(is_partial_date))
 
 
-def map_date_columns(columns: list[Column]) -> None:
+def map_date_columns(columns: list[Column], rows: list[Row]) -> None:
     """Map the date of an appointment, and not a date of birth or of enrollment."""
     date_columns = list(filter(is_date_column, columns))
     candidates = [
@@ -104,7 +115,10 @@ def map_date_columns(columns: list[Column]) -> None:
         return
     date_column = candidates[0]
     if filter_columns(columns, ImportField.TIME):
-        if any(column.content is Content.WEEKDAY for column in day_columns):
+        if any(
+            column.content is Content.WEEKDAY and not is_weekday_of_date(column, date_column, rows)
+            for column in day_columns
+        ):
             return
     elif has_times(date_column):
         map_end_instant_column(date_columns, date_column)
@@ -113,6 +127,25 @@ def map_date_columns(columns: list[Column]) -> None:
     unmap_columns(day_columns)
     date_column.field = ImportField.DATE
     date_column.is_uncertain = not date_column.header.text
+
+
+def is_weekday_of_date(day_column: Column, date_column: Column, rows: list[Row]) -> bool:
+    """Return whether day_column only repeats the weekday of each appointment's date."""
+
+    def has_same_weekday(row: Row, date_order: DateOrder) -> bool:
+        date = parse_date(row.get_cell(date_column.index), date_order)
+        parts = parse_schedule(row.get_cell(day_column.index)).parts
+        return date is not None and [part.weekday for part in parts] == [get_weekday(date)]
+
+    has_repeats = len(set(date_column.sample_values)) > len(set(day_column.sample_values))
+    return (
+        has_repeats
+        and not date_column.header.words & vocabulary.START_WORDS
+        and any(
+            all(has_same_weekday(row, date_order) for row in rows[:SAMPLE_SIZE])
+            for date_order in DateOrder
+        )
+    )
 
 
 def map_end_instant_column(date_columns: list[Column], start_column: Column) -> None:

@@ -128,8 +128,8 @@ def is_header_row(row: Row, *, is_first: bool) -> bool:
         header.topic in NAME_TOPICS and not header.text[-1].isdigit() for header in labels
     )
     has_time_label = any(header.topic in (Topic.TIME, Topic.SCHEDULE) for header in labels)
-    has_majority = len(labels) > unknown_count * (1 if is_first else 2)
-    return (has_name_label or has_time_label) and has_majority and not slot_headers
+    has_enough_labels = len(labels) > (min(unknown_count, 2) if is_first else unknown_count * 2)
+    return (has_name_label or has_time_label) and has_enough_labels and not slot_headers
 
 
 def is_slot_series(slot_headers: list[Header]) -> bool:
@@ -192,7 +192,7 @@ def is_group_row(row: Row, header_row: Row) -> bool:
 
 
 def extract_titles_and_header(table: Table) -> None:
-    """Split a table without a known header. A row of plain words above its phones is the header."""
+    """Split a table without a known header. Plain words above phones or times are its header."""
     top_rows = table.body_rows[:MAX_TITLE_ROW_COUNT]
     usual_text_count = median_high(len(row.list_texts()) for row in top_rows)
     table.title_rows = list(
@@ -211,9 +211,12 @@ def extract_titles_and_header(table: Table) -> None:
     has_values = has_contact_details(first_row) or any(
         classify_value(text) in VALUE_CONTENTS for text in first_row.list_texts()
     )
-    if has_phone_label and not has_values:
+    headers = parse_headers(first_row.cells)
+    # One day's timetable has "Time", and then a teacher's or a room's name above each column.
+    has_time_label = any(header.topic in (Topic.TIME, Topic.SCHEDULE) for header in headers[:1])
+    if (has_phone_label or has_time_label) and not has_values:
         table.header_rows = [table.body_rows.pop(0)]
-        table.headers = parse_headers(first_row.cells)
+        table.headers = headers
 
 
 def find_repeated_block_offsets(headers: list[Header], header_rows: list[Row]) -> list[int]:

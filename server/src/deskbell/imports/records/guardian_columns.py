@@ -27,7 +27,7 @@ def group_guardian_columns(columns: list[Column]) -> list[GuardianColumns]:
     """Group by the person that a header names. Otherwise the nth phone goes with the nth name."""
     person_keys = [
         column.header.person_key for column in filter_columns(columns, *GUARDIAN_NAME_FIELDS)
-    ]
+    ] or ["mother", "father"]
     occurrence_counts: Counter[tuple[ImportField, PhoneKind]] = Counter()
     columns_by_person: dict[int | str, list[Column]] = defaultdict(list)
     for column in filter_columns(columns, *GUARDIAN_FIELDS):

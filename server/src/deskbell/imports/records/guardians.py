@@ -22,9 +22,11 @@ from deskbell.imports.cells.names import (
     parse_names,
     remove_annotations,
 )
+from deskbell.imports.cells.text import split_words
 from deskbell.imports.cells.vocabulary import has_staff_word
 from deskbell.imports.files.grid import Row
-from deskbell.imports.layout.columns import list_values
+from deskbell.imports.layout.columns import Column, list_values
+from deskbell.imports.layout.header_vocabulary import FAMILY_RELATION_WORDS
 from deskbell.imports.records.guardian_columns import GuardianColumns
 from deskbell.imports.records.record import GuardianValue, ImportIssueCode, Issue
 
@@ -66,9 +68,11 @@ def read_guardian_group(
         ]
 
     relations = list_values(row, columns.relations) + list(map(extract_annotations, name_texts))
-    is_third_party = any(
-        has_staff_word(remove_annotations(text)) for text in name_texts
-    ) or is_third_party_label(" ".join(relations))
+    is_third_party = (
+        any(has_staff_word(remove_annotations(text)) for text in name_texts)
+        or is_third_party_label(" ".join(relations))
+        or any(is_outside_family(row, column) for column in columns.relations)
+    )
     third_party_phones = [phone for phone in phones if is_third_party or phone.is_third_party]
     issues += [
         Issue(ImportIssueCode.THIRD_PARTY_PHONE, phone.phone) for phone in third_party_phones
@@ -82,6 +86,16 @@ def read_guardian_group(
         for phone, name, email in zip_longest(phones, names, emails)
         if phone
     ]
+
+
+def is_outside_family(row: Row, relation_column: Column) -> bool:
+    """Where other rows say "Mother" or "Uncle", an unknown relation is not the family's."""
+
+    def is_family_relation(text: str) -> bool:
+        return not FAMILY_RELATION_WORDS.isdisjoint(split_words(text))
+
+    is_unknown = not all(map(is_family_relation, list_values(row, [relation_column])))
+    return is_unknown and any(map(is_family_relation, relation_column.sample_values))
 
 
 def read_names(text: str, last_name_text: str) -> list[str]:

@@ -3,9 +3,9 @@
 from dataclasses import replace
 from itertools import takewhile
 
-from deskbell.imports.cells.contacts import restore_integer
-from deskbell.imports.cells.schedules import has_explicit_time
-from deskbell.imports.cells.text import is_ditto
+from deskbell.imports.cells.contacts import mentions_custody, restore_integer
+from deskbell.imports.cells.schedules import CONDITION_WORDS, has_explicit_time
+from deskbell.imports.cells.text import is_ditto, split_words
 from deskbell.imports.cells.vocabulary import is_inactive_label, is_role_label
 from deskbell.imports.files.grid import Row, validate_row_count
 from deskbell.imports.layout.columns import (
@@ -17,6 +17,7 @@ from deskbell.imports.layout.columns import (
     filter_columns,
     list_values,
 )
+from deskbell.imports.layout.header_vocabulary import RECURRENCE_WORDS
 from deskbell.imports.layout.headers import Topic
 from deskbell.imports.records.guardian_columns import group_guardian_columns
 from deskbell.imports.records.guardians import read_guardians
@@ -57,6 +58,9 @@ class ListReader:
             for column in columns
             if column.header.topic in (None, Topic.GRADE, Topic.NOTES, Topic.TIME)
             and not column.header.owner
+        ]
+        self.recurrence_columns = [
+            column for column in columns if column.header.words & RECURRENCE_WORDS
         ]
         self.classifier = RowClassifier(
             self.name_columns,
@@ -184,6 +188,9 @@ class ListReader:
         record.issues += result.issues
         if self.section.is_uncertain and self.section.defaults and record.slots:
             record.add_issue(ImportIssueCode.COPIED_SCHEDULE)
+        for text in list_values(row, self.recurrence_columns):
+            if not CONDITION_WORDS.isdisjoint(split_words(text)):
+                record.add_issue(ImportIssueCode.UNCERTAIN_SCHEDULE, text)
 
     def read_student_cells(self, record: Record, row: Row, columns: StudentColumns) -> None:
         for text in list_values(row, columns.grades)[:1]:
@@ -200,6 +207,9 @@ class ListReader:
         record.notes = self.read_field(row, ImportField.NOTES)
         if record.notes and (is_inactive_label(record.notes) or detect_skip_reason(record.notes)):
             record.add_issue(ImportIssueCode.UNCLEAR_STATUS, record.notes)
+        if mentions_custody("|".join(row.cells)):
+            custody_texts = filter(mentions_custody, row.list_texts())
+            record.add_issue(ImportIssueCode.CUSTODY_NOTE, ", ".join(custody_texts))
         for column in self.columns_by_field[ImportField.STATUS]:
             apply_status(record, row.get_cell(column.index), column)
         has_named_guardian = any(guardian.name for guardian in record.guardians)

@@ -1,5 +1,6 @@
 """A table with its column mapping and the readers for its cells."""
 
+import re
 from dataclasses import dataclass, replace
 from functools import cached_property
 
@@ -19,6 +20,9 @@ from deskbell.imports.records.sections import Section, apply_heading
 from deskbell.imports.records.slots import SlotReader
 
 MAX_SOURCE_TEXT_LENGTH = 300
+OBSOLETE_SHEET_PATTERN = re.compile(
+    r"(?<!year.)(?<!years.)\bold\W*$|\b(?:obsolete|do not use|no usar)\b", re.IGNORECASE
+)
 
 
 @dataclass
@@ -33,7 +37,8 @@ class MappedTable:
     @cached_property
     def initial_section(self) -> Section:
         """What the sheet's name and the table's titles state."""
-        section = Section()
+        is_obsolete = OBSOLETE_SHEET_PATTERN.search(self.table.sheet.name)
+        section = Section(skip_reason=ImportSkipReason.INACTIVE if is_obsolete else None)
         for text in (
             self.table.sheet.name,
             *(" | ".join(row.list_texts()) for row in self.table.title_rows),

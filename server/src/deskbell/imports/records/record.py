@@ -32,6 +32,7 @@ class ImportIssueCode(StrEnum):
     PHONE_OF_MANY_FAMILIES = auto()
     PHONE_ALREADY_INVITED = auto()
     PICKUP_RESTRICTED = auto()
+    CUSTODY_NOTE = auto()
     UNREADABLE_SCHEDULE = auto()
     UNCERTAIN_SCHEDULE = auto()
     COPIED_SCHEDULE = auto()
@@ -96,6 +97,7 @@ class Record:
     source_student_id: str = ""
     source_family_id: str = ""
     is_edited: bool = False
+    has_edited_guardians: bool = False
 
     def list_phones(self) -> list[str]:
         return [guardian.phone for guardian in self.guardians if guardian.phone]

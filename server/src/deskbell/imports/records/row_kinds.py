@@ -1,5 +1,6 @@
 """Tells the rows of a list that are about a student from its headings, notes and totals."""
 
+import re
 from dataclasses import dataclass
 
 from deskbell.imports.cells.contacts import has_phone
@@ -21,6 +22,7 @@ HEADING_WORDS = PLURAL_STUDENT_WORDS | build_word_set("""
     beginners intermediate advanced notes confidential centro academia lista horario grupo notas
     report informe
 """)
+TEACHER_HEADING_PATTERN = re.compile(r"['’]s? (?:students|kids|class|group)$", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -39,7 +41,9 @@ class RowClassifier:
         if not texts or EXAMPLE_PATTERN.match(name_text):
             return ImportSkipReason.TITLE
         if len(texts) > 1 and any(map(has_phone, guardian_texts)):
-            is_heading = has_explicit_time(name_text) and not is_name_like(name_text)
+            is_heading = TEACHER_HEADING_PATTERN.search(name_text) or (
+                has_explicit_time(name_text) and not is_name_like(name_text)
+            )
             return ImportSkipReason.TITLE if is_heading or is_caption(texts) else None
         if is_total_label(texts[0]) or is_total_label(name_text):
             return ImportSkipReason.TOTAL
@@ -47,7 +51,8 @@ class RowClassifier:
             is_merged = sum(map(bool, row.cells)) > 1
             return ImportSkipReason.TITLE if is_merged or self.is_heading(name_text) else None
         is_report_line = not guardian_texts and not HEADING_WORDS.isdisjoint(split_words(name_text))
-        if is_report_line or is_caption(texts) or self.starts_with_slot(row):
+        is_slot = self.starts_with_slot(row) or self.has_slot_as_guardian(row)
+        if is_report_line or is_caption(texts) or is_slot:
             return ImportSkipReason.TITLE
         cites_student_by_id = not self.name_columns and list_values(row, self.id_columns)
         if (
@@ -81,6 +86,15 @@ class RowClassifier:
             fold_text(text) in WEEKDAY_BY_FULL_NAME or parse_heading(text, self.is_spanish).has_time
         )
         return is_slot and text not in list_values(row, self.slot_columns)
+
+    def has_slot_as_guardian(self, row: Row) -> bool:
+        """Return whether a heading such as "Phonics, Tuesday, 4-5" fills the guardian's cells."""
+        slot_texts = list_values(row, self.slot_columns)
+        heading = parse_heading(
+            " | ".join(text for text in row.list_texts() if text not in slot_texts), self.is_spanish
+        )
+        guardian_text = " | ".join(list_values(row, self.guardian_columns))
+        return heading.has_weekday and parse_heading(guardian_text, self.is_spanish).has_time
 
 
 def is_sentence(text: str) -> bool:

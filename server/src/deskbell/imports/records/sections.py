@@ -24,6 +24,7 @@ from deskbell.imports.cells.vocabulary import (
 )
 from deskbell.imports.cells.weekdays import WEEKDAY_BY_NAME, has_full_weekday_name
 from deskbell.imports.layout.header_vocabulary import STUDENT_WORDS
+from deskbell.imports.layout.tables import is_caption
 from deskbell.imports.records.record import ImportSkipReason
 
 LIST_WORDS = build_word_set("""
@@ -37,7 +38,7 @@ NOTICE_WORDS = build_word_set("""
     actualizado impreso generado oficina abierto cerrado atencion
 """)
 MAX_SUBJECT_WORD_COUNT = 3
-INACTIVE_SECTION = r"(?:wait(?:ing)?[ -]?list|lista de espera|cancell?ed|cancelad[oa])"
+INACTIVE_SECTION = r"(?:wait(?:ing)?[ -]?list|lista de espera|cancell?ed|cancelad[oa]|interested)"
 INACTIVE_SECTION_PATTERN = re.compile(rf"^\W*{INACTIVE_SECTION}|{INACTIVE_SECTION}\W*$")
 UNSCHEDULED_PATTERN = re.compile(
     r"\b(?:(?:un|not (?:yet )?|to be )(?:scheduled|assigned|placed)|tb[ad]|drop.?ins?"
@@ -46,7 +47,7 @@ UNSCHEDULED_PATTERN = re.compile(
 TOTAL_PATTERN = re.compile(
     r"(?:grand |sub-?)?total|(?:head)?count\b|sum[a:]|sum$|average|number of|# of"
     r"|\d+ (?:students?|kids|children|enrolled|alumn[oa]s?|estudiantes?|ninos|rows|records)\b"
-    r"|.* (?:sub)?total:?$"
+    r"|.* (?:sub)?total:?$|(?:spots|seats|spaces|capacity|plazas|cupos)\b"
 )
 
 
@@ -110,14 +111,8 @@ def apply_heading(section: Section, text: str, is_spanish: bool) -> Section:
         return replace(section, skip_reason=skip_reason)
     heading = parse_heading(text, is_spanish)
     if heading.has_weekday or heading.has_time:
-        weekdays = (
-            ()
-            if heading.has_weekday
-            else tuple(SlotPart(part.weekday) for part in section.defaults)
-        )
-        parts = complete_parts(
-            complete_parts(heading.parts, weekdays), (SlotPart(subject=section.subject),)
-        )
+        parts = complete_parts(heading.parts, list_inherited_parts(section, heading, text))
+        parts = complete_parts(parts, (SlotPart(subject=section.subject),))
         return Section(parts, is_uncertain=heading.is_ambiguous, subject=section.subject)
     if heading.parts and len(split_words(text)) <= MAX_SUBJECT_WORD_COUNT:
         return Section(
@@ -131,3 +126,12 @@ def apply_heading(section: Section, text: str, is_spanish: bool) -> Section:
     return replace(
         section, skip_reason=None if is_student_list else section.skip_reason, is_uncertain=True
     )
+
+
+def list_inherited_parts(section: Section, heading: Schedule, text: str) -> tuple[SlotPart, ...]:
+    """A time heading keeps the weekday above it, and a "Days:" caption keeps the time above it."""
+    if not heading.has_weekday:
+        return tuple(SlotPart(part.weekday) for part in section.defaults)
+    if is_caption(text.split(" | ")):
+        return tuple(SlotPart(time_range=part.time_range) for part in section.defaults)
+    return ()

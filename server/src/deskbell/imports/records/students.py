@@ -4,6 +4,7 @@ import re
 from dataclasses import dataclass
 
 from deskbell.imports.cells.contacts import restore_integer
+from deskbell.imports.cells.dates import has_date
 from deskbell.imports.cells.names import (
     extract_annotations,
     has_single_comma,
@@ -34,6 +35,7 @@ from deskbell.imports.layout.header_vocabulary import (
     GUARDIAN_WORDS,
     PLURAL_STUDENT_WORDS,
     STUDENT_WORDS,
+    WITHDRAWAL_WORDS,
 )
 from deskbell.imports.layout.headers import Topic
 from deskbell.imports.records.record import ImportIssueCode, ImportSkipReason, Record
@@ -149,6 +151,8 @@ def apply_status(record: Record, text: str, column: Column) -> None:
     if is_checked(text) or is_unchecked(text):
         is_inactive = is_checked(text) == is_inactive_label(column.header.text)
         record.skip_reason = ImportSkipReason.INACTIVE if is_inactive else None
+    elif column.header.words & WITHDRAWAL_WORDS and has_date(text):
+        record.skip_reason = ImportSkipReason.INACTIVE
     elif has_staff_word(text) or (words and words <= GUARDIAN_WORDS):
         record.skip_reason = ImportSkipReason.STAFF
     elif skip_reason := detect_status_skip_reason(text):

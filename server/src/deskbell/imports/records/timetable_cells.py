@@ -28,6 +28,7 @@ FIRST_DIGIT_PATTERN = re.compile(r"(?<=\D)\s[-@ ]*(?=\d)")
 LEADING_TIME_PATTERN = re.compile(
     rf"^{CLOCK}(?: ?[-–] ?{CLOCK})?(?= (?![ap]\.?m\b)[^\W\d])", re.IGNORECASE
 )
+TEACHER_SUFFIX_PATTERN = re.compile(r" (?:w/|with )[^,;:(\n\d]*")
 DASH_BEFORE_NAME_PATTERN = re.compile(r" [-–—] (?=\D)")
 
 
@@ -69,7 +70,7 @@ def split_entries(text: str, is_known_name: Callable[[str], bool]) -> list[Entry
 
 def split_items(text: str, is_known_name: Callable[[str], bool]) -> list[str]:
     items = []
-    for line in LINE_SEPARATOR_PATTERN.split(text):
+    for line in LINE_SEPARATOR_PATTERN.split(TEACHER_SUFFIX_PATTERN.sub(" ", text)):
         if is_known_name(parse_name(line)) or is_role_line(line):
             items.append(line)
             continue
