@@ -59,6 +59,24 @@ test('from preview to summary', async ({ openDevice }) => {
   await getVisibleText(page, 'Row 3 skipped').waitFor({ state: 'hidden' });
   await pressButton(page, 'Import 4 students');
   await captureWithText(page, 'Import complete', 'summary');
+
+  await pressButton(page, 'Invite all');
+  await captureWithText(page, 'Invite 4 parents?', 'invite-all');
+  await pressButton(page, 'Invite 4 parents');
+  await captureWithText(page, '4 parents can sign in now', 'invited');
+});
+
+test('a sibling without parent cells', async ({ openDevice }) => {
+  const page = await openDevice((await createDemoCenter('admin_only')).admin);
+  await openImports(page);
+  await chooseFile(page, 'Spring schedule.csv', [
+    ...SCHEDULE_LINES,
+    'Mateo Reyes,,,Sat 10-11am',
+  ]);
+  await page.getByRole('radio', { name: 'To fix 2' }).click();
+  await pressButton(page, /Mateo Reyes/);
+  await pressButton(page, 'Same parents as Sofía Reyes');
+  await captureScreen(page, 'imports/row-editor-sibling');
 });
 
 test('warnings, settings and consent', async ({ openDevice }) => {

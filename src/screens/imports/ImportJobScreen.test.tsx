@@ -91,6 +91,27 @@ it('keeps the typed phone when saving fails', async () => {
   expect(screen.getByDisplayValue('(415) 555-0148')).toBeOnTheScreen();
 });
 
+it('copies the guardians of the row above into a row that has none', async () => {
+  await renderJob();
+  await pressButton(/Eli Brandt/);
+
+  await pressButton('Same parents as Amara Diallo');
+
+  expect(screen.getByDisplayValue('(415) 555-0111')).toBeOnTheScreen();
+});
+
+it('does not offer the row above to a row that names another guardian', async () => {
+  const guardians = [
+    { name: 'Jonas Brandt', phone: null, email: null, invalidPhoneText: '' },
+  ];
+  const rows = [createImportRow(), { ...BLOCKED_ROW, guardians }];
+  await renderJob({ [GET_JOB]: createImportJob({ rows }) });
+
+  await pressButton(/Eli Brandt/);
+
+  expect(screen.queryByText(/Same parents as/)).not.toBeOnTheScreen();
+});
+
 it('asks before it links a student to an invited guardian', async () => {
   const row = createImportRow({
     issues: [{ code: 'phone_already_invited', value: 'Dana Okafor' }],

@@ -39,6 +39,7 @@ const CELL_BY_ISSUE_CODE: Record<ImportIssueCode, RowCell> = {
   phone_of_many_families: 'guardians',
   phone_already_invited: 'guardians',
   pickup_restricted: 'guardians',
+  custody_note: 'guardians',
   unreadable_schedule: 'slots',
   uncertain_schedule: 'slots',
   copied_schedule: 'slots',
@@ -114,6 +115,26 @@ export function isLeftOut({
     status === 'blocked' ||
     (status === 'skipped' && studentName !== '' && !isImportedElsewhere)
   );
+}
+
+/** Returns the row above, if row has no guardians of its own and so may be a sibling's. */
+export function findPossibleSiblingRow(
+  rows: ImportRowSchema[],
+  row: ImportRowSchema,
+): ImportRowSchema | undefined {
+  const rowAbove = rows[rows.findIndex(({ key }) => key === row.key) - 1];
+  if (
+    rowAbove?.sheetName !== row.sheetName ||
+    rowAbove.status === 'blocked' ||
+    rowAbove.status === 'skipped'
+  ) {
+    return undefined;
+  }
+  const hasOwnGuardian = row.guardians.some(
+    ({ name, phone }) =>
+      phone || !rowAbove.guardians.some(guardian => guardian.name === name),
+  );
+  return hasOwnGuardian ? undefined : rowAbove;
 }
 
 export function hasSeveralSheets(rows: ImportRowSchema[]): boolean {

@@ -14,9 +14,11 @@ type GuardianValues = RowForm['values']['guardians'][number];
 
 export function GuardianFields({
   row,
+  siblingRow,
   form,
 }: {
   row: ImportRowSchema;
+  siblingRow?: ImportRowSchema;
   form: RowForm;
 }) {
   const { t } = useTranslation();
@@ -50,6 +52,22 @@ export function GuardianFields({
         }}
       />
       <CellIssues row={row} cell="guardians" />
+      {siblingRow && (
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('imports.editor.copyGuardians', {
+            name: siblingRow.studentName,
+          })}
+          onPress={() =>
+            setGuardians(
+              siblingRow.guardians
+                .filter(guardian => guardian.phone)
+                .map(guardian => buildGuardianValues(countryCode, guardian)),
+            )
+          }
+        />
+      )}
       {guardians.map((guardian, index) => (
         <Card key={index}>
           <PhoneField

@@ -19,12 +19,15 @@ import { useRowForm } from './useRowForm';
 interface RowEditorSheetProps {
   importId: string;
   row: ImportRowSchema;
+  /** A row whose guardians the admin can copy into the form. */
+  siblingRow?: ImportRowSchema;
   onClose: () => void;
 }
 
 export function RowEditorSheet({
   importId,
   row,
+  siblingRow,
   onClose,
 }: RowEditorSheetProps) {
   const { t } = useTranslation();
@@ -89,7 +92,7 @@ export function RowEditorSheet({
           />
         </View>
       </View>
-      <GuardianFields row={row} form={form} />
+      <GuardianFields row={row} siblingRow={siblingRow} form={form} />
       <SlotFields row={row} form={form} />
     </FormSheet>
   );

@@ -9,6 +9,7 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { Caption } from '../../../components/text/Caption';
 import { useFormats } from '../../../hooks/useFormats';
 import type { ImportRowSchema } from '../../../redux/api/generated-api';
+import { joinDetails } from '../../../utils/details';
 import { CellIssues } from '../table/CellIssues';
 import { SlotEditorSheet } from './SlotEditorSheet';
 import type { RowForm } from './useRowForm';
@@ -48,7 +49,7 @@ export function SlotFields({
                 key={index}
                 leading={<SubjectIcon subject={slot.subject} />}
                 title={weekday}
-                subtitle={slot.subject ? `${slot.subject} · ${times}` : times}
+                subtitle={joinDetails(slot.subject, times)}
                 onPress={() => setEditedIndex(index)}
                 action={
                   <IconButton

@@ -13,6 +13,7 @@ import { useDeleteImportMutation } from '../../../redux/api/imports-api';
 import { StackScreen } from '../../shared/StackScreen';
 import { RowEditorSheet } from '../editor/RowEditorSheet';
 import {
+  findPossibleSiblingRow,
   groupRowsByFilter,
   hasSeveralSheets,
   ROW_FILTERS,
@@ -78,6 +79,7 @@ export function ImportPreview({ job, onRefresh }: ImportPreviewProps) {
         <RowEditorSheet
           importId={job.id}
           row={editedRow}
+          siblingRow={findPossibleSiblingRow(job.rows, editedRow)}
           onClose={() => setEditedRow(undefined)}
         />
       )}

@@ -10,6 +10,7 @@ import { AppText } from '../../../components/text/AppText';
 import { Caption } from '../../../components/text/Caption';
 import type { ImportJobSchema } from '../../../redux/api/generated-api';
 import { useTheme } from '../../../themes/ThemeProvider';
+import { joinDetails } from '../../../utils/details';
 import {
   describeMapping,
   listAssumptions,
@@ -50,9 +51,9 @@ export function MappingCard({ job }: { job: ImportJobSchema }) {
           <View style={tw`flex-1`}>
             <AppText weight="semibold">{job.fileName}</AppText>
             <Caption>
-              {counts
-                .map(count => count.replaceAll(' ', NO_BREAK_SPACE))
-                .join(' · ')}
+              {joinDetails(
+                ...counts.map(count => count.replaceAll(' ', NO_BREAK_SPACE)),
+              )}
             </Caption>
           </View>
         </View>

@@ -6,6 +6,7 @@ import { IconCircle } from '../../../components/images/IconCircle';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { ListRow } from '../../../components/lists/ListRow';
 import type { ImportSummarySchema } from '../../../redux/api/generated-api';
+import { joinDetails } from '../../../utils/details';
 
 export function SummaryCounts({ summary }: { summary: ImportSummarySchema }) {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export function SummaryCounts({ summary }: { summary: ImportSummarySchema }) {
     const texts = parts
       .filter(({ total }) => total > 0)
       .map(({ name, total }) => t(`imports.summary.${name}`, { count: total }));
-    return texts.join(' · ') || t('imports.summary.none');
+    return joinDetails(...texts) || t('imports.summary.none');
   }
 
   return (

@@ -8,6 +8,7 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { useFormats } from '../../../hooks/useFormats';
 import { useToday } from '../../../hooks/useToday';
 import type { ImportListItemSchema } from '../../../redux/api/generated-api';
+import { joinDetails } from '../../../utils/details';
 
 const ICON_BY_STATUS = {
   parsing: { icon: FileClock, tone: 'warning' },
@@ -40,7 +41,7 @@ export function PastImportRow({ job, onShowFailure }: PastImportRowProps) {
       hasChevron
       leading={<IconCircle {...ICON_BY_STATUS[job.status]} />}
       title={job.fileName}
-      subtitle={`${date} · ${outcome}`}
+      subtitle={joinDetails(date, outcome)}
       onPress={() =>
         job.status === 'failed'
           ? onShowFailure(job)
