@@ -98,6 +98,12 @@ def test_owner_cannot_take_own_shift(take_path, tutor_client):
     assert tutor_client.post(take_path).json["code"] == "own_shift"
 
 
+def test_retried_take_reports_that_the_shift_is_the_takers(take_path, desk_client):
+    desk_client.post(take_path)
+
+    assert desk_client.post(take_path).json["code"] == "own_shift"
+
+
 def test_overlapping_shift_blocks_the_taker(take_path, desk_member, desk_client):
     create_shift(desk_member, 17, 19)
 
@@ -161,6 +167,17 @@ def test_new_time_keeps_the_request_open(cover_request, tutor, admin_client):
     response = admin_client.put(f"/shifts/{cover_request.shift_id}", json=body)
 
     assert response.json["openCoverRequestId"] == str(cover_request.id)
+
+
+def test_edit_with_keeps_assignee_preserves_a_cover_taken_meanwhile(
+    cover_request, tutor, admin_client, desk_client
+):
+    body = build_shift_body(tutor, start="2027-01-14T16:00:00-05:00", keepsAssignee=True)
+    desk_client.post(f"/cover-requests/{cover_request.id}/take")
+
+    admin_client.put(f"/shifts/{cover_request.shift_id}", json=body)
+
+    assert list_values(desk_client, "/me/shifts", "start") == ["2027-01-14T21:00:00Z"]
 
 
 def test_deleting_a_shift_deletes_its_request(cover_request, take_path, admin_client):

@@ -48,7 +48,14 @@ def create_shift(body: CreateShiftBody) -> ShiftSchema:
 def update_shift(path: IdPath, body: UpdateShiftBody) -> ShiftSchema:
     admin = get_current_staff_member()
     interval = build_shift_interval(body.start, body.end)
-    shift_service.update_shift(admin, path.id, body.staff_id, interval, body.includes_following)
+    shift_service.update_shift(
+        admin,
+        path.id,
+        body.staff_id,
+        interval,
+        includes_following=body.includes_following,
+        keeps_assignee=body.keeps_assignee,
+    )
     return shift_queries.serialize_shift(admin.center, path.id)
 
 

@@ -23,10 +23,13 @@ class CreateShiftBody(Schema):
 
 
 class UpdateShiftBody(Schema):
+    """keepsAssignee ignores staffId, which is stale if a cover was taken after it was read."""
+
     staff_id: UUID | None
     start: Instant
     end: Instant
     includes_following: bool = False
+    keeps_assignee: bool = False
 
 
 class DeleteShiftQuery(Schema):

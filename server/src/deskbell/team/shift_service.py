@@ -48,12 +48,16 @@ def update_shift(
     shift_id: UUID,
     staff_id: UUID | None,
     interval: Interval,
+    *,
     includes_following: bool,
+    keeps_assignee: bool,
 ) -> None:
     """A reassignment cancels the shift's open cover request. A new time keeps it open."""
     assignee = lock_active_staff_member(admin.center_id, staff_id) if staff_id else None
     shift = get_shift(admin.center_id, shift_id)
     shifts = lock_affected_shifts(shift, includes_following)
+    if keeps_assignee:
+        assignee = shift.staff_member
     edits = plan_edits(shift, shifts, Assignment(assignee, interval), admin.center.timezone)
     reassignments, moves = [], []
     for edit in edits:

@@ -54,7 +54,11 @@ export function ShiftFormScreen({ route }: RootScreenProps<'ShiftForm'>) {
     async onSubmit(output) {
       const body = buildShiftBody(output, timezone);
       if (shift) {
-        await updateShift({ id: shift.id, updateShiftBody: body }).unwrap();
+        const keepsAssignee = body.staffId === shift.staffId;
+        await updateShift({
+          id: shift.id,
+          updateShiftBody: { ...body, keepsAssignee },
+        }).unwrap();
       } else {
         await createShift({ createShiftBody: body }).unwrap();
       }
