@@ -8,6 +8,7 @@ function getFormats(language) {
 it.each([
   ['16:00', '17:00', '4:00\u00a0–\u2060\u00a05:00\u00a0PM'],
   ['09:00', '12:00', '9:00\u00a0AM\u00a0–\u2060\u00a012:00\u00a0PM'],
+  ['09:00', '01:00', '9:00\u00a0AM\u00a0–\u2060\u00a01:00\u00a0AM'],
 ])(
   'formats the range from %s to %s without a line break',
   (startTime, endTime, expected) => {

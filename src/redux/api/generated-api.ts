@@ -3042,6 +3042,7 @@ export type UpdateShiftBody = {
   start: string;
   end: string;
   includesFollowing?: boolean;
+  keepsAssignee?: boolean;
 };
 export type TimeOffStatus = "pending" | "approved" | "declined";
 export type TimeOffSchema = {

@@ -7,6 +7,7 @@ import { createProfile } from '../../../test/profiles';
 import { renderScreen } from '../../../test/render';
 import {
   CALLER,
+  createCertification,
   createShift,
   createTeamPost,
   createTimeOff,
@@ -16,7 +17,9 @@ import {
 import { AvailabilityScreen } from './availability/AvailabilityScreen';
 import { TeamBoardScreen } from './board/TeamBoardScreen';
 import { CertificationFormScreen } from './certifications/CertificationFormScreen';
+import { CertificationsScreen } from './certifications/CertificationsScreen';
 import { ShiftFormScreen } from './shifts/ShiftFormScreen';
+import { TeamScheduleScreen } from './shifts/TeamScheduleScreen';
 import { TimeOffScreen } from './time-off/TimeOffScreen';
 
 const STAFF_ROUTES = { 'GET /staff-members': { items: STAFF_MEMBERS } };
@@ -65,7 +68,42 @@ describe('ShiftFormScreen', () => {
       start: shift.start,
       end: shift.end,
       includesFollowing: true,
+      keepsAssignee: false,
     });
+  });
+
+  it('keeps the current assignee unless another one is chosen', async () => {
+    const updateShift = jest.fn(() => createShift());
+    mockApi({ ...STAFF_ROUTES, 'PUT /shifts/shift-1': updateShift });
+    await renderShiftForm();
+
+    await pressLabel('Save shift');
+
+    expect(updateShift).toHaveBeenCalledWith(
+      expect.objectContaining({ keepsAssignee: true }),
+    );
+  });
+
+  it('says that an overnight shift ends the next day', async () => {
+    mockApi(STAFF_ROUTES);
+
+    await renderShiftForm(createShift({ end: '2027-01-15T07:00:00Z' }));
+
+    expect(screen.getByText('The next day')).toBeOnTheScreen();
+  });
+});
+
+describe('TeamScheduleScreen', () => {
+  it('shows approved time off in a week without shifts', async () => {
+    mockApi({
+      ...STAFF_ROUTES,
+      'GET /shifts': { items: [] },
+      'GET /time-off': { items: [createTimeOff({ status: 'approved' })] },
+    });
+
+    await renderScreen(TeamScheduleScreen, { profile: createProfile('admin') });
+
+    expect(await screen.findAllByText('Day off')).toHaveLength(2);
   });
 });
 
@@ -131,6 +169,26 @@ describe('TimeOffScreen', () => {
     expect(approveTimeOff).toHaveBeenCalledWith({ requestsCovers: true });
   });
 
+  it('requests one day unless a last day is chosen', async () => {
+    const requestTimeOff = jest.fn(() => createTimeOff());
+    mockApi({
+      'GET /time-off': { items: [] },
+      'POST /time-off': requestTimeOff,
+    });
+    await renderScreen(TimeOffScreen, { profile: createProfile('tutor') });
+
+    fireEvent.press(await screen.findByText('Request time off'));
+    await pressLabel(/^First day off/);
+    await pressText('20');
+    await pressLabel('Send request');
+
+    expect(requestTimeOff).toHaveBeenCalledWith({
+      from: '2027-01-20',
+      to: '2027-01-20',
+      reason: '',
+    });
+  });
+
   it('withdraws a request after a confirmation', async () => {
     mockApi({
       'GET /time-off': { items: [createTimeOff()] },
@@ -142,6 +200,29 @@ describe('TimeOffScreen', () => {
     await pressText('Withdraw');
 
     expect(await screen.findByText('Time off withdrawn')).toBeOnTheScreen();
+  });
+});
+
+describe('CertificationsScreen', () => {
+  it('opens the form for a staff member who has no certification', async () => {
+    mockApi({
+      ...STAFF_ROUTES,
+      'GET /certifications': { items: [createCertification()] },
+    });
+    const { onNavigate } = await renderScreen(CertificationsScreen, {
+      profile: createProfile('admin'),
+    });
+
+    fireEvent.press(
+      await screen.findByLabelText('Add a certification for Marcus Bell'),
+    );
+
+    expect(onNavigate).toHaveBeenCalledWith(
+      expect.objectContaining({
+        name: 'CertificationForm',
+        params: { staffId: TEAMMATE.staffId },
+      }),
+    );
   });
 });
 

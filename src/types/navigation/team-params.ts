@@ -13,6 +13,7 @@ export type TeamParams = {
   TeamAvailability: undefined;
   TimeOff: undefined;
   Certifications: undefined;
-  CertificationForm: { certification?: CertificationSchema };
+  /** Edits certification, or adds one for staffId, which defaults to the caller. */
+  CertificationForm: { certification?: CertificationSchema; staffId?: string };
   TeamBoard: undefined;
 };

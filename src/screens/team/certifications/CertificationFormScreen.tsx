@@ -30,7 +30,7 @@ const SUGGESTION_KEYS = [
 export function CertificationFormScreen({
   route,
 }: RootScreenProps<'CertificationForm'>) {
-  const { certification } = route.params;
+  const { certification, staffId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const membership = useMembership();
@@ -41,7 +41,7 @@ export function CertificationFormScreen({
   const [saveCertification] = useSaveCertificationMutation();
   const form = useForm({
     initialValues: {
-      staffId: certification?.staffId ?? membership.id,
+      staffId: certification?.staffId ?? staffId ?? membership.id,
       name: certification?.name ?? '',
       expiresOn: certification?.expiresOn ?? '',
       photo: buildPhotoValue(certification?.fileUrl),

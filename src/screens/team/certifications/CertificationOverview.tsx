@@ -1,9 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InlineButton } from '../../../components/buttons/InlineButton';
 import { SectionHeader } from '../../../components/headers/SectionHeader';
 import { Avatar } from '../../../components/images/Avatar';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { ListRow } from '../../../components/lists/ListRow';
+import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import type {
   CertificationSchema,
   CertificationStatus,
@@ -20,6 +23,8 @@ export function CertificationOverview({
   certifications: CertificationSchema[];
 }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isReadOnly = useIsReadOnly();
   const uncertifiedStaff = useActiveStaff().filter(
     ({ id }) => !certifications.some(({ staffId }) => staffId === id),
   );
@@ -51,6 +56,18 @@ export function CertificationOverview({
                 leading={<Avatar name={name} size={40} />}
                 title={name}
                 subtitle={t(`common.roles.${role}`)}
+                action={
+                  <InlineButton
+                    label={t('common.add')}
+                    accessibilityLabel={t('team.certifications.addFor', {
+                      name,
+                    })}
+                    isDisabled={isReadOnly}
+                    onPress={() =>
+                      navigation.navigate('CertificationForm', { staffId: id })
+                    }
+                  />
+                }
               />
             ))}
           </ListGroup>

@@ -16,6 +16,7 @@ import {
 } from '../../../redux/api/team-api';
 import { StackScreen } from '../../shared/StackScreen';
 import { SectionsSkeleton } from '../SectionsSkeleton';
+import { filterApprovedTimeOff } from '../time-off/time-off-filters';
 import { useActiveStaff } from '../useActiveStaff';
 import { ScheduleDay } from './ScheduleDay';
 import { ShiftSheet } from './ShiftSheet';
@@ -61,7 +62,11 @@ export function TeamScheduleScreen() {
   }
 
   function renderDays({ items: weekShifts }: ShiftListSchema) {
-    if (weekShifts.length === 0) {
+    const weekDates = listWeekDates(weekStart);
+    const hasTimeOff = weekDates.some(
+      date => filterApprovedTimeOff(timeOffList, date).length > 0,
+    );
+    if (weekShifts.length === 0 && !hasTimeOff) {
       return (
         <EmptyState
           icon={CalendarRange}
@@ -71,7 +76,7 @@ export function TeamScheduleScreen() {
         />
       );
     }
-    const dates = selectedDate ? [selectedDate] : listWeekDates(weekStart);
+    const dates = selectedDate ? [selectedDate] : weekDates;
     return dates.map(date => (
       <ScheduleDay
         key={date}
