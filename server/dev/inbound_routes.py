@@ -10,13 +10,13 @@ from deskbell.api.access import PUBLIC
 from deskbell.api.fields import Email, Name, PhoneInput
 from deskbell.api.router import Router
 from deskbell.api.schemas import Schema
-from deskbell.errors import FieldValidationError, NotFoundError
+from deskbell.errors import NotFoundError
 from deskbell.extensions import db
 from deskbell.messaging.inbound.email_service import receive_email
 from deskbell.messaging.inbound.sms_service import receive_sms
 from deskbell.messaging.reply_addresses import build_reply_address
 from deskbell.models.memberships import Guardian
-from deskbell.phones import parse_phone
+from deskbell.phones import parse_phone_field
 
 router = Router("devInbound", is_documented=False)
 
@@ -52,7 +52,5 @@ def simulate_inbound_email(body: SimulatedEmailBody) -> None:
 
 @router.post("/dev/inbound-sms", access=PUBLIC)
 def simulate_inbound_sms(body: SimulatedSmsBody) -> None:
-    phone = parse_phone(body.sender, "US")
-    if phone is None:
-        raise FieldValidationError("sender", "invalid_phone")
+    phone = parse_phone_field(body.sender, "US", "sender")
     receive_sms(phone, str(uuid4()), body.body)

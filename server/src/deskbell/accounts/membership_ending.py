@@ -5,12 +5,12 @@ from uuid import UUID
 from deskbell.auth.memberships import list_memberships
 from deskbell.auth.sessions import lock_user
 from deskbell.errors import NotFoundError
+from deskbell.locks import lock_guardian, lock_staff_member
 from deskbell.models.auth_sessions import AuthSession
 from deskbell.models.memberships import Guardian, Membership
 from deskbell.models.users import User
-from deskbell.roster.changes import lock_guardian
 from deskbell.roster.invites import revoke_invite
-from deskbell.staff.service import deactivate_staff_member, lock_staff_member
+from deskbell.staff.service import deactivate_staff_member
 
 
 def decline_invite(auth_session: AuthSession, membership_id: UUID) -> None:

@@ -6,12 +6,9 @@ from sqlalchemy.dialects.postgresql import insert
 from deskbell.auth.codes import verify_code
 from deskbell.errors import ApiError
 from deskbell.extensions import db
-from deskbell.models.memberships import Guardian
 from deskbell.models.notifications import NotificationCategory, NotificationPreference
 from deskbell.models.users import User
 from deskbell.models.verification_codes import CodePurpose
-from deskbell.realtime.events import emit_cache_invalidation
-from deskbell.realtime.rooms import get_admin_and_desk_rooms
 
 
 def list_disabled_categories(user: User) -> list[NotificationCategory]:
@@ -28,13 +25,6 @@ def set_notification_preference(user: User, category: NotificationCategory, enab
             set_={"enabled": enabled},
         )
     )
-
-
-def set_sms_opt_in(guardian: Guardian, enabled: bool) -> None:
-    """Set the consent to texts from guardian's center. Other centers keep their own."""
-    guardian.sms_opt_in = enabled
-    # An open thread shows whether a reply can go by SMS.
-    emit_cache_invalidation(get_admin_and_desk_rooms(guardian.center_id), "threads")
 
 
 def confirm_contact_email(user: User, email: str, code: str) -> ApiError | None:

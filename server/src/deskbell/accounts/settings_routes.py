@@ -16,6 +16,7 @@ from deskbell.auth.code_delivery import send_email_code
 from deskbell.auth.sign_in_schemas import CodeSentSchema
 from deskbell.errors import ApiError
 from deskbell.extensions import limiter
+from deskbell.messaging import sms_consent
 from deskbell.models.verification_codes import CodePurpose
 
 router = Router("accountSettings")
@@ -43,7 +44,7 @@ def set_notification_preference(path: NotificationCategoryPath, body: Preference
 
 @router.put("/account/sms-opt-in", access=GUARDIAN)
 def set_sms_opt_in(body: PreferenceBody) -> None:
-    preferences.set_sms_opt_in(get_current_guardian(), body.enabled)
+    sms_consent.set_sms_opt_in(get_current_guardian(), is_opted_in=body.enabled)
 
 
 @router.put("/account/locale", access=ANY_USER)

@@ -17,13 +17,13 @@ from deskbell.announcements.schemas import (
 from deskbell.announcements.tasks import notify_guardians
 from deskbell.api.pagination import PageQuery, fetch_page
 from deskbell.clock import get_current_time
-from deskbell.errors import NotFoundError
 from deskbell.extensions import db
 from deskbell.models.announcements import Announcement, AnnouncementRead
 from deskbell.models.memberships import Guardian, Membership, Role, StaffMember
 from deskbell.models.notifications import Notification
 from deskbell.realtime.events import SocketEvent, emit_cache_invalidation
 from deskbell.realtime.rooms import get_center_rooms, get_guardian_rooms, get_role_rooms
+from deskbell.rows import fetch_or_404
 from deskbell.transaction import run_after_commit
 
 ANNOUNCEMENTS_TAG = "announcements"
@@ -31,22 +31,18 @@ ANNOUNCEMENT_CREATED = SocketEvent("announcement:new", AnnouncementSchema)
 
 
 def get_announcement(membership: Membership, announcement_id: UUID) -> Announcement:
-    announcement = db.session.get(Announcement, announcement_id)
-    if announcement is None or announcement.center_id != membership.center_id:
-        raise NotFoundError("announcement", announcement_id)
-    return announcement
+    statement = select(Announcement).filter_by(id=announcement_id, center_id=membership.center_id)
+    return fetch_or_404(statement, "announcement", announcement_id)
 
 
 def lock_announcement(membership: Membership, announcement_id: UUID) -> Announcement:
     """Like get_announcement, and serializes concurrent reads, edits and deletions."""
-    announcement = db.session.scalar(
+    statement = (
         select(Announcement)
         .filter_by(id=announcement_id, center_id=membership.center_id)
         .with_for_update(key_share=True)
     )
-    if announcement is None:
-        raise NotFoundError("announcement", announcement_id)
-    return announcement
+    return fetch_or_404(statement, "announcement", announcement_id)
 
 
 def list_announcements(membership: Membership, query: PageQuery) -> AnnouncementPageSchema:

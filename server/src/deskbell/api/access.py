@@ -4,7 +4,7 @@ from dataclasses import dataclass, replace
 from enum import Enum, auto
 from typing import Self
 
-from deskbell.models.memberships import Role
+from deskbell.models.memberships import ADMIN_AND_DESK_ROLES, STAFF_ROLES, Role
 
 
 class AccessLevel(Enum):
@@ -35,8 +35,8 @@ PRE_PIN = AccessPolicy(AccessLevel.PRE_PIN)
 # An active token, with or without a membership.
 ANY_USER = AccessPolicy(AccessLevel.USER)
 ANY_MEMBER = allow_roles(*Role)
-ANY_STAFF = allow_roles(Role.ADMIN, Role.DESK, Role.TUTOR)
-ADMIN_OR_DESK = allow_roles(Role.ADMIN, Role.DESK)
-ADMIN_DESK_OR_GUARDIAN = allow_roles(Role.ADMIN, Role.DESK, Role.GUARDIAN)
+ANY_STAFF = allow_roles(*STAFF_ROLES)
+ADMIN_OR_DESK = allow_roles(*ADMIN_AND_DESK_ROLES)
+ADMIN_DESK_OR_GUARDIAN = allow_roles(*ADMIN_AND_DESK_ROLES, Role.GUARDIAN)
 ADMIN = allow_roles(Role.ADMIN)
 GUARDIAN = allow_roles(Role.GUARDIAN)

@@ -3,7 +3,7 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Annotated, Generic, TypeVar
+from typing import Annotated, Generic
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
@@ -14,9 +14,7 @@ from deskbell.api.fields import Instant
 from deskbell.api.schemas import Schema
 from deskbell.errors import FieldValidationError
 from deskbell.extensions import db
-from deskbell.models.base import Entity
-
-EntityT = TypeVar("EntityT", bound=Entity)
+from deskbell.rows import EntityT
 
 CURSOR_ADAPTER = TypeAdapter(tuple[Instant, UUID])
 

@@ -19,10 +19,10 @@ from deskbell.auth.sign_in_schemas import (
     VerificationSchema,
 )
 from deskbell.auth.sign_in_service import Device
-from deskbell.errors import ApiError, FieldValidationError
+from deskbell.errors import ApiError
 from deskbell.extensions import limiter
 from deskbell.localization import Locale
-from deskbell.phones import parse_phone
+from deskbell.phones import parse_phone_field
 
 router = Router("auth")
 
@@ -42,14 +42,16 @@ def is_unknown_email_response(_response: Response) -> bool:
 @router.post("/auth/code", access=PUBLIC, status=HTTPStatus.ACCEPTED)
 @limiter.limit(UNKNOWN_PHONE_LIMIT, deduct_when=is_no_invite_response)
 def request_phone_code(body: PhoneCodeBody) -> CodeSentSchema:
-    sign_in_service.send_phone_code(parse_body_phone(body), get_request_locale())
+    phone = parse_phone_field(body.phone, body.country_code)
+    sign_in_service.send_phone_code(phone, get_request_locale())
     return CodeSentSchema()
 
 
 @router.post("/auth/verify", access=PUBLIC)
 def verify_phone_code(body: PhoneVerificationBody) -> VerificationSchema | ApiError:
     device = Device(body.device_name, get_request_locale())
-    result = sign_in_service.verify_phone(parse_body_phone(body), body.code, device)
+    phone = parse_phone_field(body.phone, body.country_code)
+    result = sign_in_service.verify_phone(phone, body.code, device)
     return result if isinstance(result, ApiError) else VerificationSchema.model_validate(result)
 
 
@@ -87,13 +89,6 @@ def unlock_with_pin(body: PinUnlockBody) -> ProfileSchema | ApiError:
 @router.post("/auth/sign-out", access=PRE_PIN)
 def sign_out() -> None:
     sign_in_service.sign_out(get_current_auth_session())
-
-
-def parse_body_phone(body: PhoneCodeBody) -> str:
-    phone = parse_phone(body.phone, body.country_code)
-    if phone is None:
-        raise FieldValidationError("phone", "invalid_phone")
-    return phone
 
 
 def get_request_locale() -> Locale | None:

@@ -7,6 +7,7 @@ from sqlalchemy import and_, delete, select
 
 from deskbell.auth.code_delivery import send_email_code, send_sms_code
 from deskbell.auth.codes import verify_code
+from deskbell.auth.locales import find_saved_locale
 from deskbell.auth.memberships import (
     choose_default_membership,
     list_invited_guardians,
@@ -138,10 +139,6 @@ def find_inviting_center_name(user: User) -> str | None:
     """Return the name of the center whose invite the PIN step will accept."""
     membership = choose_default_membership(list_memberships(user))
     return membership.center.name if membership and not membership.has_access else None
-
-
-def find_saved_locale(*, phone: str | None = None, email: str | None = None) -> Locale | None:
-    return db.session.scalar(select(User.locale).filter_by(phone=phone, email=email))
 
 
 def build_no_invite_error() -> ForbiddenError:

@@ -4,10 +4,10 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, select
 
-from deskbell.errors import NotFoundError
-from deskbell.extensions import db
-from deskbell.models.memberships import Guardian, Membership
+from deskbell.locks import lock_center
+from deskbell.models.memberships import Guardian, Membership, StaffMember
 from deskbell.models.roster import Student, StudentGuardian
+from deskbell.rows import fetch_or_404
 
 
 def match_visible_students(membership: Membership) -> ColumnElement[bool]:
@@ -22,9 +22,16 @@ def match_visible_students(membership: Membership) -> ColumnElement[bool]:
 
 def get_visible_student(membership: Membership, student_id: UUID) -> Student:
     """Raises NotFoundError for a student of another family or center."""
-    student = db.session.scalar(
-        select(Student).where(Student.id == student_id, match_visible_students(membership))
+    statement = select(Student).where(Student.id == student_id, match_visible_students(membership))
+    return fetch_or_404(statement, "student", student_id)
+
+
+def lock_visible_student(staff_member: StaffMember, student_id: UUID) -> Student:
+    """Like get_visible_student, and locks the center, then the student."""
+    lock_center(staff_member.center_id)
+    statement = (
+        select(Student)
+        .where(Student.id == student_id, match_visible_students(staff_member))
+        .with_for_update(key_share=True)
     )
-    if student is None:
-        raise NotFoundError("student", student_id)
-    return student
+    return fetch_or_404(statement, "student", student_id)

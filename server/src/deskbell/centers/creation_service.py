@@ -1,13 +1,13 @@
 from deskbell.auth.memberships import open_membership
 from deskbell.auth.sessions import lock_user
 from deskbell.billing.trial import compute_trial_end
-from deskbell.centers.service import parse_center_phone
 from deskbell.clock import get_current_time
 from deskbell.errors import ForbiddenError
 from deskbell.extensions import db
 from deskbell.models.auth_sessions import AuthSession
 from deskbell.models.centers import Center
 from deskbell.models.memberships import Role, StaffMember
+from deskbell.phones import parse_phone_field
 
 
 def create_center(
@@ -29,7 +29,7 @@ def create_center(
         name=name,
         timezone=timezone,
         country_code=country_code,
-        phone=parse_center_phone(phone, country_code),
+        phone=parse_phone_field(phone, country_code) if phone else None,
         sms_enabled=sms_enabled,
         trial_ends_at=compute_trial_end(timezone, get_current_time()),
     )

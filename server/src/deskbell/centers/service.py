@@ -2,30 +2,23 @@ from sqlalchemy import ColumnElement, ScalarSelect, exists, func, select
 
 from deskbell.centers.schemas import CenterOverviewSchema
 from deskbell.clock import build_instant, get_local_date
-from deskbell.errors import ConflictError, FieldValidationError
+from deskbell.errors import ConflictError
 from deskbell.extensions import db
 from deskbell.models.attendance import OPEN_STATUSES, Attendance
 from deskbell.models.centers import Center
 from deskbell.models.memberships import StaffMember
 from deskbell.models.roster import Student
 from deskbell.models.scheduling import Slot
-from deskbell.phones import parse_phone
+from deskbell.phones import parse_phone_field
 from deskbell.realtime.events import emit_cache_invalidation
 from deskbell.realtime.rooms import get_center_rooms
-
-
-def parse_center_phone(phone: str | None, country_code: str) -> str | None:
-    e164_phone = parse_phone(phone, country_code) if phone else None
-    if phone and e164_phone is None:
-        raise FieldValidationError("phone", "invalid_phone")
-    return e164_phone
 
 
 def update_center(
     center: Center, *, name: str, timezone: str, phone: str | None, sms_enabled: bool
 ) -> None:
     center.name = name
-    center.phone = parse_center_phone(phone, center.country_code)
+    center.phone = parse_phone_field(phone, center.country_code) if phone else None
     center.sms_enabled = sms_enabled
     if timezone != center.timezone:
         change_timezone(center, timezone)
@@ -50,13 +43,13 @@ def change_timezone(center: Center, timezone: str) -> None:
 def load_overview(center: Center) -> CenterOverviewSchema:
     student_count, slot_count, staff_member_count = db.session.execute(
         select(
-            count_rows(
+            select_row_count(
                 Student.center_id == center.id,
                 Student.active.is_(True),
                 Student.deleted_at.is_(None),
             ),
-            count_rows(Slot.center_id == center.id, Slot.deleted_at.is_(None)),
-            count_rows(StaffMember.center_id == center.id, StaffMember.active.is_(True)),
+            select_row_count(Slot.center_id == center.id, Slot.deleted_at.is_(None)),
+            select_row_count(StaffMember.center_id == center.id, StaffMember.active.is_(True)),
         )
     ).one()
     return CenterOverviewSchema(
@@ -66,5 +59,5 @@ def load_overview(center: Center) -> CenterOverviewSchema:
     )
 
 
-def count_rows(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
+def select_row_count(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
     return select(func.count()).where(*conditions).scalar_subquery()

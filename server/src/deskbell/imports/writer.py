@@ -13,19 +13,19 @@ from deskbell.errors import ConflictError
 from deskbell.extensions import db
 from deskbell.imports.planning.plan import Plan
 from deskbell.imports.snapshot import StudentState, load_snapshot, match_ids
+from deskbell.locks import lock_center
 from deskbell.models.base import Base
 from deskbell.models.centers import Center
 from deskbell.models.memberships import Guardian
 from deskbell.models.roster import Student, StudentGuardian
 from deskbell.models.scheduling import DeclineReason, Enrollment, ScheduleRequest, Slot
-from deskbell.roster.changes import lock_roster
 from deskbell.scheduling.enrollment_service import end_enrollments
 from deskbell.scheduling.request_decisions import decline_pending_requests
 
 
 def lock_center_records(center: Center) -> None:
     """Lock the roster, the students and the slots, in the order that other writers take them."""
-    lock_roster(center.id)
+    lock_center(center.id)
     for model in (Student, Slot):
         db.session.execute(
             select(model.id)

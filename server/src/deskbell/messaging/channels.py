@@ -2,8 +2,8 @@
 
 from enum import StrEnum
 
+from deskbell.auth.locales import get_member_locale
 from deskbell.errors import ConflictError
-from deskbell.localization import Locale
 from deskbell.messaging import texts
 from deskbell.messaging.cache_tags import MESSAGES_TAG
 from deskbell.messaging.reply_addresses import build_reply_address
@@ -51,7 +51,7 @@ def enqueue_delivery(guardian: Guardian, message: Message) -> OutboxMessage | No
 
 
 def enqueue_message_email(guardian: Guardian, recipient: str, message: Message) -> OutboxMessage:
-    locale = guardian.user.locale if guardian.user else Locale.EN
+    locale = get_member_locale(guardian)
     center_name = guardian.center.name
     signature = ", ".join(filter(None, [message.staff_name, center_name]))
     email = build_branded_email(

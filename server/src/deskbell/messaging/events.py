@@ -1,14 +1,12 @@
 """The socket event and the notifications of a new message."""
 
-from sqlalchemy import select
-
-from deskbell.extensions import db
 from deskbell.messaging import texts
 from deskbell.messaging.schemas import MessageSchema
-from deskbell.models.memberships import Guardian, Role, StaffMember
+from deskbell.models.memberships import Guardian
 from deskbell.models.messaging import Message
 from deskbell.models.notifications import NotificationCategory, NotificationTarget
 from deskbell.notifications.previews import build_preview
+from deskbell.notifications.recipients import list_admin_and_desk_members
 from deskbell.notifications.service import NotificationContent, send_notifications
 from deskbell.realtime.events import SocketEvent
 from deskbell.realtime.rooms import get_admin_and_desk_rooms, get_guardian_rooms
@@ -26,12 +24,7 @@ def notify_guardian(guardian: Guardian, body: str) -> None:
 
 
 def notify_inbox_staff(guardian: Guardian, body: str) -> None:
-    staff_members = db.session.scalars(
-        select(StaffMember).where(
-            StaffMember.center_id == guardian.center_id,
-            StaffMember.role.in_([Role.ADMIN, Role.DESK]),
-        )
-    )
+    staff_members = list_admin_and_desk_members(guardian.center_id)
     send_notifications(staff_members, build_content(guardian, guardian.name, body))
 
 

@@ -6,7 +6,6 @@ from uuid import UUID
 from sqlalchemy import select
 
 from deskbell.clock import get_current_time
-from deskbell.errors import NotFoundError
 from deskbell.extensions import db
 from deskbell.messaging.cache_tags import MESSAGES_TAG
 from deskbell.messaging.channels import enqueue_delivery
@@ -18,6 +17,7 @@ from deskbell.models.messaging import Message, MessageChannel, SenderType, Threa
 from deskbell.models.outbox import DeliveryStatus
 from deskbell.realtime.events import emit_cache_invalidation
 from deskbell.realtime.rooms import get_admin_and_desk_rooms
+from deskbell.rows import fetch_or_404
 
 
 def send_guardian_message(guardian: Guardian, client_message_id: str, body: str) -> Message:
@@ -63,13 +63,12 @@ def send_staff_message(
 def retry_message(staff_member: StaffMember, message_id: UUID) -> Message:
     """Queue a failed message again, to the guardian's current address. Others are unchanged."""
     # The lock makes the second of two concurrent retries see the first one's outbox row.
-    message = db.session.scalar(
+    statement = (
         select(Message)
         .where(Message.id == message_id, Message.thread.has(center_id=staff_member.center_id))
         .with_for_update()
     )
-    if message is None:
-        raise NotFoundError("message", message_id)
+    message = fetch_or_404(statement, "message", message_id)
     if message.delivery_status is DeliveryStatus.FAILED:
         message.outbox_message = enqueue_delivery(message.thread.guardian, message)
         emit_cache_invalidation(get_admin_and_desk_rooms(staff_member.center_id), MESSAGES_TAG)

@@ -20,6 +20,10 @@ class Role(StrEnum):
     GUARDIAN = "guardian"
 
 
+STAFF_ROLES = (Role.ADMIN, Role.DESK, Role.TUTOR)
+ADMIN_AND_DESK_ROLES = (Role.ADMIN, Role.DESK)
+
+
 class InviteStatus(StrEnum):
     PENDING = "pending"
     ACCEPTED = "accepted"

@@ -3,7 +3,13 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from deskbell.models.memberships import Guardian, Membership, Role
+from deskbell.models.memberships import (
+    ADMIN_AND_DESK_ROLES,
+    STAFF_ROLES,
+    Guardian,
+    Membership,
+    Role,
+)
 
 
 def get_center_rooms(center_id: UUID) -> list[str]:
@@ -16,11 +22,11 @@ def get_role_rooms(center_id: UUID, *roles: Role) -> list[str]:
 
 
 def get_staff_rooms(center_id: UUID) -> list[str]:
-    return get_role_rooms(center_id, Role.ADMIN, Role.DESK, Role.TUTOR)
+    return get_role_rooms(center_id, *STAFF_ROLES)
 
 
 def get_admin_and_desk_rooms(center_id: UUID) -> list[str]:
-    return get_role_rooms(center_id, Role.ADMIN, Role.DESK)
+    return get_role_rooms(center_id, *ADMIN_AND_DESK_ROLES)
 
 
 def get_guardian_rooms(guardians: Iterable[Guardian]) -> list[str]:

@@ -5,26 +5,21 @@ from uuid import UUID
 from sqlalchemy import select
 
 from deskbell.auth.memberships import notify_invitee
-from deskbell.errors import ConflictError, FieldValidationError, NotFoundError
+from deskbell.auth.student_scope import lock_visible_student
+from deskbell.errors import ConflictError, NotFoundError
 from deskbell.extensions import db
+from deskbell.locks import lock_guardian
 from deskbell.models.auth_sessions import TerminationReason
 from deskbell.models.centers import Center
 from deskbell.models.memberships import Guardian, InviteStatus, StaffMember
 from deskbell.models.notifications import Notification
 from deskbell.models.roster import Student
-from deskbell.phones import parse_phone
-from deskbell.roster.changes import emit_roster_change, lock_guardian, lock_student
+from deskbell.phones import parse_phone_field
 from deskbell.roster.guardian_schemas import GuardianBody
+from deskbell.roster.invalidation import emit_roster_change
 from deskbell.roster.invite_messages import discard_invite_messages
 from deskbell.roster.invites import detach_user, has_students, revoke_access_without_students
 from deskbell.roster.notification_cleanup import delete_notifications
-
-
-def parse_phone_field(text: str, center: Center, field_path: str) -> str:
-    phone = parse_phone(text, center.country_code)
-    if phone is None:
-        raise FieldValidationError(field_path, "invalid_phone")
-    return phone
 
 
 def find_guardian_by_phone(center_id: UUID, phone: str) -> Guardian | None:
@@ -36,7 +31,7 @@ def link_guardian(student: Student, details: GuardianBody, phone_field_path: str
 
     A sibling's guardian keeps their details.
     """
-    phone = parse_phone_field(details.phone, student.center, phone_field_path)
+    phone = parse_phone_field(details.phone, student.center.country_code, phone_field_path)
     guardian = find_guardian_by_phone(student.center.id, phone)
     if guardian is None:
         guardian = Guardian(center=student.center, phone=phone)
@@ -49,13 +44,13 @@ def link_guardian(student: Student, details: GuardianBody, phone_field_path: str
 
 
 def add_guardian(staff_member: StaffMember, student_id: UUID, details: GuardianBody) -> None:
-    student = lock_student(staff_member, student_id)
+    student = lock_visible_student(staff_member, student_id)
     link_guardian(student, details, "phone")
     emit_roster_change(student.center_id, student.guardians)
 
 
 def unlink_guardian(staff_member: StaffMember, student_id: UUID, guardian_id: UUID) -> None:
-    student = lock_student(staff_member, student_id)
+    student = lock_visible_student(staff_member, student_id)
     guardian = lock_guardian(student.center_id, guardian_id)
     if guardian not in student.guardians:
         raise NotFoundError("guardian", guardian_id)
@@ -69,7 +64,7 @@ def unlink_guardian(staff_member: StaffMember, student_id: UUID, guardian_id: UU
 
 def update_guardian(center: Center, guardian_id: UUID, details: GuardianBody) -> None:
     guardian = lock_guardian(center.id, guardian_id)
-    phone = parse_phone_field(details.phone, center, "phone")
+    phone = parse_phone_field(details.phone, center.country_code)
     if phone != guardian.phone:
         change_phone(guardian, phone)
     elif details.email != guardian.email:

@@ -11,7 +11,7 @@ from deskbell.models.roster import InviteDelivery
 from deskbell.outbox.branded_email import EmailLink, build_branded_email
 from deskbell.outbox.service import enqueue_email, enqueue_sms
 from deskbell.roster import texts
-from deskbell.roster.changes import STUDENTS_TAG
+from deskbell.roster.invalidation import STUDENTS_TAG
 from deskbell.settings import get_settings
 
 

@@ -4,12 +4,14 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, exists, select
 
+from deskbell.auth.locales import get_member_locale
 from deskbell.auth.memberships import notify_invitee
 from deskbell.auth.sessions import end_membership_auth_sessions
 from deskbell.clock import get_current_time
-from deskbell.errors import ConflictError, ForbiddenError, NotFoundError
+from deskbell.errors import ConflictError, ForbiddenError
 from deskbell.extensions import db
 from deskbell.localization import Locale
+from deskbell.locks import lock_center, lock_guardian
 from deskbell.models.auth_sessions import TerminationReason
 from deskbell.models.memberships import Guardian, InviteStatus, Role, StaffMember
 from deskbell.models.notifications import Notification
@@ -17,14 +19,15 @@ from deskbell.models.roster import Student, StudentGuardian
 from deskbell.models.users import User
 from deskbell.realtime.events import emit_cache_invalidation
 from deskbell.realtime.rooms import get_user_rooms
-from deskbell.roster.changes import emit_roster_change, lock_guardian, lock_roster
 from deskbell.roster.guardian_schemas import BulkInvitePreviewSchema
+from deskbell.roster.invalidation import emit_roster_change
 from deskbell.roster.invite_messages import (
     discard_invite_messages,
     enqueue_invite_messages,
     render_invite_text,
 )
 from deskbell.roster.notification_cleanup import delete_notifications
+from deskbell.rows import fetch_or_404
 
 
 def match_guardians_of(*student_conditions: ColumnElement[bool]) -> ColumnElement[bool]:
@@ -82,7 +85,7 @@ def invite_all_guardians(inviter: StaffMember) -> list[Guardian]:
 
     A pickup restriction can be about a guardian, so those families are invited one by one.
     """
-    lock_roster(inviter.center_id)
+    lock_center(inviter.center_id)
     statement = select_uninvited_guardians(inviter.center_id, is_restricted=False)
     guardians = list(db.session.scalars(statement))
     send_invites(inviter, guardians)
@@ -102,11 +105,8 @@ def send_invites(inviter: StaffMember, guardians: list[Guardian]) -> None:
 
 
 def build_shareable_invite(inviter: StaffMember, guardian_id: UUID) -> str:
-    guardian = db.session.scalar(
-        select(Guardian).filter_by(id=guardian_id, center_id=inviter.center_id)
-    )
-    if guardian is None:
-        raise NotFoundError("guardian", guardian_id)
+    statement = select(Guardian).filter_by(id=guardian_id, center_id=inviter.center_id)
+    guardian = fetch_or_404(statement, "guardian", guardian_id)
     user = fetch_user_by_phone([guardian]).get(guardian.phone)
     return render_invite_text(guardian, choose_invite_locale(inviter, guardian, user))
 
@@ -115,7 +115,7 @@ def choose_invite_locale(inviter: StaffMember, guardian: Guardian, user: User | 
     """Prefer the recipient's own setting, then the one that staff chose, then the inviter's."""
     if user:
         return user.locale
-    return guardian.invite_locale or (inviter.user.locale if inviter.user else Locale.EN)
+    return guardian.invite_locale or get_member_locale(inviter)
 
 
 def revoke_invite(center_id: UUID, guardian_id: UUID) -> None:

@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, func, select
 from deskbell.auth.student_scope import match_visible_students
 from deskbell.clock import get_local_date
 from deskbell.extensions import db
-from deskbell.models.memberships import Guardian, Membership, Role
+from deskbell.models.memberships import ADMIN_AND_DESK_ROLES, Guardian, Membership, Role
 from deskbell.models.outbox import OutboxMessage
 from deskbell.models.roster import InviteDelivery, PickupContact, Student, StudentGuardian
 from deskbell.models.scheduling import Enrollment, Slot
@@ -52,7 +52,7 @@ def fetch_students(membership: Membership, student_id: UUID | None = None) -> li
     condition = match_visible_students(membership)
     if student_id:
         condition &= Student.id == student_id
-    can_see_contacts = membership.role in (Role.ADMIN, Role.DESK)
+    can_see_contacts = membership.role in ADMIN_AND_DESK_ROLES
     slots = fetch_slots_by_student_id(condition, get_local_date(membership.center.timezone))
     guardians = fetch_guardians_by_student_id(condition) if can_see_contacts else {}
     pickup_contacts = fetch_pickup_contacts_by_student_id(condition) if can_see_contacts else {}

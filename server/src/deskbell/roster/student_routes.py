@@ -9,8 +9,8 @@ from deskbell.auth.caller import (
     get_current_staff_member,
 )
 from deskbell.roster import guardians, pickup_safety, students
-from deskbell.roster.changes import STUDENTS_TAG
 from deskbell.roster.guardian_schemas import GuardianBody, GuardianSchema, StudentGuardianPath
+from deskbell.roster.invalidation import STUDENTS_TAG
 from deskbell.roster.queries import fetch_guardian, fetch_student, fetch_students
 from deskbell.roster.student_schemas import (
     CreateStudentBody,

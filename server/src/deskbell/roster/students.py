@@ -5,15 +5,17 @@ from uuid import UUID
 
 from sqlalchemy import delete, exists, select
 
+from deskbell.auth.student_scope import lock_visible_student
 from deskbell.clock import get_current_time
 from deskbell.errors import ConflictError, ForbiddenError
 from deskbell.extensions import db
+from deskbell.locks import lock_center
 from deskbell.models.attendance import OPEN_STATUSES, Attendance
 from deskbell.models.memberships import Guardian, Role, StaffMember
 from deskbell.models.notifications import Notification
 from deskbell.models.roster import Student
-from deskbell.roster.changes import emit_roster_change, lock_roster, lock_student
 from deskbell.roster.guardians import link_guardian
+from deskbell.roster.invalidation import emit_roster_change
 from deskbell.roster.invites import match_guardians_of, revoke_access_without_students
 from deskbell.roster.notification_cleanup import delete_notifications
 from deskbell.roster.student_schemas import CreateStudentBody, UpdateStudentBody
@@ -26,7 +28,7 @@ def create_student(staff_member: StaffMember, details: CreateStudentBody) -> Stu
     if details.allow_overfill and staff_member.role is not Role.ADMIN:
         raise ForbiddenError("forbidden", "role must be admin to set allowOverfill")
     center = staff_member.center
-    lock_roster(center.id)
+    lock_center(center.id)
     if details.client_student_id:
         validate_first_submission(center.id, details.client_student_id)
     student = Student(
@@ -57,7 +59,7 @@ def validate_first_submission(center_id: UUID, client_student_id: UUID) -> None:
 
 
 def update_student(staff_member: StaffMember, student_id: UUID, changes: UpdateStudentBody) -> None:
-    student = lock_student(staff_member, student_id)
+    student = lock_visible_student(staff_member, student_id)
     if student.active and changes.active is False:
         validate_no_open_visit(student)
         release_student_seats(student)
@@ -68,7 +70,7 @@ def update_student(staff_member: StaffMember, student_id: UUID, changes: UpdateS
 
 def delete_student(staff_member: StaffMember, student_id: UUID) -> None:
     """Hide the student at once. purge_deleted_students removes the rows later."""
-    student = lock_student(staff_member, student_id)
+    student = lock_visible_student(staff_member, student_id)
     validate_no_open_visit(student)
     release_student_seats(student)
     student.deleted_at = get_current_time()

@@ -7,12 +7,12 @@ from uuid import UUID
 from sqlalchemy import select
 
 from deskbell.auth.student_scope import get_visible_student, match_visible_students
-from deskbell.errors import NotFoundError
 from deskbell.extensions import db
 from deskbell.models.memberships import Guardian
 from deskbell.models.roster import Student
 from deskbell.models.scheduling import ReportedAbsence
 from deskbell.realtime.events import emit_cache_invalidation
+from deskbell.rows import fetch_or_404
 from deskbell.scheduling.dates import validate_not_past
 from deskbell.scheduling.invalidation import get_student_rooms
 from deskbell.scheduling.seats import lock_student
@@ -49,14 +49,13 @@ def report_absences(
 
 
 def delete_absence(guardian: Guardian, absence_id: UUID) -> None:
-    absence = db.session.scalar(
+    statement = (
         select(ReportedAbsence)
         .join(ReportedAbsence.student)
         .where(ReportedAbsence.id == absence_id, match_visible_students(guardian))
         .with_for_update(of=ReportedAbsence)
     )
-    if absence is None:
-        raise NotFoundError("reported absence", absence_id)
+    absence = fetch_or_404(statement, "reported absence", absence_id)
     validate_not_past(absence.date, guardian.center.timezone)
     invalidate_absences(absence.student)
     db.session.delete(absence)

@@ -6,12 +6,13 @@ from uuid import UUID
 from sqlalchemy import select
 
 from deskbell.clock import get_local_date
-from deskbell.errors import FieldValidationError, NotFoundError
+from deskbell.errors import FieldValidationError
 from deskbell.extensions import db
 from deskbell.models.centers import Center
 from deskbell.models.scheduling import Closure
 from deskbell.realtime.events import emit_cache_invalidation
 from deskbell.realtime.rooms import get_center_rooms
+from deskbell.rows import fetch_or_404
 from deskbell.scheduling.dates import validate_not_past
 
 
@@ -69,14 +70,12 @@ def delete_closure(center: Center, closure_id: UUID) -> None:
 def lock_closure(center: Center, closure_id: UUID) -> Closure:
     """Raises NotFoundError for a closure that has ended or belongs to another center."""
     today = get_local_date(center.timezone)
-    closure = db.session.scalar(
+    statement = (
         select(Closure)
         .where(Closure.id == closure_id, Closure.center_id == center.id, Closure.ends_on >= today)
         .with_for_update()
     )
-    if closure is None:
-        raise NotFoundError("closure", closure_id)
-    return closure
+    return fetch_or_404(statement, "closure", closure_id)
 
 
 def validate_date_order(starts_on: date, ends_on: date) -> None:

@@ -4,14 +4,13 @@ from collections.abc import Callable, Iterable
 from functools import partial
 
 from babel.dates import format_date, format_time
-from sqlalchemy import select
 
-from deskbell.extensions import db
 from deskbell.localization import Locale, LocalizedText
-from deskbell.models.memberships import Membership, Role, StaffMember
+from deskbell.models.memberships import Membership
 from deskbell.models.notifications import NotificationCategory, NotificationTarget
 from deskbell.models.roster import Student
 from deskbell.models.scheduling import ScheduleRequest, ScheduleRequestStatus, Slot
+from deskbell.notifications.recipients import list_admin_and_desk_members
 from deskbell.notifications.service import NotificationContent, send_notifications
 from deskbell.scheduling import texts
 
@@ -19,12 +18,7 @@ TextRenderer = Callable[[Locale], str]
 
 
 def notify_request_created(request: ScheduleRequest) -> None:
-    reviewers = db.session.scalars(
-        select(StaffMember).where(
-            StaffMember.center_id == request.center_id,
-            StaffMember.role.in_([Role.ADMIN, Role.DESK]),
-        )
-    )
+    reviewers = list_admin_and_desk_members(request.center_id)
     send_schedule_notifications(
         reviewers,
         request.student,

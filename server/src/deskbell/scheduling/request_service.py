@@ -9,7 +9,7 @@ from sqlalchemy.orm import contains_eager, joinedload
 from deskbell.api.pagination import Page, fetch_page
 from deskbell.auth.student_scope import get_visible_student, match_visible_students
 from deskbell.clock import get_current_time, get_local_date
-from deskbell.errors import ConflictError, NotFoundError
+from deskbell.errors import ConflictError
 from deskbell.extensions import db
 from deskbell.models.memberships import Guardian, Membership, StaffMember
 from deskbell.models.scheduling import (
@@ -18,6 +18,7 @@ from deskbell.models.scheduling import (
     ScheduleRequest,
     ScheduleRequestStatus,
 )
+from deskbell.rows import fetch_or_404
 from deskbell.scheduling.enrollment_service import end_student_enrollments
 from deskbell.scheduling.invalidation import invalidate_student_schedule
 from deskbell.scheduling.notifications import notify_request_created
@@ -56,12 +57,8 @@ def select_visible_requests(membership: Membership) -> Select[ScheduleRequest]:
 
 
 def get_request(membership: Membership, request_id: UUID) -> ScheduleRequest:
-    request = db.session.scalar(
-        select_visible_requests(membership).where(ScheduleRequest.id == request_id)
-    )
-    if request is None:
-        raise NotFoundError("schedule request", request_id)
-    return request
+    statement = select_visible_requests(membership).where(ScheduleRequest.id == request_id)
+    return fetch_or_404(statement, "schedule request", request_id)
 
 
 def list_requests(membership: Membership, query: ScheduleRequestPageQuery) -> Page[ScheduleRequest]:

@@ -7,13 +7,13 @@ from uuid import UUID
 from sqlalchemy import select
 
 from deskbell.clock import get_current_time, get_local_date
-from deskbell.errors import NotFoundError
 from deskbell.extensions import db
 from deskbell.models.centers import Center
 from deskbell.models.roster import Student
 from deskbell.models.scheduling import DeclineReason, Enrollment, ScheduleRequest, Slot
 from deskbell.realtime.events import emit_cache_invalidation
 from deskbell.realtime.rooms import get_center_rooms
+from deskbell.rows import fetch_or_404
 from deskbell.scheduling.enrollment_service import end_enrollments, list_enrollments
 from deskbell.scheduling.invalidation import invalidate_center_schedule
 from deskbell.scheduling.notifications import notify_slot_changed
@@ -29,12 +29,8 @@ from deskbell.scheduling.slot_schemas import SlotFields, UpdateSlotBody
 
 
 def get_slot(center_id: UUID, slot_id: UUID) -> Slot:
-    slot = db.session.scalar(
-        select(Slot).filter_by(id=slot_id, center_id=center_id, deleted_at=None)
-    )
-    if slot is None:
-        raise NotFoundError("slot", slot_id)
-    return slot
+    statement = select(Slot).filter_by(id=slot_id, center_id=center_id, deleted_at=None)
+    return fetch_or_404(statement, "slot", slot_id)
 
 
 def list_slot_occupancy(center_id: UUID, from_date: date) -> dict[Slot, int]:

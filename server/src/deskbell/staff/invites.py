@@ -6,15 +6,14 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
+from deskbell.auth.locales import find_saved_locale, get_member_locale
 from deskbell.clock import get_current_time
 from deskbell.errors import ConflictError, RateLimitedError
 from deskbell.extensions import db
 from deskbell.gateways.mail import OutgoingEmail
-from deskbell.localization import Locale
 from deskbell.models.memberships import StaffMember
 from deskbell.models.outbox import OutboxMessage
 from deskbell.models.staff_invites import StaffInvite
-from deskbell.models.users import User
 from deskbell.outbox.branded_email import EmailLink, build_branded_email
 from deskbell.outbox.service import enqueue_email
 from deskbell.settings import get_settings
@@ -62,7 +61,7 @@ def get_latest_invites(staff_member_ids: list[UUID]) -> dict[UUID, StaffInviteSc
 
 
 def build_invite_email(staff_member: StaffMember, inviter: StaffMember) -> OutgoingEmail:
-    locale = find_user_locale(staff_member.email) or find_user_locale(inviter.email) or Locale.EN
+    locale = find_saved_locale(email=staff_member.email) or get_member_locale(inviter)
     values = {
         "center_name": inviter.center.name,
         "inviter_name": inviter.name,
@@ -82,7 +81,3 @@ def build_invite_email(staff_member: StaffMember, inviter: StaffMember) -> Outgo
         ),
         footer=texts.INVITE_FOOTER.render(locale, **values),
     )
-
-
-def find_user_locale(email: str) -> Locale | None:
-    return db.session.scalar(select(User.locale).where(User.email == email))

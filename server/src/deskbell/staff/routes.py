@@ -3,6 +3,7 @@ from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.auth.caller import get_current_center, get_current_staff_member
 from deskbell.extensions import limiter
+from deskbell.locks import lock_staff_member
 from deskbell.models.memberships import Role, StaffMember
 from deskbell.staff import invites, service
 from deskbell.staff.events import STAFF_MEMBERS_TAG
@@ -37,7 +38,7 @@ def create_staff_member(body: CreateStaffMemberBody) -> StaffMemberSchema:
 
 @router.patch("/staff-members/<id>", access=ADMIN)
 def update_staff_member(path: IdPath, body: UpdateStaffMemberBody) -> StaffMemberSchema:
-    staff_member = service.lock_staff_member(get_current_center().id, path.id)
+    staff_member = lock_staff_member(get_current_center().id, path.id)
     service.update_staff_member(staff_member, body.name, Role(body.role) if body.role else None)
     return serialize_staff_member(staff_member)
 
@@ -45,14 +46,14 @@ def update_staff_member(path: IdPath, body: UpdateStaffMemberBody) -> StaffMembe
 @router.post("/staff-members/<id>/invite", access=ADMIN)
 @limit_invite_emails
 def resend_staff_invite(path: IdPath) -> StaffMemberSchema:
-    staff_member = service.lock_staff_member(get_current_center().id, path.id)
+    staff_member = lock_staff_member(get_current_center().id, path.id)
     invites.resend_invite(staff_member, get_current_staff_member())
     return serialize_staff_member(staff_member)
 
 
 @router.post("/staff-members/<id>/deactivate", access=ADMIN.allow_when_read_only())
 def deactivate_staff_member(path: IdPath) -> StaffMemberSchema:
-    staff_member = service.lock_staff_member(get_current_center().id, path.id)
+    staff_member = lock_staff_member(get_current_center().id, path.id)
     service.deactivate_staff_member(staff_member)
     return serialize_staff_member(staff_member)
 
@@ -60,7 +61,7 @@ def deactivate_staff_member(path: IdPath) -> StaffMemberSchema:
 @router.post("/staff-members/<id>/reactivate", access=ADMIN)
 @limit_invite_emails
 def reactivate_staff_member(path: IdPath) -> StaffMemberSchema:
-    staff_member = service.lock_staff_member(get_current_center().id, path.id)
+    staff_member = lock_staff_member(get_current_center().id, path.id)
     service.reactivate_staff_member(staff_member, get_current_staff_member())
     return serialize_staff_member(staff_member)
 

@@ -5,10 +5,10 @@ from uuid import UUID
 from sqlalchemy import exists, func, select
 
 from deskbell.auth.sessions import end_membership_auth_sessions, match_membership, reset_sockets
-from deskbell.errors import ConflictError, NotFoundError
+from deskbell.errors import ConflictError
 from deskbell.extensions import db
+from deskbell.locks import lock_center
 from deskbell.models.auth_sessions import TerminationReason
-from deskbell.models.centers import Center
 from deskbell.models.memberships import Role, StaffMember
 from deskbell.staff.events import emit_staff_member_change
 from deskbell.staff.invites import send_invite
@@ -20,27 +20,6 @@ def list_staff_members(center_id: UUID) -> list[StaffMember]:
     return list(
         db.session.scalars(statement.order_by(func.lower(StaffMember.name), StaffMember.id))
     )
-
-
-def lock_center(center_id: UUID) -> None:
-    # Staff changes of one center run serially, so that two cannot each remove one of two admins.
-    db.session.execute(
-        select(Center.id).where(Center.id == center_id).with_for_update(key_share=True)
-    )
-
-
-def lock_staff_member(center_id: UUID, staff_member_id: UUID) -> StaffMember:
-    """Return the staff member to pass to a function that changes it. Raises NotFoundError."""
-    lock_center(center_id)
-    staff_member = db.session.scalar(
-        select(StaffMember)
-        .where(StaffMember.id == staff_member_id, StaffMember.center_id == center_id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    if staff_member is None:
-        raise NotFoundError("staff member", staff_member_id)
-    return staff_member
 
 
 def invite_staff_member(inviter: StaffMember, name: str, email: str, role: Role) -> StaffMember:

@@ -7,13 +7,13 @@ from uuid import UUID
 import structlog
 from sqlalchemy import select
 
+from deskbell.auth.locales import get_member_locale
 from deskbell.extensions import db
 from deskbell.gateways.errors import DeliveryError
 from deskbell.gateways.sms import OutgoingSms
-from deskbell.localization import Locale
 from deskbell.messaging import texts
-from deskbell.messaging.cache_tags import THREADS_TAG
 from deskbell.messaging.inbound.storage import store_inbound_message
+from deskbell.messaging.sms_consent import set_sms_opt_in
 from deskbell.models.memberships import Guardian
 from deskbell.models.messaging import MessageChannel
 from deskbell.models.notifications import NotificationCategory, NotificationTarget
@@ -21,8 +21,6 @@ from deskbell.models.outbox import DeliveryStatus, OutboxChannel, OutboxMessage
 from deskbell.notifications.service import NotificationContent, send_notifications
 from deskbell.outbox.delivery import set_delivery_status
 from deskbell.outbox.sms_limits import send_limited_sms
-from deskbell.realtime.events import emit_cache_invalidation
-from deskbell.realtime.rooms import get_admin_and_desk_rooms, get_guardian_rooms
 
 OPT_OUT_KEYWORDS = frozenset({"STOP", "STOPALL", "UNSUBSCRIBE", "CANCEL", "END", "QUIT"})
 OPT_IN_KEYWORDS = frozenset({"START", "UNSTOP"})
@@ -47,11 +45,12 @@ def receive_sms(phone: str, external_id: str, text: str) -> None:
     keyword = text.strip(string.whitespace + ".!").upper()
     if keyword in OPT_OUT_KEYWORDS:
         # All centers text from one number, so an opt-out covers them all.
-        set_sms_opt_in(guardians, is_opted_in=False)
+        for guardian in guardians:
+            set_sms_opt_in(guardian, is_opted_in=False)
     elif sender is None:
         ask_to_use_app(accepted_guardians)
     elif keyword in OPT_IN_KEYWORDS:
-        set_sms_opt_in([sender], is_opted_in=True)
+        set_sms_opt_in(sender, is_opted_in=True)
 
 
 def find_sender(accepted_guardians: Sequence[Guardian], phone: str) -> Guardian | None:
@@ -66,14 +65,6 @@ def find_sender(accepted_guardians: Sequence[Guardian], phone: str) -> Guardian 
         .limit(1)
     )
     return last_sms.guardian if last_sms else None
-
-
-def set_sms_opt_in(guardians: Sequence[Guardian], *, is_opted_in: bool) -> None:
-    for guardian in guardians:
-        guardian.sms_opt_in = is_opted_in
-        staff_rooms = get_admin_and_desk_rooms(guardian.center_id)
-        emit_cache_invalidation(staff_rooms, THREADS_TAG, "students")
-        emit_cache_invalidation(get_guardian_rooms([guardian]), "accountSettings")
 
 
 def ask_to_use_app(accepted_guardians: Sequence[Guardian]) -> None:
@@ -93,7 +84,7 @@ def ask_to_use_app(accepted_guardians: Sequence[Guardian]) -> None:
     guardian = next((guardian for guardian in accepted_guardians if guardian.is_sms_allowed), None)
     if guardian is None:
         return
-    body = texts.UNROUTED_SMS_BODY.render(guardian.user.locale if guardian.user else Locale.EN)
+    body = texts.UNROUTED_SMS_BODY.render(get_member_locale(guardian))
     # An outbox row would count as this center's text, and route the next reply to it.
     try:
         send_limited_sms(guardian.center, OutgoingSms(guardian.phone, body))
