@@ -11,8 +11,8 @@ from tests.accounts.steps import (
     submit_signature,
     unlock_with_biometrics,
 )
-from tests.auth.steps import INVALID_PIN, get_error, submit_invalid_pins
-from tests.support.clients import create_client
+from tests.auth.steps import INVALID_PIN, submit_invalid_pins
+from tests.support.clients import create_client, get_error
 
 INVALID_SIGNATURE = (401, "invalid_biometric_signature")
 CHALLENGE_EXPIRED = (401, "challenge_expired")

@@ -8,9 +8,9 @@ from deskbell.models.unlock_credentials import BiometricKey, Passkey
 from deskbell.models.users import User
 from tests.accounts.authenticators import FakeAuthenticator
 from tests.accounts.steps import register_biometric_key, register_passkey
-from tests.auth.steps import INVALID_PIN, get_error
+from tests.auth.steps import INVALID_PIN
 from tests.support import factories
-from tests.support.clients import create_client, run_concurrently
+from tests.support.clients import create_client, get_error, run_concurrently
 
 
 def delete_account(client, pin=factories.VALID_PIN):
@@ -73,8 +73,13 @@ def test_wrong_pin_keeps_the_user_and_counts_as_a_failure(guardian_client, guard
     assert guardian.user.failed_pin_attempt_count == 1
 
 
-def test_only_admin_is_refused_and_stays_signed_in(admin_client):
+def test_only_admin_is_refused(admin_client):
     assert get_error(delete_account(admin_client)) == (409, "last_admin")
+
+
+def test_refused_admin_stays_signed_in(admin_client):
+    delete_account(admin_client)
+
     assert admin_client.get("/profile").status_code == 200
 
 

@@ -4,8 +4,9 @@ from datetime import timedelta
 import pytest
 
 from deskbell.models.notifications import NotificationCategory
-from tests.auth.steps import build_wrong_code, get_error, receive_code, submit_code
+from tests.auth.steps import build_wrong_code, receive_code, submit_code
 from tests.support import factories
+from tests.support.clients import collect_invalidated_tags, connect_socket, create_client, get_error
 
 EMAIL = "dana@example.com"
 
@@ -74,6 +75,14 @@ def test_sms_opt_in_applies_to_the_current_center_only(guardian_client, guardian
     guardian_client.put("/account/sms-opt-in", json={"enabled": True})
 
     assert (guardian.sms_opt_in, other_membership.sms_opt_in) == (True, False)
+
+
+def test_sms_opt_in_refreshes_the_settings_on_other_devices(guardian_client, guardian):
+    socket = connect_socket(create_client(guardian))
+
+    guardian_client.put("/account/sms-opt-in", json={"enabled": True})
+
+    assert collect_invalidated_tags(socket) == {"accountSettings"}
 
 
 def test_locale_is_saved(guardian_client):

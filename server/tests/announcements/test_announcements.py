@@ -3,7 +3,6 @@ from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import func, select
 
 from deskbell.announcements.tasks import enqueue_unnotified_announcements, notify_guardians
 from deskbell.clock import get_current_time
@@ -14,14 +13,11 @@ from deskbell.models.users import User
 from tests.announcements.factories import ANNOUNCEMENT_TEXT, create_announcement
 from tests.support import factories
 from tests.support.clients import connect_socket, create_client, list_socket_payloads
+from tests.support.statements import count_rows
 
 
 def post_announcement(client, **fields):
     return client.post("/announcements", json=ANNOUNCEMENT_TEXT | fields)
-
-
-def count_notifications():
-    return db.session.scalar(select(func.count(Notification.id)))
 
 
 def get_unread_count(client):
@@ -73,10 +69,10 @@ def test_worker_and_not_the_request_notifies_1000_families(center, admin_client)
 
     with patch.object(notify_guardians, "delay") as enqueue_task:
         post_announcement(admin_client)
-    count_after_request = count_notifications()
+    count_after_request = count_rows(Notification)
     notify_guardians.delay(*enqueue_task.call_args.args)
 
-    assert (count_after_request, count_notifications()) == (0, 1000)
+    assert (count_after_request, count_rows(Notification)) == (0, 1000)
 
 
 def test_redelivered_task_notifies_once(guardian, admin_client):
@@ -84,7 +80,7 @@ def test_redelivered_task_notifies_once(guardian, admin_client):
 
     notify_guardians.delay(announcement_id)
 
-    assert count_notifications() == 1
+    assert count_rows(Notification) == 1
 
 
 def test_repeated_post_notifies_once(guardian, admin_client):
@@ -93,7 +89,7 @@ def test_repeated_post_notifies_once(guardian, admin_client):
 
     post_announcement(admin_client, clientAnnouncementId=client_announcement_id)
 
-    assert count_notifications() == 1
+    assert count_rows(Notification) == 1
 
 
 def test_repeated_post_keeps_the_latest_text(admin_client):
@@ -111,7 +107,7 @@ def test_periodic_task_notifies_after_a_broker_outage(center, guardian):
 
     enqueue_unnotified_announcements.delay()
 
-    assert count_notifications() == 1
+    assert count_rows(Notification) == 1
 
 
 def test_edit_is_marked_for_readers(center, admin_client, guardian_client):
@@ -129,7 +125,7 @@ def test_edit_notifies_nobody(center, guardian, admin_client):
 
     admin_client.put(path, json=ANNOUNCEMENT_TEXT | {"title": "Closed Tuesday"})
 
-    assert count_notifications() == 0
+    assert count_rows(Notification) == 0
 
 
 def test_deletion_also_removes_the_notifications(admin_client, guardian_client):
@@ -138,7 +134,7 @@ def test_deletion_also_removes_the_notifications(admin_client, guardian_client):
     admin_client.delete(path)
 
     assert guardian_client.get(path).status_code == 404
-    assert count_notifications() == 0
+    assert count_rows(Notification) == 0
 
 
 def test_new_announcement_is_unread(center, guardian_client):

@@ -3,6 +3,7 @@ from psycopg.errors import DeadlockDetected
 from sqlalchemy import create_engine, event, text
 
 from deskbell.extensions import db
+from tests.support.clients import get_error
 
 
 def test_deadlock_is_a_503(admin_client):
@@ -13,7 +14,7 @@ def test_deadlock_is_a_503(admin_client):
 
     response = admin_client.get("/students")
 
-    assert (response.status_code, response.json["code"]) == (503, "service_unavailable")
+    assert get_error(response) == (503, "service_unavailable")
 
 
 def test_exhausted_connection_pool_is_a_503(admin_client):
@@ -23,4 +24,4 @@ def test_exhausted_connection_pool_is_a_503(admin_client):
         monkeypatch.setitem(db.engines, None, engine)
         response = admin_client.get("/students")
 
-    assert (response.status_code, response.json["code"]) == (503, "service_unavailable")
+    assert get_error(response) == (503, "service_unavailable")

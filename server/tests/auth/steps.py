@@ -71,7 +71,3 @@ def submit_pin(client, pin):
 def submit_invalid_pins(client, attempt_count):
     for _ in range(attempt_count):
         submit_pin(client, INVALID_PIN)
-
-
-def get_error(response):
-    return response.status_code, response.json["code"]

@@ -1,24 +1,15 @@
 from datetime import timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from deskbell.auth.tasks import delete_expired_auth_sessions, delete_expired_codes
 from deskbell.extensions import db
 from deskbell.models.auth_sessions import AuthSession, AuthSessionState
 from deskbell.models.verification_codes import CodeFailure, VerificationCode
-from tests.auth.steps import (
-    create_verified_client,
-    get_error,
-    receive_code,
-    submit_pin,
-    submit_wrong_codes,
-)
-from tests.support.clients import create_client
+from tests.auth.steps import create_verified_client, receive_code, submit_pin, submit_wrong_codes
+from tests.support.clients import create_client, get_error
 from tests.support.factories import VALID_PIN
-
-
-def count_rows(model):
-    return db.session.scalar(select(func.count()).select_from(model))
+from tests.support.statements import count_rows
 
 
 def test_token_from_a_code_reads_nothing(client, guardian):

@@ -3,8 +3,8 @@ from functools import partial
 
 import pytest
 
-from tests.auth.steps import create_signed_in_client, get_error
-from tests.support.clients import create_token_client, run_concurrently
+from tests.auth.steps import create_signed_in_client
+from tests.support.clients import create_token_client, get_error, run_concurrently
 
 NEW_CENTER = {
     "name": "Alder Lane Tutoring",

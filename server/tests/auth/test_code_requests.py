@@ -8,9 +8,9 @@ from deskbell.gateways.errors import DeliveryError
 from deskbell.localization import Locale
 from deskbell.models.memberships import InviteStatus
 from deskbell.settings import get_settings
-from tests.auth.steps import get_error, receive_code, request_code, submit_code, verify_identifier
+from tests.auth.steps import receive_code, request_code, submit_code, verify_identifier
 from tests.support import factories
-from tests.support.clients import run_concurrently
+from tests.support.clients import get_error, run_concurrently
 
 UNINVITED_PHONE = "+14155550177"
 

@@ -11,7 +11,6 @@ from deskbell.models.memberships import InviteStatus
 from deskbell.models.verification_codes import CodePurpose
 from tests.auth.steps import (
     build_wrong_code,
-    get_error,
     receive_code,
     request_code,
     submit_code,
@@ -19,7 +18,7 @@ from tests.auth.steps import (
     verify_identifier,
 )
 from tests.support import factories
-from tests.support.clients import run_concurrently
+from tests.support.clients import get_error, run_concurrently
 
 
 def fail_codes(client, clock, phone, attempt_counts, interval):

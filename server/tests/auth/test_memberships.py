@@ -11,7 +11,6 @@ from tests.auth.steps import (
     INVALID_PIN,
     create_signed_in_client,
     create_verified_client,
-    get_error,
     set_pin,
     submit_invalid_pins,
     submit_pin,
@@ -20,6 +19,7 @@ from tests.support import factories
 from tests.support.clients import (
     connect_socket,
     create_client,
+    get_error,
     list_socket_payloads,
     run_concurrently,
 )

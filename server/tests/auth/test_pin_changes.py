@@ -7,12 +7,11 @@ from tests.auth.steps import (
     INVALID_PIN,
     NEW_PIN,
     create_verified_client,
-    get_error,
     set_pin,
     submit_invalid_pins,
     submit_pin,
 )
-from tests.support.clients import create_client
+from tests.support.clients import create_client, get_error
 from tests.support.factories import VALID_PIN, save_row
 
 

@@ -8,7 +8,6 @@ from tests.auth.steps import (
     INVALID_PIN,
     NEW_PIN,
     create_verified_client,
-    get_error,
     set_pin,
     submit_invalid_pins,
     submit_pin,
@@ -18,6 +17,7 @@ from tests.support.clients import (
     connect_socket,
     create_client,
     create_token_client,
+    get_error,
     run_concurrently,
 )
 from tests.support.factories import VALID_PIN

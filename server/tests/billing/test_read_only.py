@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from deskbell.models.centers import SubscriptionStatus
-from tests.reports.factories import REPORT_RANGE
+from tests.reports.constants import REPORT_RANGE
 from tests.support.factories import save_row
 
 SLOT = {"weekday": 1, "startTime": "16:00", "endTime": "17:00", "capacity": 4, "subject": "Math"}

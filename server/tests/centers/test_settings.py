@@ -1,9 +1,9 @@
 from datetime import timedelta
 
 from deskbell.clock import get_current_time
-from tests.reports.factories import record_event_now
 from tests.support import factories
-from tests.support.clients import connect_socket, list_socket_payloads
+from tests.support.attendance import record_events
+from tests.support.clients import collect_invalidated_tags, connect_socket
 
 SETTINGS = {
     "name": "Alder Lane",
@@ -31,7 +31,7 @@ def test_open_apps_are_told_to_refetch_the_profile(admin_client, guardian_client
 
     admin_client.put("/center", json=SETTINGS)
 
-    assert "profile" in list_socket_payloads(socket, "cache:invalidated")[0]["tags"]
+    assert "profile" in collect_invalidated_tags(socket)
 
 
 def test_trial_ends_at_midnight_in_the_new_timezone(admin_client, center):
@@ -43,7 +43,7 @@ def test_trial_ends_at_midnight_in_the_new_timezone(admin_client, center):
 
 
 def test_timezone_cannot_change_the_date_during_an_open_visit(admin_client, student):
-    record_event_now(admin_client, student, "check_in")
+    record_events(admin_client, student, "check_in")
 
     response = admin_client.put("/center", json=SETTINGS | {"timezone": "Asia/Tokyo"})
 

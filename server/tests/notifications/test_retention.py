@@ -1,12 +1,11 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import func, select
 
-from deskbell.extensions import db
 from deskbell.models.notifications import Notification
 from deskbell.notifications.retention_tasks import RETENTION_PERIOD, purge_old_notifications
 from tests.attendance.helpers import build_event, list_visits, sync_events
+from tests.support.statements import count_rows
 
 
 @pytest.fixture(autouse=True)
@@ -22,7 +21,7 @@ def test_notification_is_kept_for_the_retention_period(clock, age, expected_coun
 
     purge_old_notifications.delay()
 
-    assert db.session.scalar(select(func.count(Notification.id))) == expected_count
+    assert count_rows(Notification) == expected_count
 
 
 def test_visit_outlives_its_notification(guardian_client, student, clock):

@@ -5,8 +5,9 @@ from base64 import b64decode
 
 import pytest
 
-from tests.reports.factories import REPORT_RANGE, record_event_now
-from tests.roster.factories import update_row
+from tests.reports.constants import REPORT_RANGE
+from tests.support.attendance import record_events
+from tests.support.factories import update_row
 
 
 def fetch_file(client):
@@ -34,20 +35,20 @@ def test_delimiter_follows_the_center_country(
 
 
 def test_times_are_in_the_center_timezone(admin_client, student):
-    record_event_now(admin_client, student, "check_in")
+    record_events(admin_client, student, "check_in")
 
     assert fetch_first_row(admin_client)["Checked in"] == "16:00"
 
 
 def test_note_keeps_its_commas_quotes_and_line_breaks(admin_client, student):
     note = 'Leyó "Hola",\nmuy bien'
-    record_event_now(admin_client, student, "check_out", note=note)
+    record_events(admin_client, student, "check_out", note=note)
 
     assert fetch_first_row(admin_client)["Note"] == note
 
 
 @pytest.mark.parametrize("note", ["=1+1", "+1", "-1", "@SUM(A1)"])
 def test_formula_is_escaped(admin_client, student, note):
-    record_event_now(admin_client, student, "check_out", note=note)
+    record_events(admin_client, student, "check_out", note=note)
 
     assert fetch_first_row(admin_client)["Note"] == f"'{note}"

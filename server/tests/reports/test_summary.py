@@ -5,9 +5,10 @@ import pytest
 from deskbell.attendance.tasks import enqueue_visit_closing
 from deskbell.models.memberships import Role
 from deskbell.roster.tasks import purge_deleted_students
-from tests.reports.factories import REPORT_RANGE, record_event_now, report_absence
-from tests.scheduling.factories import create_closure
+from tests.reports.constants import REPORT_RANGE
+from tests.scheduling.factories import create_absence, create_closure
 from tests.support import factories
+from tests.support.attendance import record_events
 from tests.support.clients import create_client
 
 
@@ -16,41 +17,41 @@ def fetch_report(client):
 
 
 def test_every_day_of_the_range_has_a_visit_count(admin_client, student):
-    record_event_now(admin_client, student, "check_in")
+    record_events(admin_client, student, "check_in")
 
     assert [day["visitCount"] for day in fetch_report(admin_client)["days"]] == [0, 1, 0]
 
 
 def test_marked_and_reported_absences_are_counted(admin_client, center, student):
     factories.create_enrollment(student, factories.create_slot(center))
-    record_event_now(admin_client, student, "mark_absent")
-    report_absence(student, date(2027, 1, 12))
+    record_events(admin_client, student, "mark_absent")
+    create_absence(student, date(2027, 1, 12))
 
     assert fetch_report(admin_client)["students"][0]["absenceCount"] == 2
 
 
 def test_reported_absence_of_a_student_who_came_is_not_counted(admin_client, student):
-    report_absence(student)
-    record_event_now(admin_client, student, "check_in")
+    create_absence(student)
+    record_events(admin_client, student, "check_in")
 
     assert fetch_report(admin_client)["totals"]["absenceCount"] == 0
 
 
 def test_future_reported_absence_is_not_counted(admin_client, student):
-    report_absence(student, date(2027, 1, 14))
+    create_absence(student, date(2027, 1, 14))
 
     assert fetch_report(admin_client)["totals"]["absenceCount"] == 0
 
 
 def test_reported_absence_during_a_closure_is_not_counted(admin_client, center, student):
-    report_absence(student)
+    create_absence(student)
     create_closure(center)
 
     assert fetch_report(admin_client)["totals"]["absenceCount"] == 0
 
 
 def test_absence_reported_for_a_date_after_leaving_is_not_counted(admin_client, student, clock):
-    report_absence(student, date(2027, 1, 14))
+    create_absence(student, date(2027, 1, 14))
     admin_client.patch(f"/students/{student.id}", json={"active": False})
     clock.shift(timedelta(days=1))
 
@@ -62,15 +63,15 @@ def test_pickup_is_late_from_15_minutes_after_the_slot_ends(
     admin_client, center, student, clock, minutes_after_start, expected_count
 ):
     factories.create_enrollment(student, factories.create_slot(center))
-    record_event_now(admin_client, student, "check_out")
+    record_events(admin_client, student, "check_out")
     clock.shift(timedelta(minutes=minutes_after_start))
-    record_event_now(admin_client, student, "pick_up")
+    record_events(admin_client, student, "pick_up")
 
     assert fetch_report(admin_client)["totals"]["latePickupCount"] == expected_count
 
 
 def test_automatically_closed_visit_is_counted_as_unconfirmed(admin_client, student, clock):
-    record_event_now(admin_client, student, "check_out")
+    record_events(admin_client, student, "check_out")
     clock.shift(timedelta(hours=3))
     enqueue_visit_closing.delay()
 
@@ -78,7 +79,7 @@ def test_automatically_closed_visit_is_counted_as_unconfirmed(admin_client, stud
 
 
 def test_deleted_student_is_marked(admin_client, student):
-    record_event_now(admin_client, student, "pick_up")
+    record_events(admin_client, student, "pick_up")
 
     admin_client.delete(f"/students/{student.id}")
 
@@ -89,7 +90,7 @@ def test_deleted_student_is_marked(admin_client, student):
 def test_deleted_student_stays_in_the_report_until_the_purge(
     admin_client, center, student, clock, day_count, expected_visit_count
 ):
-    record_event_now(admin_client, student, "pick_up")
+    record_events(admin_client, student, "pick_up")
     admin_client.delete(f"/students/{student.id}")
     clock.shift(timedelta(days=day_count))
 

@@ -8,9 +8,11 @@ from deskbell.models.centers import SubscriptionStatus
 from deskbell.models.memberships import InviteStatus
 from deskbell.models.notifications import Notification
 from deskbell.models.outbox import OutboxMessage
-from tests.roster.factories import count_rows, record_events, update_row
 from tests.support import factories
+from tests.support.attendance import record_events
 from tests.support.clients import connect_socket, create_client, list_socket_payloads
+from tests.support.factories import update_row
+from tests.support.statements import count_rows
 
 NEW_PHONE = "+442079460958"
 

@@ -7,9 +7,18 @@ from deskbell.localization import Locale
 from deskbell.models.memberships import InviteStatus
 from deskbell.outbox.tasks import enqueue_due_outbox_messages
 from deskbell.settings import get_settings
-from tests.roster.factories import fetch_listed_guardian, update_row
 from tests.support import factories
 from tests.support.clients import connect_socket, create_client, list_socket_payloads
+from tests.support.factories import update_row
+
+
+def fetch_listed_guardian(client, guardian):
+    return next(
+        item
+        for student in client.get("/students").json["items"]
+        for item in student["guardians"]
+        if item["id"] == str(guardian.id)
+    )
 
 
 def post_invite(client, guardian):

@@ -2,9 +2,9 @@ import pytest
 
 from deskbell.models.centers import SubscriptionStatus
 from deskbell.models.roster import PickupContact
-from tests.roster.factories import update_row
 from tests.support import factories
-from tests.support.clients import connect_socket, list_socket_payloads
+from tests.support.clients import collect_invalidated_tags, connect_socket
+from tests.support.factories import update_row
 
 
 @pytest.fixture
@@ -58,7 +58,7 @@ def test_restriction_is_signaled_to_staff_only(admin_client, desk_client, guardi
 
     put_restriction(admin_client, student, "Only her mother")
 
-    assert "students" in list_socket_payloads(desk_socket, "cache:invalidated")[0]["tags"]
+    assert "students" in collect_invalidated_tags(desk_socket)
     assert guardian_socket.get_received() == []
 
 

@@ -9,8 +9,10 @@ from deskbell.models.notifications import Notification
 from deskbell.models.roster import Student
 from deskbell.roster.tasks import purge_deleted_students
 from tests.messaging.factories import create_message
-from tests.roster.factories import count_rows, record_events
 from tests.support import factories
+from tests.support.attendance import record_events
+from tests.support.clients import get_error
+from tests.support.statements import count_rows
 
 PURGED_MODELS = (Student, Attendance, AttendanceEvent, Notification)
 
@@ -59,7 +61,7 @@ def test_open_visit_blocks_removal(admin_client, student, remove_student, event_
 
     response = remove_student(admin_client, student)
 
-    assert (response.status_code, response.json["code"]) == (409, "student_has_open_visit")
+    assert get_error(response) == (409, "student_has_open_visit")
 
 
 def test_deleting_the_last_student_revokes_the_invite(

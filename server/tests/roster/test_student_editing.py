@@ -5,9 +5,10 @@ import pytest
 
 from deskbell.models.memberships import Guardian
 from deskbell.models.roster import Student
-from tests.roster.factories import count_rows, update_row
 from tests.support import factories
 from tests.support.clients import create_client, run_concurrently
+from tests.support.factories import update_row
+from tests.support.statements import count_rows
 
 
 def post_student(client, phone="(415) 555-0148", **fields):
@@ -29,10 +30,15 @@ def test_phone_is_stored_as_e164(admin_client, phone):
     assert post_student(admin_client, phone).json["guardians"][0]["phone"] == "+14155550148"
 
 
-def test_invalid_phone_is_named_and_saves_nothing(admin_client):
+def test_invalid_phone_is_named(admin_client):
     response = post_student(admin_client, "555")
 
     assert response.json["details"] == {"fields": {"guardians.0.phone": "invalid_phone"}}
+
+
+def test_invalid_phone_saves_no_student(admin_client):
+    post_student(admin_client, "555")
+
     assert count_rows(Student) == 0
 
 

@@ -4,7 +4,6 @@ from sqlalchemy import select
 
 from deskbell.extensions import db
 from deskbell.models.notifications import Notification
-from tests.support.clients import list_socket_payloads
 
 
 def list_enrollment_ranges(client, student):
@@ -29,8 +28,3 @@ def list_request_outcomes(client):
 def list_notification_bodies(membership):
     bodies = db.session.scalars(select(Notification.body).filter_by(user_id=membership.user_id))
     return [body.replace("\N{NARROW NO-BREAK SPACE}", " ") for body in bodies]
-
-
-def collect_invalidated_tags(socket):
-    payloads = list_socket_payloads(socket, "cache:invalidated")
-    return {tag for payload in payloads for tag in payload["tags"]}

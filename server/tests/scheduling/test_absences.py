@@ -3,8 +3,8 @@ from datetime import timedelta
 import pytest
 
 from tests.scheduling.factories import NEXT_WEEK, TODAY, YESTERDAY, create_absence
-from tests.scheduling.queries import collect_invalidated_tags, list_board_statuses
-from tests.support.clients import connect_socket
+from tests.scheduling.queries import list_board_statuses
+from tests.support.clients import collect_invalidated_tags, connect_socket
 
 
 def report_absences(client, student, *dates):

@@ -1,8 +1,8 @@
 import pytest
 
 from tests.scheduling.factories import NEXT_WEEK, TODAY, YESTERDAY, create_closure
-from tests.scheduling.queries import collect_invalidated_tags, list_board_statuses
-from tests.support.clients import connect_socket
+from tests.scheduling.queries import list_board_statuses
+from tests.support.clients import collect_invalidated_tags, connect_socket
 
 
 def post_closure(client, starts_on=TODAY, ends_on=TODAY):

@@ -5,13 +5,17 @@ import pytest
 from deskbell.clock import get_current_time
 from tests.scheduling.factories import NEXT_WEEK, THURSDAY, WEDNESDAY, occupy_seats
 from tests.scheduling.queries import (
-    collect_invalidated_tags,
     get_enrolled_count,
     list_board_statuses,
     list_enrollment_ranges,
     list_request_outcomes,
 )
-from tests.support.clients import connect_socket, create_client, run_concurrently
+from tests.support.clients import (
+    collect_invalidated_tags,
+    connect_socket,
+    create_client,
+    run_concurrently,
+)
 from tests.support.factories import create_enrollment, create_student, save_row
 
 

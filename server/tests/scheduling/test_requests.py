@@ -4,8 +4,14 @@ from functools import partial
 import pytest
 
 from tests.scheduling.factories import NEXT_WEEK, TODAY, YESTERDAY, create_request, occupy_seats
-from tests.scheduling.queries import collect_invalidated_tags, list_notification_bodies
-from tests.support.clients import connect_socket, create_client, run_concurrently
+from tests.scheduling.queries import list_notification_bodies
+from tests.support.clients import (
+    collect_invalidated_tags,
+    connect_socket,
+    create_client,
+    get_error,
+    run_concurrently,
+)
 from tests.support.factories import create_center, create_enrollment, create_slot
 
 
@@ -35,7 +41,7 @@ def test_past_start_date_becomes_today(guardian_client, body):
 def test_second_pending_request_is_refused(guardian_client, body):
     response = send_request(guardian_client, body)
 
-    assert (response.status_code, response.json["code"]) == (409, "request_already_pending")
+    assert get_error(response) == (409, "request_already_pending")
 
 
 def test_simultaneous_requests_create_one(guardian, body):

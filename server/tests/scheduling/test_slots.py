@@ -1,18 +1,17 @@
 from datetime import timedelta
-from uuid import uuid4
 
 import pytest
 
 from deskbell.clock import get_current_time
 from tests.scheduling.factories import FRIDAY, MONDAY, SUNDAY, WEDNESDAY, occupy_seats
 from tests.scheduling.queries import (
-    collect_invalidated_tags,
     get_enrolled_count,
     list_enrollment_ranges,
     list_notification_bodies,
     list_request_outcomes,
 )
-from tests.support.clients import connect_socket
+from tests.support.attendance import record_events
+from tests.support.clients import collect_invalidated_tags, connect_socket
 from tests.support.factories import create_slot
 
 SLOT_BODY = {
@@ -34,16 +33,6 @@ def reschedule_slot(client, slot):
 
 def delete_slot_with_students(client, slot):
     return client.delete(f"/slots/{slot.id}?unenrollStudents=true")
-
-
-def send_event(client, student, event_type, instant):
-    event = {
-        "clientEventId": uuid4(),
-        "type": event_type,
-        "studentId": student.id,
-        "at": instant.isoformat(),
-    }
-    client.post("/attendance/events", json={"events": [event]})
 
 
 def test_created_slot_has_the_requested_fields(admin_client):
@@ -175,7 +164,7 @@ def test_slot_change_refreshes_open_apps(admin_client, guardian_client, own_slot
 def test_slot_change_leaves_past_attendance_unchanged(
     admin_client, clock, student, own_slot, change_slot
 ):
-    send_event(admin_client, student, "check_in", get_current_time())
+    record_events(admin_client, student, "check_in")
     clock.shift(timedelta(days=1))
     [expected_visit] = admin_client.get(f"/students/{student.id}/attendance").json["items"]
 
@@ -189,12 +178,13 @@ def test_event_synced_after_a_slot_change_keeps_the_visit_slot(
     admin_client, clock, student, own_slot, change_slot
 ):
     check_in_time = get_current_time()
-    send_event(admin_client, student, "check_in", check_in_time)
+    record_events(admin_client, student, "check_in", at=check_in_time.isoformat())
     [original_visit] = admin_client.get(f"/students/{student.id}/attendance").json["items"]
     clock.shift(timedelta(days=1))
     change_slot(admin_client, own_slot)
 
-    send_event(admin_client, student, "pick_up", check_in_time + timedelta(hours=1))
+    pickup_time = check_in_time + timedelta(hours=1)
+    record_events(admin_client, student, "pick_up", at=pickup_time.isoformat())
 
     [visit] = admin_client.get(f"/students/{student.id}/attendance").json["items"]
     assert visit["slot"] == original_visit["slot"]

@@ -50,6 +50,10 @@ def create_new_staff_client():
     return create_token_client(encode_token(auth_session))
 
 
+def get_error(response):
+    return response.status_code, response.json["code"]
+
+
 def connect_socket(client):
     with client.application.app_context():
         return socketio.test_client(client.application, auth={"token": client.token})
@@ -58,6 +62,11 @@ def connect_socket(client):
 def list_socket_payloads(socket, event_name):
     """Drain socket and return the payloads of its event_name events."""
     return [event["args"][0] for event in socket.get_received() if event["name"] == event_name]
+
+
+def collect_invalidated_tags(socket):
+    payloads = list_socket_payloads(socket, "cache:invalidated")
+    return {tag for payload in payloads for tag in payload["tags"]}
 
 
 def run_concurrently(functions):

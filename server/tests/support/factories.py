@@ -43,6 +43,12 @@ def save_row(row):
     return row
 
 
+def update_row(row, **values):
+    for column_name, value in values.items():
+        setattr(row, column_name, value)
+    return save_row(row)
+
+
 def create_center(**overrides):
     defaults = {
         "name": "Maple Street Learning",

@@ -1,4 +1,4 @@
-from sqlalchemy import event
+from sqlalchemy import event, func, select
 
 from deskbell.extensions import db
 
@@ -16,3 +16,7 @@ def count_statements(send_request):
     finally:
         event.remove(db.engine, "before_cursor_execute", record_statement)
     return len(statements)
+
+
+def count_rows(model):
+    return db.session.scalar(select(func.count()).select_from(model))

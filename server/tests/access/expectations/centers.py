@@ -1,11 +1,12 @@
 from tests.access.scenario import ADMIN, ADMIN_OR_DESK, OTHER_CENTER_ADMIN, STAFF, Expectation
-from tests.reports.factories import REPORT_RANGE, report_absence
+from tests.reports.constants import REPORT_RANGE
+from tests.scheduling.factories import create_absence
 
 SETTINGS = {"name": "Maple", "timezone": "America/Chicago", "phone": None, "smsEnabled": False}
 
 
 def build_report_request(scenario):
-    report_absence(scenario.student)
+    create_absence(scenario.student)
     return {"query_string": REPORT_RANGE}
 
 
