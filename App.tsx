@@ -26,12 +26,25 @@ export function App({ services }: AppProps) {
   );
 }
 
+const storeByServices = new WeakMap<Services, Promise<AppStore>>();
+
+/**
+ * Android remounts App in the same runtime when it recreates the activity. A second store would
+ * open a second socket, and the two would overwrite each other's persisted state.
+ */
+function openStoreOnce(services: Services): Promise<AppStore> {
+  const storePromise = storeByServices.get(services) ?? openStore(services);
+  storeByServices.set(services, storePromise);
+  storePromise.catch(() => storeByServices.delete(services));
+  return storePromise;
+}
+
 function StoreLoader({ services }: AppProps) {
   const [store, setStore] = useState<AppStore>();
   const [error, setError] = useState<unknown>();
 
   useEffect(() => {
-    openStore(services).then(setStore, setError);
+    openStoreOnce(services).then(setStore, setError);
   }, [services]);
 
   if (error) {

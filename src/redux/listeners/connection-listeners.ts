@@ -9,7 +9,8 @@ import {
   selectIsOnline,
 } from '../slices/connection-slice';
 import type { RootState, StartListening } from '../types';
-import { matchStateChange } from './state-changes';
+
+const BACKOFF_RESET_DELAY_MS = 30_000;
 
 function selectShouldProbeServer(state: RootState): boolean {
   return (
@@ -17,6 +18,35 @@ function selectShouldProbeServer(state: RootState): boolean {
     selectIsNetworkConnected(state) &&
     !selectIsOnline(state)
   );
+}
+
+/** Probes the server during an outage, and refetches every query after it, whatever ended it. */
+function registerOutageListener(startListening: StartListening): void {
+  // Spans outages, so that one route that always fails cannot cause a refetch every second.
+  let attemptCount = 0;
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectShouldProbeServer(state) && !selectShouldProbeServer(previousState),
+    async effect(
+      _action,
+      { dispatch, getState, delay, cancelActiveListeners },
+    ) {
+      cancelActiveListeners();
+      while (selectShouldProbeServer(getState())) {
+        await delay(computeBackoffDelayMs(attemptCount + 1));
+        attemptCount += 1;
+        if (selectShouldProbeServer(getState())) {
+          await dispatch(refetchProfile());
+        }
+      }
+      if (selectActiveToken(getState()) && selectIsOnline(getState())) {
+        dispatch(refetchAllQueries());
+      }
+      await delay(BACKOFF_RESET_DELAY_MS);
+      attemptCount = 0;
+    },
+  });
 }
 
 export function registerConnectionListeners(
@@ -45,24 +75,5 @@ export function registerConnectionListeners(
     },
   });
 
-  startListening({
-    predicate: matchStateChange(selectShouldProbeServer),
-    async effect(
-      _action,
-      { dispatch, getState, delay, cancelActiveListeners },
-    ) {
-      cancelActiveListeners();
-      for (
-        let attemptCount = 1;
-        selectShouldProbeServer(getState());
-        attemptCount += 1
-      ) {
-        await delay(computeBackoffDelayMs(attemptCount));
-        await dispatch(refetchProfile());
-        if (selectIsOnline(getState())) {
-          dispatch(refetchAllQueries());
-        }
-      }
-    },
-  });
+  registerOutageListener(startListening);
 }
