@@ -1,5 +1,10 @@
 import type { Page } from '@playwright/test';
-import { getVisibleText, openTab, pressButton } from '../support/actions';
+import {
+  getVisibleText,
+  openMoreItem,
+  openTab,
+  pressButton,
+} from '../support/actions';
 import { callApi, createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
@@ -7,8 +12,7 @@ import { holdRequests } from '../support/held-requests';
 import { openSignedIn } from '../support/sign-in';
 
 async function openManageAnnouncements(page: Page) {
-  await openTab(page, 'More');
-  await pressButton(page, /^Announcements/);
+  await openMoreItem(page, /^Announcements/);
 }
 
 test('parent list and detail', async ({ openDevice }) => {

@@ -1,5 +1,10 @@
 import { expect } from '@playwright/test';
-import { getVisibleText, openTab, pressButton } from '../support/actions';
+import {
+  getVisibleText,
+  openMoreItem,
+  openTab,
+  pressButton,
+} from '../support/actions';
 import { createDemoCenter } from '../support/api';
 import { test } from '../support/fixtures';
 
@@ -9,8 +14,7 @@ test('the admin sees that a parent has read a new announcement', async ({
   const { admin, accounts } = await createDemoCenter();
   const parentPage = await openDevice(accounts['Dana Okafor']);
   const adminPage = await openDevice(admin);
-  await openTab(adminPage, 'More');
-  await pressButton(adminPage, /^Announcements/);
+  await openMoreItem(adminPage, /^Announcements/);
   await pressButton(adminPage, 'New announcement');
   await adminPage.getByRole('textbox', { name: 'Title' }).fill('Snow day');
   await adminPage.getByRole('textbox', { name: 'Message' }).fill('Stay warm!');

@@ -1,4 +1,9 @@
-import { getVisibleText, openTab, pressButton } from '../support/actions';
+import {
+  getVisibleText,
+  openMoreItem,
+  openTab,
+  pressButton,
+} from '../support/actions';
 import { callApi, createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
@@ -40,8 +45,7 @@ for (const [name, body] of Object.entries(SUBSCRIPTION_STATES)) {
     const { admin } = await createDemoCenter('admin_only');
     await callApi('PUT /dev/subscription', { account: admin, body });
     const page = await openDevice(admin);
-    await openTab(page, 'More');
-    await pressButton(page, /^Subscription/);
+    await openMoreItem(page, /^Subscription/);
     await getVisibleText(page, 'What’s included').waitFor();
     await captureScreen(page, `center/subscription-${name}`);
   });
@@ -49,8 +53,7 @@ for (const [name, body] of Object.entries(SUBSCRIPTION_STATES)) {
 
 test('center settings', async ({ openDevice }) => {
   const page = await openDevice((await createDemoCenter('admin_only')).admin);
-  await openTab(page, 'More');
-  await pressButton(page, 'Center settings');
+  await openMoreItem(page, 'Center settings');
   await captureScreen(page, 'center/settings');
   await page.getByLabel('Center name').fill('');
   await page.getByLabel('Front desk phone').fill('415');
@@ -60,8 +63,7 @@ test('center settings', async ({ openDevice }) => {
 
 test('report', async ({ openDevice }) => {
   const page = await openDevice((await createDemoCenter('full')).admin);
-  await openTab(page, 'More');
-  await pressButton(page, 'Attendance report');
+  await openMoreItem(page, 'Attendance report');
   await getVisibleText(page, 'By day').waitFor();
   await captureScreen(page, 'center/report');
   await page.getByRole('radio', { name: /Late pickups/ }).click();
@@ -72,8 +74,7 @@ test('report', async ({ openDevice }) => {
 
 test('report without data', async ({ openDevice }) => {
   const page = await openDevice((await createDemoCenter('admin_only')).admin);
-  await openTab(page, 'More');
-  await pressButton(page, 'Attendance report');
+  await openMoreItem(page, 'Attendance report');
   await getVisibleText(page, 'No visits on these dates').waitFor();
   await captureScreen(page, 'center/report-empty');
   await page.route('**/reports/**', () => {});

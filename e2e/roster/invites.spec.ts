@@ -4,7 +4,7 @@ import {
   callApi,
   createDemoCenter,
   DEMO_PIN,
-  listSentMessages,
+  fetchSentCode,
   type DemoCenter,
 } from '../support/api';
 import { test } from '../support/fixtures';
@@ -26,8 +26,7 @@ test('the guardian’s row turns to Accepted when they sign in', async ({
   await openStudent(page, 'Isla McKay');
 
   await callApi('POST /auth/code', { body: { phone } });
-  const [message] = await listSentMessages(phone);
-  const [code] = message.body.match(/\d{6}/);
+  const code = await fetchSentCode(phone);
   const account = await callApi('POST /auth/verify', { body: { phone, code } });
   await callApi('POST /auth/pin', { account, body: { pin: DEMO_PIN } });
 

@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
-import { openTab, pressButton } from '../support/actions';
+import { openMoreItem, pressButton } from '../support/actions';
 
 export async function openStudents(page: Page) {
-  await openTab(page, 'More');
-  await pressButton(page, /Students & Families/);
+  await openMoreItem(page, /Students & Families/);
 }
 
 export async function openStudent(page: Page, name: string) {

@@ -1,18 +1,13 @@
 import type { Page } from '@playwright/test';
-import { openTab, pressButton } from '../support/actions';
+import { openMoreItem, pressButton } from '../support/actions';
 import { callApi, type DemoCenter } from '../support/api';
-
-export async function openMoreItem(page: Page, name: RegExp) {
-  await openTab(page, 'More');
-  await pressButton(page, name);
-}
 
 export async function openClosures(page: Page) {
   await openMoreItem(page, /^Center settings/);
   await pressButton(page, /^Closures/);
 }
 
-export async function listSlots({ admin }: DemoCenter) {
+async function listSlots({ admin }: DemoCenter) {
   const { items } = await callApi('GET /slots', { account: admin });
   return items;
 }

@@ -1,13 +1,13 @@
 import { expect } from '@playwright/test';
-import { getVisibleText, openTab, pressButton } from '../support/actions';
+import {
+  getVisibleText,
+  openMoreItem,
+  openTab,
+  pressButton,
+} from '../support/actions';
 import { createDemoCenter } from '../support/api';
 import { test } from '../support/fixtures';
-import {
-  getSwitchOptions,
-  openClosures,
-  openMoreItem,
-  pickNextMonthStart,
-} from './helpers';
+import { getSwitchOptions, openClosures, pickNextMonthStart } from './helpers';
 
 test('a parent sees the approval of a switch without refreshing', async ({
   openDevice,

@@ -1,14 +1,9 @@
-import { getVisibleText, pressButton } from '../support/actions';
+import { getVisibleText, openMoreItem, pressButton } from '../support/actions';
 import { callApi, createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 import { holdRequests } from '../support/held-requests';
-import {
-  createSlot,
-  openClosures,
-  openMoreItem,
-  pickNextMonthStart,
-} from './helpers';
+import { createSlot, openClosures, pickNextMonthStart } from './helpers';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
 

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import {
   callApi,
   DEMO_PIN,
-  listSentMessages,
+  fetchSentCode,
   type DemoAccount,
 } from '../support/api';
 
@@ -28,9 +28,9 @@ export async function signInOnDevice(
 ): Promise<DemoAccount> {
   const phone = guardian.identifier;
   await callApi('POST /auth/code', { body: { phone } });
-  const [message] = await listSentMessages(phone);
+  const code = await fetchSentCode(phone);
   const { token } = await callApi('POST /auth/verify', {
-    body: { phone, deviceName, code: message.body.match(/\d{6}/)[0] },
+    body: { phone, deviceName, code },
   });
   await callApi('POST /auth/pin/unlock', {
     account: { token },

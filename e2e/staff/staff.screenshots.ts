@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getVisibleText, openTab, pressButton } from '../support/actions';
+import { getVisibleText, openMoreItem, pressButton } from '../support/actions';
 import { callApi, createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
@@ -7,8 +7,7 @@ import { test } from '../support/fixtures';
 const LONG_NAME = 'María Guadalupe Fernández de la Barquera';
 
 async function openStaffMembers(page: Page) {
-  await openTab(page, 'More');
-  await pressButton(page, /^Staff/);
+  await openMoreItem(page, /^Staff/);
 }
 
 test('staff list and members', async ({ openDevice }) => {

@@ -9,6 +9,11 @@ export async function pressButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name, exact: true }).last().click();
 }
 
+export async function openMoreItem(page: Page, name: string | RegExp) {
+  await openTab(page, 'More');
+  await pressButton(page, name);
+}
+
 /** Locates text on the current screen. Screens below it stay mounted but hidden. */
 export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true });

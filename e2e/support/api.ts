@@ -54,3 +54,9 @@ export async function listSentMessages(recipient: string) {
   );
   return items;
 }
+
+/** Returns the sign-in code in the latest text or email to recipient. */
+export async function fetchSentCode(recipient: string): Promise<string> {
+  const [message] = await listSentMessages(recipient);
+  return message.body.match(/\d{6}/)[0];
+}

@@ -1,13 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import { pressButton } from './actions';
-import { DEMO_PIN, listSentMessages, type DemoAccount } from './api';
+import { DEMO_PIN, fetchSentCode, type DemoAccount } from './api';
 
 /** Opens url on a device that already holds account's token, which shows the lock screen. */
-export async function openLocked(
-  page: Page,
-  url: string,
-  account: DemoAccount,
-) {
+async function openLocked(page: Page, url: string, account: DemoAccount) {
   await page.addInitScript(token => {
     if (sessionStorage.getItem('e2e:isTokenInstalled') === null) {
       sessionStorage.setItem('e2e:isTokenInstalled', 'true');
@@ -53,6 +49,5 @@ export async function submitIdentifier(page: Page, identifier: string) {
 export async function enterSentCode(page: Page, identifier: string) {
   const codeInput = page.getByRole('textbox', { name: '6-digit code' });
   await expect(codeInput).toBeAttached();
-  const [message] = await listSentMessages(identifier);
-  await codeInput.fill(message.body.match(/\d{6}/)[0]);
+  await codeInput.fill(await fetchSentCode(identifier));
 }
