@@ -7,16 +7,12 @@ import { profileReceived } from '../src/redux/slices/profile-slice';
 import { createStore } from '../src/redux/store';
 import { saveToken } from '../src/services/credentials/stored-session';
 import type { Services } from '../src/services/services';
+import { flushAsyncWork } from './actions';
 import { createFakeServices } from './fake-services';
 import { createProfile } from './profiles';
 
 export const VALID_PIN = '482913';
 export const INVALID_PIN = '905172';
-
-/** Lets pending requests and the renders that follow them finish. */
-export function flushAsyncWork() {
-  return act(() => jest.advanceTimersByTimeAsync(50));
-}
 
 /** Performs a cold start on the device that services stand for, with role's profile persisted. */
 export async function startStore(services: Services, role?: Role) {
@@ -40,11 +36,6 @@ export async function startLockedStore(role: Role) {
 export function changeAppState(appState: AppStateStatus) {
   const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
   act(() => subscriptions.forEach(([, listener]) => listener(appState)));
-}
-
-export async function pressButton(label: string) {
-  fireEvent.press(screen.getByText(label));
-  await flushAsyncWork();
 }
 
 export async function enterPin(pin: string) {

@@ -1,6 +1,6 @@
 import { API_URL } from './fake-services';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   route: string;
   body: unknown;
 }

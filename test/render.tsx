@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 import { Provider } from 'react-redux';
 import { ToastHost } from '../src/components/feedback/ToastHost';
@@ -11,6 +11,7 @@ import { profileReceived } from '../src/redux/slices/profile-slice';
 import { createStore, type AppStore } from '../src/redux/store';
 import type { Services } from '../src/services/services';
 import { ThemeProvider } from '../src/themes/ThemeProvider';
+import { flushAsyncWork } from './actions';
 import { createFakeServices } from './fake-services';
 
 interface StoreOptions {
@@ -68,6 +69,6 @@ export async function renderScreen(
       </Provider>
     </ServicesContext>,
   );
-  await act(() => jest.advanceTimersByTimeAsync(50));
+  await flushAsyncWork();
   return { store, services, onNavigate };
 }

@@ -2,13 +2,12 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 import { Provider } from 'react-redux';
+import { flushAsyncWork, pressText } from '../../test/actions';
 import {
   INVALID_PIN,
   VALID_PIN,
   enqueueCheckIn,
   enterPin,
-  flushAsyncWork,
-  pressButton,
   startLockedStore,
   startStore,
 } from '../../test/auth';
@@ -82,9 +81,9 @@ async function renderSignedOutApp() {
 
 async function submitPhone(phone = '4155550132') {
   await renderSignedOutApp();
-  await pressButton('I’m a parent');
+  await pressText('I’m a parent');
   fireEvent.changeText(screen.getByLabelText('Mobile number'), phone);
-  await pressButton('Text me a code');
+  await pressText('Text me a code');
 }
 
 async function enterCode() {
@@ -203,7 +202,7 @@ describe('revocation', () => {
       'POST /auth/verify': { token: 'new-token', nextStep: 'enter_pin' },
     });
 
-    await pressButton('Text me a new code');
+    await pressText('Text me a new code');
     await enterCode();
     await enterPin(VALID_PIN);
 
@@ -246,8 +245,8 @@ describe('lock', () => {
     });
     await renderApp(await startLockedStore('guardian'));
 
-    await pressButton('Forgot PIN?');
-    await pressButton('Text me a new code');
+    await pressText('Forgot PIN?');
+    await pressText('Text me a new code');
     await enterCode();
 
     expect(screen.getByText('Choose a 6-digit PIN')).toBeOnTheScreen();
@@ -257,7 +256,7 @@ describe('lock', () => {
     const store = await renderApp(await startLockedStore('desk'));
     await act(async () => store.dispatch(enqueueCheckIn()));
 
-    await pressButton('Sign out');
+    await pressText('Sign out');
 
     expect(screen.getByText(/1 desk update hasn’t synced/)).toBeOnTheScreen();
   });

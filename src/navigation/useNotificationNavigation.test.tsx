@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { flushAsyncWork } from '../../test/actions';
 import { mockApi } from '../../test/fake-api';
 import { createProfile } from '../../test/profiles';
 import { renderScreen } from '../../test/render';
@@ -36,7 +37,7 @@ async function dispatchActions(...actions) {
   });
   for (const action of actions) {
     await act(async () => result.store.dispatch(action));
-    await act(() => jest.advanceTimersByTimeAsync(100));
+    await flushAsyncWork();
   }
   return result;
 }

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { flushAsyncWork, pressButton } from '../../../test/auth';
+import { flushAsyncWork, pressText } from '../../../test/actions';
 import { renderComponent } from '../../../test/render';
 import { CodeEntry } from './CodeEntry';
 
@@ -59,7 +59,7 @@ it('retries the same code after the server was unreachable', async () => {
   onSubmit.mockRejectedValueOnce({ code: 'server_unreachable', details: {} });
   await enterCode('730518');
 
-  await pressButton('Try again');
+  await pressText('Try again');
 
   expect(onSubmit.mock.calls).toEqual([['730518'], ['730518']]);
 });
@@ -68,7 +68,7 @@ it('offers a new code when the countdown ends', async () => {
   const { onResend } = renderCodeEntry();
   act(() => jest.advanceTimersByTime(30_000));
 
-  await pressButton('Send a new code');
+  await pressText('Send a new code');
 
   expect(onResend).toHaveBeenCalledTimes(1);
 });

@@ -1,3 +1,4 @@
+import { flushAsyncWork } from '../../../test/actions';
 import { mockApi } from '../../../test/fake-api';
 import { createFakeServices } from '../../../test/fake-services';
 import { createProfile } from '../../../test/profiles';
@@ -12,7 +13,7 @@ async function createSignedInStore(deviceLanguageCode: string) {
   const services = createFakeServices();
   services.device.getLanguageCodes = () => [deviceLanguageCode];
   const store = createTestStore({ profile, services });
-  await jest.advanceTimersByTimeAsync(50);
+  await flushAsyncWork();
   return { store, saveLocale };
 }
 
@@ -20,7 +21,7 @@ it('applies a chosen language to the app and to the user', async () => {
   const { store, saveLocale } = await createSignedInStore('en');
 
   store.dispatch(languageChanged('es'));
-  await jest.advanceTimersByTimeAsync(50);
+  await flushAsyncWork();
 
   expect(i18n.language).toBe('es');
   expect(saveLocale).toHaveBeenCalledWith({ locale: 'es' });

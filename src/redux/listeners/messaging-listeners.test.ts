@@ -1,3 +1,4 @@
+import { flushAsyncWork } from '../../../test/actions';
 import { mockApi, throwNetworkError } from '../../../test/fake-api';
 import { createFakeServices } from '../../../test/fake-services';
 import {
@@ -26,7 +27,7 @@ async function submitMessage(store: AppStore, clientMessageId: string) {
       body: 'Running late',
     }),
   );
-  await jest.advanceTimersByTimeAsync(100);
+  await flushAsyncWork();
 }
 
 function mockSlowSend() {
@@ -45,7 +46,7 @@ it('keeps a message that was in flight as failed after a restart', async () => {
   await submitMessage(await openStore(services), 'first');
 
   const restartedStore = await openStore(services);
-  await jest.advanceTimersByTimeAsync(100);
+  await flushAsyncWork();
 
   expect(selectPendingMessages(restartedStore.getState())).toMatchObject([
     { clientMessageId: 'first', body: 'Running late', hasFailed: true },
@@ -110,7 +111,7 @@ it('drops a failed message that the server turns out to have', async () => {
   await submitMessage(store, 'first');
 
   store.dispatch(messagingApi.endpoints.listMessagePages.initiate(THREAD_ID));
-  await jest.advanceTimersByTimeAsync(100);
+  await flushAsyncWork();
 
   expect(selectPendingMessages(store.getState())).toEqual([]);
 });

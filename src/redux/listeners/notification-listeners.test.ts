@@ -1,4 +1,5 @@
 import { FakePush } from '../../../dev/FakePush';
+import { flushAsyncWork } from '../../../test/actions';
 import { mockApi } from '../../../test/fake-api';
 import { createFakeServices } from '../../../test/fake-services';
 import { createProfile } from '../../../test/profiles';
@@ -27,7 +28,7 @@ async function dispatchWithPush(push, action) {
     profile: createProfile('guardian'),
     services: createFakeServices({ push }),
   }).dispatch(action);
-  await jest.advanceTimersByTimeAsync(100);
+  await flushAsyncWork();
   return requests
     .filter(({ route }) => route === ACKNOWLEDGE_ROUTE)
     .flatMap(({ body }) => body.ids);

@@ -1,6 +1,6 @@
+import { flushAsyncWork } from '../../../test/actions';
 import {
   changeAppState,
-  flushAsyncWork,
   startLockedStore,
   startStore,
 } from '../../../test/auth';

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { flushAsyncWork, pressButton } from '../../../test/actions';
 import { mockApi, throwNetworkError } from '../../../test/fake-api';
 import { createProfile } from '../../../test/profiles';
 import { renderScreen } from '../../../test/render';
@@ -25,11 +26,6 @@ const PAGE = {
   nextCursor: null,
 };
 
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(() => jest.advanceTimersByTimeAsync(100));
-}
-
 describe('AnnouncementsScreen', () => {
   it('puts a dot on unread announcements only', async () => {
     mockApi({ 'GET /announcements': PAGE });
@@ -48,7 +44,7 @@ describe('AnnouncementDetailScreen', () => {
       profile: createProfile(role),
       params: { announcementId: '1' },
     });
-    await act(() => jest.advanceTimersByTimeAsync(100));
+    await flushAsyncWork();
   }
 
   it('marks an unread announcement as read', async () => {

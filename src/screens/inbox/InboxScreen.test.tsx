@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime, flushAsyncWork } from '../../../test/actions';
 import { mockApi } from '../../../test/fake-api';
 import {
   createPage,
@@ -44,7 +45,7 @@ it.each([
   await renderInboxScreen();
 
   fireEvent.press(screen.getByRole('radio', { name }));
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await flushAsyncWork();
 
   expect(getLastRequestUrl()).toContain(expectedPath);
 });
@@ -54,7 +55,7 @@ it('searches on the server once typing pauses', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Search' }));
 
   fireEvent.changeText(screen.getByLabelText(/^Search names/), ' maya ');
-  await act(() => jest.advanceTimersByTimeAsync(500));
+  await advanceTime(500);
   await screen.findByText('Dana Okafor');
 
   expect(getLastRequestUrl()).toMatch(/\/threads\?search=maya$/);

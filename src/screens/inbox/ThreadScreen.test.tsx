@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import { mockApi } from '../../../test/fake-api';
 import {
   createMessage,
@@ -26,11 +27,6 @@ async function renderThreadScreen({
   });
   await screen.findByText(message.body);
   return requests;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(() => jest.advanceTimersByTimeAsync(100));
 }
 
 it('preselects the thread’s default channel', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { flushAsyncWork, pressButton } from '../../../test/actions';
 import { mockApi, throwNetworkError } from '../../../test/fake-api';
 import {
   createMessage,
@@ -14,11 +15,6 @@ import { MessagesScreen } from './MessagesScreen';
 
 function renderMessagesScreen() {
   return renderScreen(MessagesScreen, { profile: createProfile('guardian') });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(() => jest.advanceTimersByTimeAsync(100));
 }
 
 async function sendMessage(body: string) {
@@ -91,7 +87,7 @@ it('marks the thread read up to the newest staff message', async () => {
   });
 
   await renderMessagesScreen();
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await flushAsyncWork();
 
   expect(requests).toContainEqual({
     route: `PUT /threads/${THREAD_ID}/read`,
@@ -110,7 +106,7 @@ it('leaves a message unread while the app is locked', async () => {
   await act(async () =>
     store.dispatch(createSocketAction('message:new')(reply)),
   );
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await flushAsyncWork();
 
   expect(requests.map(({ route }) => route)).not.toContain(
     `PUT /threads/${THREAD_ID}/read`,

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FakePush } from '../../../dev/FakePush';
-import { flushAsyncWork, pressButton } from '../../../test/auth';
+import { flushAsyncWork, pressText } from '../../../test/actions';
 import { createErrorResponse, mockApi } from '../../../test/fake-api';
 import { createFakeServices } from '../../../test/fake-services';
 import { createProfile } from '../../../test/profiles';
@@ -58,7 +58,7 @@ it.each([
   async (label, expectedPermission) => {
     const { services } = await renderOnboarding();
 
-    await pressButton(label);
+    await pressText(label);
 
     expect(screen.getByText('Home')).toBeOnTheScreen();
     expect(await services.push.getPermission()).toBe(expectedPermission);
@@ -79,9 +79,9 @@ it('opts in to texts with one tap', async () => {
 
 it('enables biometrics without asking for the PIN again', async () => {
   await renderOnboarding(FACE_ID);
-  await pressButton('Not now');
+  await pressText('Not now');
 
-  await pressButton('Use Face ID');
+  await pressText('Use Face ID');
 
   expect(
     await screen.findByText('You can now unlock with Face ID'),
@@ -93,9 +93,9 @@ it('keeps no key when the first biometric check is canceled', async () => {
     ...FACE_ID,
     signChallenge: async () => ({ failure: 'canceled' }),
   });
-  await pressButton('Not now');
+  await pressText('Not now');
 
-  await pressButton('Use Face ID');
+  await pressText('Use Face ID');
 
   expect(requests).toContainEqual({ route: 'DELETE /account/biometric-key' });
 });
@@ -107,9 +107,9 @@ it('asks for the PIN when the sign-in is no longer recent', async () => {
       'current_pin_required',
     ),
   });
-  await pressButton('Not now');
+  await pressText('Not now');
 
-  await pressButton('Use Face ID');
+  await pressText('Use Face ID');
 
   expect(await screen.findByText('Enter your PIN')).toBeOnTheScreen();
 });
@@ -141,7 +141,7 @@ describe('after a further invite', () => {
   it('offers the texts of that center', async () => {
     const requests = await renderJoinedCenter(true);
 
-    await pressButton('Turn on texts');
+    await pressText('Turn on texts');
 
     expect(requests).toContainEqual({
       route: 'PUT /account/sms-opt-in',

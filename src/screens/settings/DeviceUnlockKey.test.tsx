@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { flushAsyncWork } from '../../../test/auth';
+import { flushAsyncWork } from '../../../test/actions';
 import { createErrorResponse, mockApi } from '../../../test/fake-api';
 import { createFakeServices } from '../../../test/fake-services';
 import { createProfile } from '../../../test/profiles';

@@ -1,10 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import {
-  enterPin,
-  flushAsyncWork,
-  pressButton,
-  VALID_PIN,
-} from '../../../test/auth';
+import { flushAsyncWork, pressText } from '../../../test/actions';
+import { enterPin, VALID_PIN } from '../../../test/auth';
 import {
   createErrorResponse,
   mockApi,
@@ -117,8 +113,8 @@ describe('SettingsScreen', () => {
       'PUT /account/contact-email': confirmEmail,
     });
     await renderScreen(SettingsScreen, { profile });
-    await pressButton('Email');
-    await pressButton('Email me a code');
+    await pressText('Email');
+    await pressText('Email me a code');
 
     fireEvent.changeText(
       await screen.findByLabelText('6-digit code'),
@@ -191,7 +187,7 @@ describe('PasskeysAndDevicesScreen', () => {
       await renderScreen(PasskeysAndDevicesScreen, { profile });
 
       fireEvent.press(screen.getByLabelText(label));
-      await pressButton(confirmLabel);
+      await pressText(confirmLabel);
 
       expect(handleRequest).toHaveBeenCalledTimes(1);
     },
@@ -203,7 +199,7 @@ describe('PasskeysAndDevicesScreen', () => {
     services.passkeys.createPasskey = async () => ({ failure: 'duplicate' });
     await renderScreen(PasskeysAndDevicesScreen, { profile, services });
 
-    await pressButton('Add a passkey');
+    await pressText('Add a passkey');
     await enterPin(VALID_PIN);
 
     expect(
@@ -217,7 +213,7 @@ describe('DeleteAccountScreen', () => {
     mockApi({ 'POST /account/deletion': {} });
     const { store } = await renderScreen(DeleteAccountScreen, { profile });
 
-    await pressButton('Delete my account');
+    await pressText('Delete my account');
     await enterPin(VALID_PIN);
 
     await waitFor(() => expect(store.getState().auth.status).toBe('signedOut'));

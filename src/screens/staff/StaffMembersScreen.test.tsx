@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { flushAsyncWork, pressButton } from '../../../test/auth';
+import { flushAsyncWork, pressText } from '../../../test/actions';
 import { createErrorResponse, mockApi } from '../../../test/fake-api';
 import { createProfile } from '../../../test/profiles';
 import { renderScreen } from '../../../test/render';
@@ -60,7 +60,7 @@ describe('StaffMemberScreen', () => {
 
     fireEvent.press(await screen.findByRole('radio', { name: /Front desk/ }));
     await flushAsyncWork();
-    await pressButton('Change role');
+    await pressText('Change role');
 
     expect(updateStaffMember).toHaveBeenCalledWith({ role: 'desk' });
   });
@@ -97,7 +97,7 @@ describe('InviteStaffMemberScreen', () => {
     await renderScreen(InviteStaffMemberScreen, { profile });
     fireEvent.changeText(screen.getByLabelText('Full name'), 'Lena Ortiz');
     fireEvent.changeText(screen.getByLabelText('Work email'), email);
-    await pressButton('Send invite');
+    await pressText('Send invite');
   }
 
   it('invites as a tutor unless another role is chosen', async () => {

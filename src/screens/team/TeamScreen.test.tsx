@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../../../test/auth';
+import { pressText } from '../../../test/actions';
 import { createErrorResponse, mockApi } from '../../../test/fake-api';
 import { createProfile } from '../../../test/profiles';
 import { renderScreen } from '../../../test/render';
@@ -71,7 +71,7 @@ it('tells a late taker that the cover is already taken', async () => {
     ),
   });
 
-  await pressButton(/^Take/);
+  await pressText(/^Take/);
 
   expect(await screen.findByText('Already taken')).toBeOnTheScreen();
 });
@@ -117,8 +117,8 @@ it('cancels an open cover request from its shift', async () => {
     'POST /cover-requests/cover-2/cancel': cancelCoverRequest,
   });
 
-  await pressButton(/Needs cover/);
-  await pressButton('Cancel cover request');
+  await pressText(/Needs cover/);
+  await pressText('Cancel cover request');
 
   expect(cancelCoverRequest).toHaveBeenCalledTimes(1);
 });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { flushAsyncWork } from '../../../test/auth';
+import { flushAsyncWork } from '../../../test/actions';
 import { pressText } from '../../../test/desk-screens';
 import { mockApi } from '../../../test/fake-api';
 import { createFakeServices } from '../../../test/fake-services';

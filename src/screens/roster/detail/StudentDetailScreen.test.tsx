@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/actions';
 import { createErrorResponse, mockApi } from '../../../../test/fake-api';
 import { createProfile } from '../../../../test/profiles';
 import { renderScreen } from '../../../../test/render';
@@ -24,10 +25,6 @@ function renderStudentDetail({
     profile,
     params: { studentId: 'student-1' },
   });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 }
 
 it('dates the invite in the center’s time zone', async () => {

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/actions';
 import { createErrorResponse, mockApi } from '../../../../test/fake-api';
 import { createProfile } from '../../../../test/profiles';
 import { renderScreen } from '../../../../test/render';
@@ -35,11 +36,6 @@ async function renderAddStudent({
     params: { name: 'Rory McKay' },
   });
   return postStudent;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(() => jest.advanceTimersByTimeAsync(100));
 }
 
 async function submitWithPhone(phone: string) {

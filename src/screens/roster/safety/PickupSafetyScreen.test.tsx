@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { flushAsyncWork } from '../../../../test/actions';
 import { mockApi } from '../../../../test/fake-api';
 import { createProfile } from '../../../../test/profiles';
 import { renderScreen } from '../../../../test/render';
@@ -31,7 +32,7 @@ async function saveRestriction(text: string) {
     text,
   );
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await flushAsyncWork();
 }
 
 it('offers to revoke a guardian after a restriction is saved', async () => {
