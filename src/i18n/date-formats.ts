@@ -3,7 +3,7 @@ import moment from 'moment-timezone';
 import 'moment/locale/es';
 import { countDaysBetween, TIME_FORMAT } from '../utils/dates';
 
-export type DateStyle =
+type DateStyle =
   | 'short'
   | 'long'
   | 'weekdayShort'

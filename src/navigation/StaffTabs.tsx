@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useMembership } from '../hooks/useMembership';
 import { usePendingRequestCount } from '../hooks/usePendingRequestCount';
 import { useUnreadMessageCount } from '../hooks/useUnreadMessageCount';
+import { hasDeskAccess } from '../redux/roles';
 import { MoreScreen } from '../screens/center/MoreScreen';
 import { DeskScreen } from '../screens/desk/DeskScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
@@ -28,7 +29,7 @@ export function StaffTabs() {
         component={TodayScreen}
         options={{ title: t('common.tabs.today') }}
       />
-      {role !== 'tutor' && (
+      {hasDeskAccess(role) && (
         <>
           <Tabs.Screen
             name="Inbox"

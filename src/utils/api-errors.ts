@@ -8,6 +8,12 @@ export interface ApiError {
   details: Record<string, unknown>;
 }
 
+export const UNREACHABLE_ERROR: ApiError = {
+  status: null,
+  code: SERVER_UNREACHABLE,
+  details: {},
+};
+
 export function isApiError(error: unknown): error is ApiError {
   return (
     typeof error === 'object' &&

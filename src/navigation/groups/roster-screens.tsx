@@ -1,4 +1,5 @@
 import type { Role } from '../../redux/api/generated-api';
+import { hasDeskAccess } from '../../redux/roles';
 import { StudentDetailScreen } from '../../screens/roster/detail/StudentDetailScreen';
 import { AddGuardianScreen } from '../../screens/roster/forms/AddGuardianScreen';
 import { AddStudentScreen } from '../../screens/roster/forms/AddStudentScreen';
@@ -9,7 +10,7 @@ import { PickupSafetyScreen } from '../../screens/roster/safety/PickupSafetyScre
 import { Stack } from '../stack';
 
 export function renderRosterScreens(role: Role) {
-  if (role !== 'admin' && role !== 'desk') {
+  if (!hasDeskAccess(role)) {
     return null;
   }
   return (

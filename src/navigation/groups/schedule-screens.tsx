@@ -1,4 +1,5 @@
 import type { Role } from '../../redux/api/generated-api';
+import { hasDeskAccess } from '../../redux/roles';
 import { ClosuresScreen } from '../../screens/closures/ClosuresScreen';
 import { ScheduleRequestsScreen } from '../../screens/requests/ScheduleRequestsScreen';
 import { ReportAbsenceScreen } from '../../screens/schedule/ReportAbsenceScreen';
@@ -18,7 +19,7 @@ export function renderScheduleScreens(role: Role) {
           <Stack.Screen name="ReportAbsence" component={ReportAbsenceScreen} />
         </>
       )}
-      {(role === 'admin' || role === 'desk') && (
+      {hasDeskAccess(role) && (
         <>
           <Stack.Screen name="Slots" component={SlotsScreen} />
           <Stack.Screen name="SlotDetail" component={SlotDetailScreen} />

@@ -7,7 +7,7 @@ import {
 import { z } from 'zod';
 import { i18n } from '../../i18n/i18n';
 import type { Services } from '../../services/services';
-import { SERVER_UNREACHABLE, type ApiError } from '../../utils/api-errors';
+import { UNREACHABLE_ERROR, type ApiError } from '../../utils/api-errors';
 import { tokenRejected } from '../actions';
 import { selectToken, type AuthState } from '../slices/auth-slice';
 import { serverReachabilityChanged } from '../slices/connection-slice';
@@ -16,11 +16,6 @@ const REQUEST_TIMEOUT_MS = 20_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
 const NO_CONTENT_STATUS = 204;
 const TOKEN_REJECTION_CODES = ['unauthenticated', 'pin_locked'];
-const UNREACHABLE_ERROR: ApiError = {
-  status: null,
-  code: SERVER_UNREACHABLE,
-  details: {},
-};
 
 // RootState is derived from the API that this file defines, so it cannot be named here.
 interface CallerState {

@@ -1,18 +1,13 @@
-import { SERVER_UNREACHABLE, type ApiError } from '../../utils/api-errors';
+import { UNREACHABLE_ERROR } from '../../utils/api-errors';
 
 const SHORT_TIMEOUT_MS = 5000;
-const TIMEOUT_ERROR: ApiError = {
-  status: null,
-  code: SERVER_UNREACHABLE,
-  details: {},
-};
 
 /** Stops waiting for request early, for a call whose caller can proceed without the server. */
 export function limitWaitTime<Result>(
   request: Promise<Result>,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(TIMEOUT_ERROR), SHORT_TIMEOUT_MS);
+    const timer = setTimeout(() => reject(UNREACHABLE_ERROR), SHORT_TIMEOUT_MS);
     request.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }

@@ -1,9 +1,7 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/buttons/Button';
 import { showToast } from '../../components/feedback/toast';
-import { ConfirmSheet } from '../../components/modals/ConfirmSheet';
+import { ConfirmButton } from '../../components/modals/ConfirmButton';
 import {
   useWithdrawScheduleRequestMutation,
   type ScheduleRequestSchema,
@@ -17,7 +15,6 @@ export function WithdrawRequestButton({
 }) {
   const { t } = useTranslation();
   const [withdrawRequest] = useWithdrawScheduleRequestMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   async function handleConfirm() {
     await withdrawRequest({ id: request.id }).unwrap();
@@ -25,26 +22,19 @@ export function WithdrawRequestButton({
   }
 
   return (
-    <>
-      <Button
-        variant="danger"
-        label={t('schedule.withdraw.label')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          isDestructive
-          icon={Undo2}
-          title={t('schedule.withdraw.title')}
-          description={t('schedule.withdraw.description', {
-            name: getFirstName(request.student.name),
-          })}
-          confirmLabel={t('schedule.withdraw.confirm')}
-          cancelLabel={t('schedule.withdraw.cancel')}
-          onConfirm={handleConfirm}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      variant="danger"
+      label={t('schedule.withdraw.label')}
+      sheet={{
+        icon: Undo2,
+        title: t('schedule.withdraw.title'),
+        description: t('schedule.withdraw.description', {
+          name: getFirstName(request.student.name),
+        }),
+        confirmLabel: t('schedule.withdraw.confirm'),
+        cancelLabel: t('schedule.withdraw.cancel'),
+      }}
+      onConfirm={handleConfirm}
+    />
   );
 }

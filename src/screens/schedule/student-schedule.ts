@@ -6,7 +6,7 @@ import type {
 } from '../../redux/api/generated-api';
 import { addDays, getWeekday } from '../../utils/dates';
 
-export interface ExpectedDay {
+interface ExpectedDay {
   date: string;
   slots: SlotSchema[];
 }

@@ -1,9 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/buttons/Button';
 import { showToast } from '../../components/feedback/toast';
-import { ConfirmSheet } from '../../components/modals/ConfirmSheet';
+import { ConfirmButton } from '../../components/modals/ConfirmButton';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import type { SlotDetailSchema } from '../../redux/api/generated-api';
 import { useDeleteSlotMutation } from '../../redux/api/scheduling-api';
@@ -20,7 +18,6 @@ export function DeleteSlotButton({
   const { t } = useTranslation();
   const isReadOnly = useIsReadOnly();
   const [deleteSlot] = useDeleteSlotMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
   const studentCount = new Set(enrollments.map(({ student }) => student.id))
     .size;
 
@@ -34,28 +31,20 @@ export function DeleteSlotButton({
   }
 
   return (
-    <>
-      <Button
-        variant="dangerText"
-        label={t('schedule.slots.delete')}
-        isDisabled={isReadOnly}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          isDestructive
-          icon={Trash}
-          title={t('schedule.slots.deleteTitle')}
-          description={
-            studentCount > 0
-              ? t('schedule.slots.deleteWithStudents', { count: studentCount })
-              : t('schedule.slots.deleteEmpty')
-          }
-          confirmLabel={t('common.remove')}
-          onConfirm={handleConfirm}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      variant="dangerText"
+      label={t('schedule.slots.delete')}
+      isDisabled={isReadOnly}
+      sheet={{
+        icon: Trash,
+        title: t('schedule.slots.deleteTitle'),
+        description:
+          studentCount > 0
+            ? t('schedule.slots.deleteWithStudents', { count: studentCount })
+            : t('schedule.slots.deleteEmpty'),
+        confirmLabel: t('common.remove'),
+      }}
+      onConfirm={handleConfirm}
+    />
   );
 }

@@ -1,9 +1,8 @@
 import UserX from 'lucide-react-native/icons/user-x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { showToast } from '../../components/feedback/toast';
-import { ConfirmSheet } from '../../components/modals/ConfirmSheet';
+import { ConfirmButton } from '../../components/modals/ConfirmButton';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useMembership } from '../../hooks/useMembership';
@@ -31,7 +30,6 @@ function DeactivateButton({ staffMember }: StaffAccessButtonProps) {
   const { t } = useTranslation();
   const isCurrentUser = useMembership().id === staffMember.id;
   const [deactivateStaffMember] = useDeactivateStaffMemberMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
   const name = getFirstName(staffMember.name);
   const otherTarget = staffMember.hasAcceptedInvite ? 'member' : 'invite';
   const target = isCurrentUser ? 'self' : otherTarget;
@@ -43,24 +41,17 @@ function DeactivateButton({ staffMember }: StaffAccessButtonProps) {
   }
 
   return (
-    <>
-      <Button
-        variant="danger"
-        label={label}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          isDestructive
-          icon={UserX}
-          title={t(`staff.deactivation.${target}.title`, { name })}
-          description={t(`staff.deactivation.${target}.description`)}
-          confirmLabel={label}
-          onConfirm={handleConfirm}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      variant="danger"
+      label={label}
+      sheet={{
+        icon: UserX,
+        title: t(`staff.deactivation.${target}.title`, { name }),
+        description: t(`staff.deactivation.${target}.description`),
+        confirmLabel: label,
+      }}
+      onConfirm={handleConfirm}
+    />
   );
 }
 

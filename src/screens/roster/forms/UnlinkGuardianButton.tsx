@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Unlink from 'lucide-react-native/icons/unlink';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/buttons/Button';
 import { showToast } from '../../../components/feedback/toast';
-import { ConfirmSheet } from '../../../components/modals/ConfirmSheet';
+import { ConfirmButton } from '../../../components/modals/ConfirmButton';
 import {
   useUnlinkGuardianMutation,
   type GuardianSchema,
@@ -26,7 +24,6 @@ export function UnlinkGuardianButton({
 }: UnlinkGuardianButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isConfirming, setIsConfirming] = useState(false);
   const [unlinkGuardian] = useUnlinkGuardianMutation();
   const names = {
     name: getFirstName(guardian.name),
@@ -40,29 +37,22 @@ export function UnlinkGuardianButton({
   }
 
   return (
-    <>
-      <Button
-        label={t('roster.unlink.action', names)}
-        variant="dangerText"
-        icon={Unlink}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          isDestructive
-          icon={Unlink}
-          title={t('roster.unlink.title', names)}
-          description={t(
-            hasOtherStudents
-              ? 'roster.unlink.description'
-              : 'roster.unlink.lastDescription',
-            names,
-          )}
-          confirmLabel={t('common.remove')}
-          onConfirm={handleConfirm}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      label={t('roster.unlink.action', names)}
+      variant="dangerText"
+      icon={Unlink}
+      sheet={{
+        icon: Unlink,
+        title: t('roster.unlink.title', names),
+        description: t(
+          hasOtherStudents
+            ? 'roster.unlink.description'
+            : 'roster.unlink.lastDescription',
+          names,
+        ),
+        confirmLabel: t('common.remove'),
+      }}
+      onConfirm={handleConfirm}
+    />
   );
 }

@@ -16,7 +16,7 @@ export const DELIVERY_OUTCOMES = [
   'noChannel',
 ] as const;
 
-export type DeliveryOutcome = (typeof DELIVERY_OUTCOMES)[number];
+type DeliveryOutcome = (typeof DELIVERY_OUTCOMES)[number];
 
 const UNSENT_OUTCOMES: DeliveryOutcome[] = [
   'emailFailed',
