@@ -222,6 +222,12 @@ def test_row_omits_a_phone_that_is_left_out(job_with_center_phone):
     assert [guardian["phone"] for guardian in guardians] == ["+14155550101"]
 
 
+def test_student_email_is_not_given_to_the_guardian(admin_client):
+    job = preview_lines(admin_client, f"{HEADER},Student Email", f"{ANA_ROW},ana@example.com")
+
+    assert job["rows"][0]["guardians"][0]["email"] is None
+
+
 def test_discarded_job_leaves_the_history(admin_client):
     job = preview_lines(admin_client, HEADER, ANA_ROW)
 

@@ -27,7 +27,7 @@ NOISE_PATTERN = re.compile(
     r"|\$ ?\d+(?:\.\d\d)?(?: ?(?:/|per )(?:month|week|hour|hr))?|^\d (?=\(\d\d?[:-])"
     r"|\b\d ?(?:x|times|days|veces)(?: ?(?:/|a|per|por) ?(?:week|wk|semana))?\b"
     rf"|\b(?:with |con |w/ )(?:{TEACHER_TITLE}\b\.? ?)?[a-z'-]{{3,}}|\b{TEACHER_TITLE}\b[.:]? ?"
-    rf"(?:{HONORIFIC}\b\.? ?)?[a-z'-]+|-feira|\bk-\d+"
+    rf"(?:{HONORIFIC}\b\.? ?)?[a-z'-]+|-feira|\bk-\d+|(?<![\d:.-])\d\d? of \d\d?\b"
 )
 PARTIAL_DATE_PATTERN = re.compile(
     rf"(?<![\d:.-])\d\d?/\d\d?(?![\d:.-]| ?[ap]m)|\b(?!mart?\b)(?:{MONTH})\.? \d\d?\b(?![:-])"

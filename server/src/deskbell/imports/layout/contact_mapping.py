@@ -75,6 +75,8 @@ def has_likelier_rival(
     return any(
         is_labeled_as_guardian(rival, columns)
         and find_person_column(rival, columns) is not person_column
+        and rival.header.person_key != "2"
+        and count_distinct_values(rows, rival) >= count_distinct_values(rows, column)
         for rival in rivals
     )
 

@@ -26,6 +26,7 @@ GRADE_PATTERN = re.compile(
 )
 # An identifier such as "F12" or "3A", which is not Friday at 12 or 3 AM.
 CODE_PATTERN = re.compile(r"[A-Za-z]{1,3}-?\d+|\d[A-Z]")
+GROUP_PATTERN = re.compile(r"(?:session|group|level|room|class|table|team|grupo|nivel|aula) \w+")
 LIST_SEPARATOR_PATTERN = re.compile(r"[\n,;/]")
 RELATION_WORDS = build_word_set("""
     mother father mom dad parent guardian grandmother grandfather madre padre mama papa male female
@@ -87,6 +88,7 @@ def classify_value(text: str, is_spanish: bool = False) -> Content:
     is_name = (
         len(text) > 1
         and folded_text not in RELATION_WORDS
+        and not GROUP_PATTERN.fullmatch(folded_text)
         and is_name_like(LIST_SEPARATOR_PATTERN.split(text)[0])
     )
     return Content.NAME if is_name else Content.TEXT

@@ -91,6 +91,7 @@ FAMILY_RELATION_WORDS = (
     | build_word_set("""
         stepmother stepfather stepmom stepdad stepparent grandmother grandfather grandparent
         grandparents grandma grandpa aunt uncle sister brother son daughter child self foster family
+        mommy mummy daddy nana nan gran granny granddad grandad auntie cousin relative mami papi
         madrastra padrastro abuela abuelo tia tio hermana hermano hija hijo familiar
     """)
 )

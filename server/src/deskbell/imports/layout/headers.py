@@ -35,7 +35,7 @@ FALLBACK_CONTACT_PATTERN = re.compile(
     r"\b(?:(?:non-?|(?:not|other than) (?:an? |the )?)(?:parent|guardian)s?|someone else"
     r"|non.?custodial"
     r"|(?:parent|guardian)s? (?:is |are )?un(?:available|reachable)"
-    r"|(?:can['’]t|cannot) (?:be )?reach(?:ed)?)\b",
+    r"|(?:^if|who)\b.{1,60}(?:can['’]t|cannot) (?:be )?reach(?:ed)?)\b",
     re.IGNORECASE,
 )
 GUARDIAN_CODE_PATTERN = re.compile(r"^(?:p/?g|[pg](?=\d))(?![a-z])", re.IGNORECASE)

@@ -53,6 +53,7 @@ FIELD_BY_CONTENT = {
 HOUR_COUNT_WORDS = build_word_set("hours hrs horas")
 PERIOD_WORDS = build_word_set("week weekly wk month monthly semana semanales mes")
 COMMON_DURATIONS = build_word_set("30 40 45 50 60 75 90 120")
+WITHDRAWAL_DATE_WORDS = WITHDRAWAL_WORDS | build_word_set("date time at on of out fecha de")
 SCHOOL_WORDS = build_word_set("school escuela colegio")
 GENDER_CODES = build_word_set("m f h")
 
@@ -98,7 +99,7 @@ def detect_field(column: Column) -> ImportField:
         return FIELD_BY_DECISIVE_TOPIC[topic]
     if topic is Topic.ID:
         return detect_id_field(column)
-    if content is Content.DATE and header.words & WITHDRAWAL_WORDS and "off" not in header.words:
+    if content is Content.DATE and is_withdrawal_date(header):
         return ImportField.STATUS
     is_contact_or_date = topic in (Topic.PHONE, Topic.EMAIL) or content in (
         Content.PHONE,
@@ -129,6 +130,11 @@ def detect_field(column: Column) -> ImportField:
     if topic is Topic.GRADE and content not in (Content.SUBJECT, Content.SCHEDULE):
         return ImportField.GRADE
     return FIELD_BY_CONTENT.get(content) or FIELD_BY_TOPIC.get(topic, ImportField.UNUSED)
+
+
+def is_withdrawal_date(header: Header) -> bool:
+    """Return whether header is like "Drop date", and not like "Drop-off" or "Cancel by"."""
+    return bool(header.words & WITHDRAWAL_WORDS) and header.words <= WITHDRAWAL_DATE_WORDS
 
 
 def is_school_time(header: Header) -> bool:

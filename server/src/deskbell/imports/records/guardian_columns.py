@@ -25,9 +25,7 @@ class GuardianColumns:
 
 def group_guardian_columns(columns: list[Column]) -> list[GuardianColumns]:
     """Group by the person that a header names. Otherwise the nth phone goes with the nth name."""
-    person_keys = [
-        column.header.person_key for column in filter_columns(columns, *GUARDIAN_NAME_FIELDS)
-    ] or ["mother", "father"]
+    person_keys = list_person_keys(columns)
     occurrence_counts: Counter[tuple[ImportField, PhoneKind]] = Counter()
     columns_by_person: dict[int | str, list[Column]] = defaultdict(list)
     for column in filter_columns(columns, *GUARDIAN_FIELDS):
@@ -43,6 +41,14 @@ def group_guardian_columns(columns: list[Column]) -> list[GuardianColumns]:
             occurrence_counts[kind] += 1
         columns_by_person[person].append(column)
     return [build_guardian_columns(group) for group in columns_by_person.values()]
+
+
+def list_person_keys(columns: list[Column]) -> list[str | None]:
+    """Return the key of each guardian in order, including those that have no name column."""
+    keys = [column.header.person_key for column in filter_columns(columns, *GUARDIAN_NAME_FIELDS)]
+    if not keys:
+        return ["mother", "father"]
+    return ["1", "2"] if keys == ["2"] else keys
 
 
 def build_guardian_columns(columns: list[Column]) -> GuardianColumns:
