@@ -86,6 +86,16 @@ def test_status_decides_whether_a_refusal_is_permanent(kannel, status, is_perman
     assert raised.value.is_permanent is is_permanent
 
 
+def test_proxy_in_the_environment_is_ignored(kannel, monkeypatch):
+    with socket.create_server(("127.0.0.1", 0)) as silent_proxy:
+        monkeypatch.setenv("http_proxy", f"http://127.0.0.1:{silent_proxy.getsockname()[1]}")
+        monkeypatch.setenv("no_proxy", "")
+
+        send_sms(kannel.server.port, OutgoingSms(PHONE, "Hello"))
+
+    assert kannel.parameters["text"] == "Hello"
+
+
 def test_silent_gateway_times_out():
     with (
         socket.create_server(("127.0.0.1", 0)) as silent_server,

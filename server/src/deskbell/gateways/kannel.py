@@ -37,8 +37,9 @@ class KannelSmsGateway:
     def __init__(self, kannel_settings: KannelSettings, settings: Settings) -> None:
         self.kannel_settings = kannel_settings
         self.settings = settings
+        # Ignores HTTP_PROXY, because a proxy would log the password and the text in each URL.
         self.client = httpx.Client(
-            base_url=kannel_settings.url, timeout=kannel_settings.timeout_seconds
+            base_url=kannel_settings.url, timeout=kannel_settings.timeout_seconds, trust_env=False
         )
 
     def send_sms(self, sms: OutgoingSms) -> None:
