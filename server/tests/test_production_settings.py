@@ -32,3 +32,13 @@ def test_short_secret_is_named_without_its_value(monkeypatch, capsys):
     message = capsys.readouterr().err
     assert "SECRET_KEY: Value error, must have at least 32 characters" in message
     assert "too-short" not in message
+
+
+@pytest.mark.parametrize("public_url", ["deskbell.example", "https://deskbell.example/"])
+def test_public_url_that_would_break_links_is_refused(monkeypatch, capsys, public_url):
+    monkeypatch.setenv("PUBLIC_URL", public_url)
+
+    with pytest.raises(SystemExit):
+        load_settings(ProductionSettings)
+
+    assert "PUBLIC_URL: String should match pattern" in capsys.readouterr().err

@@ -3,7 +3,7 @@
 from typing import Annotated
 
 from flask import current_app
-from pydantic import AfterValidator, SecretStr
+from pydantic import AfterValidator, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -17,6 +17,8 @@ def validate_secret(secret: SecretStr) -> SecretStr:
 
 
 Secret = Annotated[SecretStr, AfterValidator(validate_secret)]
+# Paths are appended to it, so it has no trailing slash.
+Origin = Annotated[str, Field(pattern="^https?://[^/]+$")]
 
 
 class Settings(BaseSettings):
@@ -26,7 +28,7 @@ class Settings(BaseSettings):
     database_pool_size: int = 10
     redis_url: str | None
     secret_key: Secret
-    public_url: str
+    public_url: Origin
     support_email: str
     trusted_proxy_count: int = 1
     address_rate_limits_enabled: bool = True
