@@ -9,7 +9,7 @@ from deskbell.locks import lock_guardian, lock_staff_member
 from deskbell.models.auth_sessions import AuthSession
 from deskbell.models.memberships import Guardian, Membership
 from deskbell.models.users import User
-from deskbell.roster.invites import revoke_invite
+from deskbell.roster.revocation import revoke_invite
 from deskbell.staff.service import deactivate_staff_member
 
 

@@ -10,6 +10,7 @@ from deskbell.accounts.schemas import (
     PreferenceBody,
 )
 from deskbell.api.access import ANY_USER, GUARDIAN
+from deskbell.api.cache_tags import ACCOUNT_SETTINGS_TAG
 from deskbell.api.router import Router
 from deskbell.auth.caller import get_current_auth_session, get_current_guardian, get_current_user
 from deskbell.auth.code_delivery import send_email_code
@@ -19,7 +20,7 @@ from deskbell.extensions import limiter
 from deskbell.messaging import sms_consent
 from deskbell.models.verification_codes import CodePurpose
 
-router = Router("accountSettings")
+router = Router(ACCOUNT_SETTINGS_TAG)
 
 # Per user, because the caller chooses the recipient.
 CONTACT_EMAIL_CODE_LIMIT = "10 per hour"

@@ -1,5 +1,7 @@
 """Adding and removing biometrics and passkeys."""
 
+from http import HTTPStatus
+
 from deskbell.accounts import biometrics, passkeys
 from deskbell.accounts.passkey_schemas import (
     PasskeyAttestationBody,
@@ -47,7 +49,7 @@ def start_passkey_registration(body: CurrentPinBody) -> PasskeyCreationOptionsSc
     return verify_pin(auth_session, body.pin) or passkeys.start_passkey_registration(auth_session)
 
 
-@router.post("/account/passkeys", access=ANY_USER, status=201)
+@router.post("/account/passkeys", access=ANY_USER, status=HTTPStatus.CREATED)
 def register_passkey(body: PasskeyAttestationBody) -> PasskeySchema | ApiError:
     result = passkeys.register_passkey(get_current_auth_session(), body)
     return result if isinstance(result, ApiError) else PasskeySchema.model_validate(result)

@@ -1,3 +1,5 @@
+from http import HTTPStatus
+
 from deskbell.announcements import service
 from deskbell.announcements.reads import count_unread_announcements
 from deskbell.announcements.schemas import (
@@ -8,6 +10,7 @@ from deskbell.announcements.schemas import (
     UnreadAnnouncementCountSchema,
 )
 from deskbell.api.access import ADMIN, ANY_MEMBER, GUARDIAN
+from deskbell.api.cache_tags import ANNOUNCEMENTS_TAG
 from deskbell.api.pagination import PageQuery
 from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
@@ -18,7 +21,7 @@ from deskbell.auth.caller import (
 )
 from deskbell.models.announcements import Announcement
 
-router = Router(service.ANNOUNCEMENTS_TAG)
+router = Router(ANNOUNCEMENTS_TAG)
 
 
 @router.get("/announcements", access=ANY_MEMBER)
@@ -26,7 +29,7 @@ def list_announcements(query: PageQuery) -> AnnouncementPageSchema:
     return service.list_announcements(get_current_membership(), query)
 
 
-@router.post("/announcements", access=ADMIN, status=201)
+@router.post("/announcements", access=ADMIN, status=HTTPStatus.CREATED)
 def create_announcement(body: NewAnnouncementBody) -> AnnouncementSchema:
     author = get_current_staff_member()
     return serialize_for_caller(

@@ -15,6 +15,7 @@ from deskbell.announcements.schemas import (
     ReadershipSchema,
 )
 from deskbell.announcements.tasks import notify_guardians
+from deskbell.api.cache_tags import ANNOUNCEMENTS_TAG
 from deskbell.api.pagination import PageQuery, fetch_page
 from deskbell.clock import get_current_time
 from deskbell.extensions import db
@@ -26,7 +27,6 @@ from deskbell.realtime.rooms import get_center_rooms, get_guardian_rooms, get_ro
 from deskbell.rows import fetch_or_404
 from deskbell.transaction import run_after_commit
 
-ANNOUNCEMENTS_TAG = "announcements"
 ANNOUNCEMENT_CREATED = SocketEvent("announcement:new", AnnouncementSchema)
 
 

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
+from deskbell.api.cache_tags import PROFILE_TAG, STAFF_MEMBERS_TAG, STUDENTS_TAG
 from deskbell.auth.sessions import lock_user, reload_auth_session, reset_sockets
 from deskbell.clock import get_current_time
 from deskbell.errors import NotFoundError
@@ -101,9 +102,9 @@ def link_membership(user: User, membership: Membership) -> None:
     membership.user = user
     if isinstance(membership, Guardian):
         membership.invite_status = InviteStatus.ACCEPTED
-    cache_tag = "students" if isinstance(membership, Guardian) else "staffMembers"
+    cache_tag = STUDENTS_TAG if isinstance(membership, Guardian) else STAFF_MEMBERS_TAG
     emit_cache_invalidation(get_admin_and_desk_rooms(membership.center_id), cache_tag)
-    emit_cache_invalidation(get_user_rooms(user.id), "profile")
+    emit_cache_invalidation(get_user_rooms(user.id), PROFILE_TAG)
 
 
 def open_membership(auth_session: AuthSession, membership: Membership) -> None:
@@ -121,4 +122,4 @@ def notify_invitee(membership: Membership) -> None:
     else:
         is_invitee = User.email == membership.email
     if user_id := db.session.scalar(select(User.id).where(is_invitee)):
-        emit_cache_invalidation(get_user_rooms(user_id), "profile")
+        emit_cache_invalidation(get_user_rooms(user_id), PROFILE_TAG)

@@ -1,4 +1,5 @@
 from deskbell.api.access import ANY_USER
+from deskbell.api.cache_tags import PROFILE_TAG
 from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.auth import memberships
@@ -11,7 +12,7 @@ from deskbell.auth.session_schemas import (
     serialize_profile,
 )
 
-router = Router("profile")
+router = Router(PROFILE_TAG)
 
 
 @router.get("/profile", access=ANY_USER)

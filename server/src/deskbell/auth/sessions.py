@@ -8,6 +8,7 @@ from pydantic import JsonValue
 from sqlalchemy import ColumnElement, bindparam, delete, func, select
 from sqlalchemy.orm import contains_eager, joinedload
 
+from deskbell.api.cache_tags import PROFILE_TAG
 from deskbell.auth.terminations import AUTH_SESSION_ENDED, serialize_termination
 from deskbell.auth.tokens import decode_token
 from deskbell.clock import get_current_time
@@ -110,7 +111,7 @@ def end_membership_auth_sessions(membership: Membership, reason: TerminationReas
     end_auth_sessions(match_membership(membership), reason, membership)
     if membership.user_id:
         # The user's auth sessions at other centers list this one in their switcher.
-        emit_cache_invalidation(get_user_rooms(membership.user_id), "profile")
+        emit_cache_invalidation(get_user_rooms(membership.user_id), PROFILE_TAG)
 
 
 def end_auth_sessions(

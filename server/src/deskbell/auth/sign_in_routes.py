@@ -1,8 +1,9 @@
 from http import HTTPStatus
 
-from flask import Response, g, request
+from flask import Response, g
 
 from deskbell.api.access import PRE_PIN, PUBLIC
+from deskbell.api.request_locale import find_request_locale
 from deskbell.api.router import Router
 from deskbell.auth import sign_in_service
 from deskbell.auth.caller import get_current_auth_session
@@ -21,7 +22,6 @@ from deskbell.auth.sign_in_schemas import (
 from deskbell.auth.sign_in_service import Device
 from deskbell.errors import ApiError
 from deskbell.extensions import limiter
-from deskbell.localization import Locale
 from deskbell.phones import parse_phone_field
 
 router = Router("auth")
@@ -43,13 +43,13 @@ def is_unknown_email_response(_response: Response) -> bool:
 @limiter.limit(UNKNOWN_PHONE_LIMIT, deduct_when=is_no_invite_response)
 def request_phone_code(body: PhoneCodeBody) -> CodeSentSchema:
     phone = parse_phone_field(body.phone, body.country_code)
-    sign_in_service.send_phone_code(phone, get_request_locale())
+    sign_in_service.send_phone_code(phone, find_request_locale())
     return CodeSentSchema()
 
 
 @router.post("/auth/verify", access=PUBLIC)
 def verify_phone_code(body: PhoneVerificationBody) -> VerificationSchema | ApiError:
-    device = Device(body.device_name, get_request_locale())
+    device = Device(body.device_name, find_request_locale())
     phone = parse_phone_field(body.phone, body.country_code)
     result = sign_in_service.verify_phone(phone, body.code, device)
     return result if isinstance(result, ApiError) else VerificationSchema.model_validate(result)
@@ -58,14 +58,14 @@ def verify_phone_code(body: PhoneVerificationBody) -> VerificationSchema | ApiEr
 @router.post("/auth/staff/code", access=PUBLIC, status=HTTPStatus.ACCEPTED)
 @limiter.limit(UNKNOWN_EMAIL_LIMIT, deduct_when=is_unknown_email_response)
 def request_staff_code(body: StaffCodeBody) -> CodeSentSchema:
-    sign_in_service.send_staff_code(body.email, get_request_locale())
+    sign_in_service.send_staff_code(body.email, find_request_locale())
     g.is_unknown_email = not sign_in_service.is_staff_email(body.email)
     return CodeSentSchema()
 
 
 @router.post("/auth/staff/verify", access=PUBLIC)
 def verify_staff_code(body: StaffVerificationBody) -> VerificationSchema | ApiError:
-    device = Device(body.device_name, get_request_locale())
+    device = Device(body.device_name, find_request_locale())
     result = sign_in_service.verify_email(body.email, body.code, device)
     return result if isinstance(result, ApiError) else VerificationSchema.model_validate(result)
 
@@ -89,12 +89,3 @@ def unlock_with_pin(body: PinUnlockBody) -> ProfileSchema | ApiError:
 @router.post("/auth/sign-out", access=PRE_PIN)
 def sign_out() -> None:
     sign_in_service.sign_out(get_current_auth_session())
-
-
-def get_request_locale() -> Locale | None:
-    """Return the first supported language of Accept-Language, whatever its region."""
-    for language_tag in request.accept_languages.values():
-        language = language_tag.partition("-")[0].lower()
-        if language in list(Locale):
-            return Locale(language)
-    return None

@@ -6,10 +6,10 @@ from babel.dates import format_date
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
+from deskbell.billing import texts
 from deskbell.billing.trial import get_last_trial_date
 from deskbell.clock import get_current_time
 from deskbell.extensions import db
-from deskbell.localization import LocalizedText
 from deskbell.models.billing import TrialReminder
 from deskbell.models.centers import Center, SubscriptionStatus
 from deskbell.models.memberships import Role, StaffMember
@@ -19,22 +19,6 @@ from deskbell.outbox.service import enqueue_email
 from deskbell.settings import get_settings
 
 REMINDER_LEAD_TIMES = (timedelta(days=1), timedelta(days=7))
-
-SUBJECT = LocalizedText(
-    en="Your Deskbell trial ends on {date}", es="Tu prueba de Deskbell termina el {date}"
-)
-PARAGRAPHS = (
-    LocalizedText(
-        en="The free trial for {center} runs through {date}. After that, staff can still see "
-        "everything but can’t check students in or make changes. Parents keep their access.",
-        es="La prueba gratis de {center} dura hasta el {date}. Después, el equipo podrá verlo "
-        "todo, pero no registrar llegadas ni hacer cambios. Las familias conservan su acceso.",
-    ),
-    LocalizedText(
-        en="To keep going, open More, then Subscription, in the app, or reply to this email.",
-        es="Para continuar, abre Más y luego Suscripción en la app, o responde a este correo.",
-    ),
-)
 
 
 def send_due_reminders() -> None:
@@ -50,7 +34,7 @@ def send_due_reminders() -> None:
         remaining_time = center.trial_ends_at - now
         lead_time = min(time for time in REMINDER_LEAD_TIMES if remaining_time <= time)
         if record_reminder(center, lead_time.days):
-            email_admins(center)
+            enqueue_reminder_emails(center)
 
 
 def record_reminder(center: Center, day_count: int) -> bool:
@@ -64,7 +48,7 @@ def record_reminder(center: Center, day_count: int) -> bool:
     return db.session.scalar(statement) is not None
 
 
-def email_admins(center: Center) -> None:
+def enqueue_reminder_emails(center: Center) -> None:
     recipients = db.session.execute(
         select(StaffMember.email, User.locale)
         .join(StaffMember.user)
@@ -77,8 +61,11 @@ def email_admins(center: Center) -> None:
         email = build_branded_email(
             address,
             locale,
-            SUBJECT.render(locale, date=last_date),
-            [text.render(locale, center=center.name, date=last_date) for text in PARAGRAPHS],
+            texts.REMINDER_SUBJECT.render(locale, date=last_date),
+            [
+                text.render(locale, center=center.name, date=last_date)
+                for text in texts.REMINDER_PARAGRAPHS
+            ],
             reply_to=get_settings().support_email,
         )
         enqueue_email(center.id, email)

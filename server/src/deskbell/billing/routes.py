@@ -1,10 +1,11 @@
 from deskbell.api.access import ANY_STAFF
+from deskbell.api.cache_tags import SUBSCRIPTION_TAG
 from deskbell.api.router import Router
 from deskbell.auth.caller import get_current_center
 from deskbell.billing.schemas import SubscriptionSchema
 from deskbell.settings import get_settings
 
-router = Router("subscription")
+router = Router(SUBSCRIPTION_TAG)
 
 
 @router.get("/subscription", access=ANY_STAFF)

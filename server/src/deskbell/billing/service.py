@@ -1,5 +1,6 @@
 from datetime import datetime
 
+from deskbell.api.cache_tags import PROFILE_TAG, SUBSCRIPTION_TAG
 from deskbell.clock import get_current_time
 from deskbell.models.centers import Center, SubscriptionStatus
 from deskbell.realtime.events import emit_cache_invalidation
@@ -14,7 +15,7 @@ def set_subscription_status(
     center.subscription_ended_at = compute_access_end(center) if status in UNPAID_STATUSES else None
     center.subscription_status = status
     center.trial_ends_at = trial_ends_at or center.trial_ends_at
-    emit_cache_invalidation(get_staff_rooms(center.id), "profile", "subscription")
+    emit_cache_invalidation(get_staff_rooms(center.id), PROFILE_TAG, SUBSCRIPTION_TAG)
 
 
 def compute_access_end(center: Center) -> datetime:

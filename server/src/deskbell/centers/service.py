@@ -1,5 +1,6 @@
 from sqlalchemy import ColumnElement, ScalarSelect, exists, func, select
 
+from deskbell.api.cache_tags import ATTENDANCE_TAG, PROFILE_TAG
 from deskbell.centers.schemas import CenterOverviewSchema
 from deskbell.clock import build_instant, get_local_date
 from deskbell.errors import ConflictError
@@ -22,7 +23,7 @@ def update_center(
     center.sms_enabled = sms_enabled
     if timezone != center.timezone:
         change_timezone(center, timezone)
-    emit_cache_invalidation(get_center_rooms(center.id), "profile", "attendance")
+    emit_cache_invalidation(get_center_rooms(center.id), PROFILE_TAG, ATTENDANCE_TAG)
 
 
 def change_timezone(center: Center, timezone: str) -> None:

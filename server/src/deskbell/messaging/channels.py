@@ -2,10 +2,10 @@
 
 from enum import StrEnum
 
+from deskbell.api.cache_tags import MESSAGES_TAG
 from deskbell.auth.locales import get_member_locale
 from deskbell.errors import ConflictError
 from deskbell.messaging import texts
-from deskbell.messaging.cache_tags import MESSAGES_TAG
 from deskbell.messaging.reply_addresses import build_reply_address
 from deskbell.models.memberships import Guardian, InviteStatus
 from deskbell.models.messaging import Message, MessageChannel

@@ -1,11 +1,13 @@
+from http import HTTPStatus
+
 from deskbell.api.access import ADMIN_DESK_OR_GUARDIAN, ADMIN_OR_DESK
+from deskbell.api.cache_tags import MESSAGES_TAG
 from deskbell.api.pagination import PageQuery
 from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.auth.caller import get_current_membership, get_current_staff_member
 from deskbell.errors import FieldValidationError
 from deskbell.messaging import service, threads
-from deskbell.messaging.cache_tags import MESSAGES_TAG
 from deskbell.messaging.schemas import MessageBody, MessagePageSchema, MessageSchema
 from deskbell.models.memberships import Guardian
 
@@ -18,7 +20,7 @@ def list_messages(path: IdPath, query: PageQuery) -> MessagePageSchema:
     return MessagePageSchema.model_validate(threads.list_messages(guardian, query))
 
 
-@router.post("/messages", access=ADMIN_DESK_OR_GUARDIAN, status=201)
+@router.post("/messages", access=ADMIN_DESK_OR_GUARDIAN, status=HTTPStatus.CREATED)
 def send_message(body: MessageBody) -> MessageSchema:
     sender = get_current_membership()
     if isinstance(sender, Guardian):

@@ -5,9 +5,9 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from deskbell.api.cache_tags import MESSAGES_TAG
 from deskbell.clock import get_current_time
 from deskbell.extensions import db
-from deskbell.messaging.cache_tags import MESSAGES_TAG
 from deskbell.messaging.channels import enqueue_delivery
 from deskbell.messaging.events import emit_message, notify_guardian, notify_inbox_staff
 from deskbell.messaging.search import build_search_vector

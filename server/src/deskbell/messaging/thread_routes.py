@@ -1,9 +1,9 @@
 from deskbell.api.access import ADMIN_DESK_OR_GUARDIAN, ADMIN_OR_DESK
+from deskbell.api.cache_tags import THREADS_TAG
 from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.auth.caller import get_current_membership, get_current_staff_member
 from deskbell.messaging import inbox, threads
-from deskbell.messaging.cache_tags import THREADS_TAG
 from deskbell.messaging.schemas import (
     MessageRecipientListSchema,
     ThreadListQuery,

@@ -5,11 +5,11 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, func, select, update
 from sqlalchemy.orm import joinedload
 
+from deskbell.api.cache_tags import THREADS_TAG
 from deskbell.api.pagination import Page, PageQuery, fetch_page
 from deskbell.clock import get_current_time
 from deskbell.errors import NotFoundError
 from deskbell.extensions import db
-from deskbell.messaging.cache_tags import THREADS_TAG
 from deskbell.messaging.channels import find_unavailable_reason
 from deskbell.models.memberships import Guardian, Membership, StaffMember
 from deskbell.models.messaging import Message, MessageChannel, SenderType, Thread

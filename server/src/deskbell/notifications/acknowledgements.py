@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, exists, or_, select, update
 
+from deskbell.api.cache_tags import ATTENDANCE_TAG
 from deskbell.clock import get_current_time
 from deskbell.extensions import db
 from deskbell.models.attendance import AlertKind, Attendance, AttendanceAlert
@@ -98,4 +99,4 @@ def record_acknowledgements(user: User, notification_ids: Collection[UUID]) -> N
         if category is NotificationCategory.PICKUP and now - created_at >= ACKNOWLEDGEMENT_TIMEOUT
     }
     for center_id in center_ids:
-        emit_cache_invalidation(get_staff_rooms(center_id), "attendance")
+        emit_cache_invalidation(get_staff_rooms(center_id), ATTENDANCE_TAG)

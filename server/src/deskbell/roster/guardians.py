@@ -15,11 +15,12 @@ from deskbell.models.memberships import Guardian, InviteStatus, StaffMember
 from deskbell.models.notifications import Notification
 from deskbell.models.roster import Student
 from deskbell.phones import parse_phone_field
+from deskbell.roster.guardian_links import has_students
 from deskbell.roster.guardian_schemas import GuardianBody
 from deskbell.roster.invalidation import emit_roster_change
 from deskbell.roster.invite_messages import discard_invite_messages
-from deskbell.roster.invites import detach_user, has_students, revoke_access_without_students
 from deskbell.roster.notification_cleanup import delete_notifications
+from deskbell.roster.revocation import detach_user, revoke_access_without_students
 
 
 def find_guardian_by_phone(center_id: UUID, phone: str) -> Guardian | None:

@@ -8,8 +8,6 @@ from deskbell.realtime.events import emit_cache_invalidation
 from deskbell.realtime.rooms import get_guardian_rooms, get_staff_rooms
 from deskbell.scheduling.invalidation import SCHEDULE_TAGS
 
-STUDENTS_TAG = "students"
-
 
 def emit_roster_change(center_id: UUID, guardians: Iterable[Guardian] = ()) -> None:
     """Make staff and guardians refetch everything that lists students."""

@@ -2,6 +2,7 @@
 
 from sqlalchemy import delete, select
 
+from deskbell.api.cache_tags import STUDENTS_TAG
 from deskbell.extensions import db
 from deskbell.gateways.mail import OutgoingEmail
 from deskbell.localization import Locale
@@ -11,12 +12,11 @@ from deskbell.models.roster import InviteDelivery
 from deskbell.outbox.branded_email import EmailLink, build_branded_email
 from deskbell.outbox.service import enqueue_email, enqueue_sms
 from deskbell.roster import texts
-from deskbell.roster.invalidation import STUDENTS_TAG
 from deskbell.settings import get_settings
 
 
 def get_invite_url() -> str:
-    return f"{get_settings().public_url.rstrip('/')}/invite"
+    return f"{get_settings().public_url}/invite"
 
 
 def render_invite_text(guardian: Guardian, locale: Locale) -> str:

@@ -5,7 +5,7 @@ from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.auth.caller import get_current_center, get_current_staff_member
 from deskbell.extensions import limiter
-from deskbell.roster import invites
+from deskbell.roster import invites, revocation
 from deskbell.roster.guardian_schemas import (
     BulkInvitePreviewSchema,
     BulkInviteResultSchema,
@@ -32,7 +32,7 @@ def invite_guardian(path: IdPath) -> GuardianSchema:
 
 @router.delete("/guardians/<id>/invite", access=ADMIN.allow_when_read_only())
 def revoke_guardian_invite(path: IdPath) -> GuardianSchema:
-    invites.revoke_invite(get_current_center().id, path.id)
+    revocation.revoke_invite(get_current_center().id, path.id)
     return fetch_guardian(path.id)
 
 

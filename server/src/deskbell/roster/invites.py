@@ -1,24 +1,22 @@
-"""Gives guardians access to their center, and ends it."""
+"""Invites guardians to their center, one by one or in bulk."""
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, select
+from sqlalchemy import Select, select
 
+from deskbell.api.cache_tags import PROFILE_TAG
 from deskbell.auth.locales import get_member_locale
-from deskbell.auth.memberships import notify_invitee
-from deskbell.auth.sessions import end_membership_auth_sessions
 from deskbell.clock import get_current_time
 from deskbell.errors import ConflictError, ForbiddenError
 from deskbell.extensions import db
 from deskbell.localization import Locale
 from deskbell.locks import lock_center, lock_guardian
-from deskbell.models.auth_sessions import TerminationReason
 from deskbell.models.memberships import Guardian, InviteStatus, Role, StaffMember
-from deskbell.models.notifications import Notification
-from deskbell.models.roster import Student, StudentGuardian
+from deskbell.models.roster import Student
 from deskbell.models.users import User
 from deskbell.realtime.events import emit_cache_invalidation
 from deskbell.realtime.rooms import get_user_rooms
+from deskbell.roster.guardian_links import has_students, match_guardians_of
 from deskbell.roster.guardian_schemas import BulkInvitePreviewSchema
 from deskbell.roster.invalidation import emit_roster_change
 from deskbell.roster.invite_messages import (
@@ -26,23 +24,7 @@ from deskbell.roster.invite_messages import (
     enqueue_invite_messages,
     render_invite_text,
 )
-from deskbell.roster.notification_cleanup import delete_notifications
 from deskbell.rows import fetch_or_404
-
-
-def match_guardians_of(*student_conditions: ColumnElement[bool]) -> ColumnElement[bool]:
-    """Match the guardians of a student who is not deleted and meets student_conditions."""
-    return exists().where(
-        StudentGuardian.guardian_id == Guardian.id,
-        StudentGuardian.student_id == Student.id,
-        Student.deleted_at.is_(None),
-        *student_conditions,
-    )
-
-
-def has_students(guardian: Guardian) -> bool:
-    statement = select(Guardian.id).where(Guardian.id == guardian.id, match_guardians_of())
-    return db.session.scalar(statement) is not None
 
 
 def invite_guardian(inviter: StaffMember, guardian_id: UUID) -> None:
@@ -100,7 +82,7 @@ def send_invites(inviter: StaffMember, guardians: list[Guardian]) -> None:
         locale = choose_invite_locale(inviter, guardian, user_by_phone.get(guardian.phone))
         enqueue_invite_messages(guardian, locale)
     for user in user_by_phone.values():
-        emit_cache_invalidation(get_user_rooms(user.id), "profile")
+        emit_cache_invalidation(get_user_rooms(user.id), PROFILE_TAG)
     emit_roster_change(inviter.center_id)
 
 
@@ -116,37 +98,6 @@ def choose_invite_locale(inviter: StaffMember, guardian: Guardian, user: User | 
     if user:
         return user.locale
     return guardian.invite_locale or get_member_locale(inviter)
-
-
-def revoke_invite(center_id: UUID, guardian_id: UUID) -> None:
-    revoke_access(lock_guardian(center_id, guardian_id))
-    emit_roster_change(center_id)
-
-
-def revoke_access_without_students(guardian: Guardian) -> None:
-    """If guardian has no student left, revoke their invite and start their retention period."""
-    if has_students(guardian):
-        return
-    lock_guardian(guardian.center_id, guardian.id)
-    guardian.unlinked_at = get_current_time()
-    if guardian.invite_status:
-        revoke_access(guardian)
-
-
-def revoke_access(guardian: Guardian) -> None:
-    detach_user(guardian, TerminationReason.INVITE_REVOKED)
-    guardian.invite_status = InviteStatus.REVOKED
-
-
-def detach_user(guardian: Guardian, reason: TerminationReason) -> None:
-    """End everything through which the owner of guardian.phone still hears from the center."""
-    end_membership_auth_sessions(guardian, reason)
-    discard_invite_messages(guardian)
-    delete_notifications(
-        Notification.user_id == guardian.user_id, Notification.center_id == guardian.center_id
-    )
-    notify_invitee(guardian)
-    guardian.user_id = None
 
 
 def fetch_user_by_phone(guardians: list[Guardian]) -> dict[str | None, User]:

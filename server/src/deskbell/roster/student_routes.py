@@ -1,6 +1,7 @@
 from http import HTTPStatus
 
 from deskbell.api.access import ADMIN, ADMIN_OR_DESK, ANY_MEMBER
+from deskbell.api.cache_tags import STUDENTS_TAG
 from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.auth.caller import (
@@ -10,7 +11,6 @@ from deskbell.auth.caller import (
 )
 from deskbell.roster import guardians, pickup_safety, students
 from deskbell.roster.guardian_schemas import GuardianBody, GuardianSchema, StudentGuardianPath
-from deskbell.roster.invalidation import STUDENTS_TAG
 from deskbell.roster.queries import fetch_guardian, fetch_student, fetch_students
 from deskbell.roster.student_schemas import (
     CreateStudentBody,

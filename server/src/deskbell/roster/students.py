@@ -14,10 +14,11 @@ from deskbell.models.attendance import OPEN_STATUSES, Attendance
 from deskbell.models.memberships import Guardian, Role, StaffMember
 from deskbell.models.notifications import Notification
 from deskbell.models.roster import Student
+from deskbell.roster.guardian_links import match_guardians_of
 from deskbell.roster.guardians import link_guardian
 from deskbell.roster.invalidation import emit_roster_change
-from deskbell.roster.invites import match_guardians_of, revoke_access_without_students
 from deskbell.roster.notification_cleanup import delete_notifications
+from deskbell.roster.revocation import revoke_access_without_students
 from deskbell.roster.student_schemas import CreateStudentBody, UpdateStudentBody
 from deskbell.scheduling.enrollment_service import enroll_student, release_student_seats
 

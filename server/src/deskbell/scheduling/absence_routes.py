@@ -1,14 +1,17 @@
+from http import HTTPStatus
+
 from deskbell.api.access import GUARDIAN
+from deskbell.api.cache_tags import ABSENCES_TAG
 from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.auth.caller import get_current_guardian
 from deskbell.scheduling import absence_service
 from deskbell.scheduling.absence_schemas import ReportAbsencesBody, ReportedAbsenceListSchema
 
-router = Router("absences")
+router = Router(ABSENCES_TAG)
 
 
-@router.post("/students/<id>/reported-absences", access=GUARDIAN, status=201)
+@router.post("/students/<id>/reported-absences", access=GUARDIAN, status=HTTPStatus.CREATED)
 def report_absences(path: IdPath, body: ReportAbsencesBody) -> ReportedAbsenceListSchema:
     guardian = get_current_guardian()
     absences = absence_service.report_absences(guardian, path.id, body.dates, body.reason)

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from deskbell.api.cache_tags import ABSENCES_TAG, ATTENDANCE_TAG, STUDENTS_TAG
 from deskbell.auth.student_scope import get_visible_student, match_visible_students
 from deskbell.extensions import db
 from deskbell.models.memberships import Guardian
@@ -62,4 +63,4 @@ def delete_absence(guardian: Guardian, absence_id: UUID) -> None:
 
 
 def invalidate_absences(student: Student) -> None:
-    emit_cache_invalidation(get_student_rooms(student), "absences", "attendance", "students")
+    emit_cache_invalidation(get_student_rooms(student), ABSENCES_TAG, ATTENDANCE_TAG, STUDENTS_TAG)

@@ -1,11 +1,14 @@
+from http import HTTPStatus
+
 from deskbell.api.access import ADMIN, ANY_MEMBER
+from deskbell.api.cache_tags import CLOSURES_TAG
 from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.auth.caller import get_current_center
 from deskbell.scheduling import closure_service
 from deskbell.scheduling.closure_schemas import ClosureBody, ClosureListSchema, ClosureSchema
 
-router = Router("closures")
+router = Router(CLOSURES_TAG)
 
 
 @router.get("/closures", access=ANY_MEMBER)
@@ -14,7 +17,7 @@ def list_closures() -> ClosureListSchema:
     return ClosureListSchema.model_validate({"items": closures})
 
 
-@router.post("/closures", access=ADMIN, status=201)
+@router.post("/closures", access=ADMIN, status=HTTPStatus.CREATED)
 def create_closure(body: ClosureBody) -> ClosureSchema:
     center = get_current_center()
     closure = closure_service.create_closure(center, body.starts_on, body.ends_on, body.reason)

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from deskbell.api.cache_tags import ATTENDANCE_TAG, CLOSURES_TAG, STUDENTS_TAG
 from deskbell.clock import get_local_date
 from deskbell.errors import FieldValidationError
 from deskbell.extensions import db
@@ -84,4 +85,4 @@ def validate_date_order(starts_on: date, ends_on: date) -> None:
 
 
 def invalidate_closures(center_id: UUID) -> None:
-    emit_cache_invalidation(get_center_rooms(center_id), "closures", "attendance", "students")
+    emit_cache_invalidation(get_center_rooms(center_id), CLOSURES_TAG, ATTENDANCE_TAG, STUDENTS_TAG)

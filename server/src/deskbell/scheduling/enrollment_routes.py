@@ -1,4 +1,5 @@
 from deskbell.api.access import ADMIN, ADMIN_OR_DESK, GUARDIAN
+from deskbell.api.cache_tags import ENROLLMENTS_TAG
 from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.auth.caller import get_current_guardian, get_current_membership
@@ -11,7 +12,7 @@ from deskbell.scheduling.enrollment_schemas import (
     StudentScheduleListSchema,
 )
 
-router = Router("enrollments")
+router = Router(ENROLLMENTS_TAG)
 
 
 @router.get("/student-schedules", access=GUARDIAN)

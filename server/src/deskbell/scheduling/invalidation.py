@@ -2,11 +2,18 @@
 
 from uuid import UUID
 
+from deskbell.api.cache_tags import (
+    ATTENDANCE_TAG,
+    ENROLLMENTS_TAG,
+    SCHEDULE_REQUESTS_TAG,
+    SLOTS_TAG,
+    STUDENTS_TAG,
+)
 from deskbell.models.roster import Student
 from deskbell.realtime.events import emit_cache_invalidation
 from deskbell.realtime.rooms import get_center_rooms, get_guardian_rooms, get_staff_rooms
 
-SCHEDULE_TAGS = ("slots", "enrollments", "scheduleRequests", "students", "attendance")
+SCHEDULE_TAGS = (SLOTS_TAG, ENROLLMENTS_TAG, SCHEDULE_REQUESTS_TAG, STUDENTS_TAG, ATTENDANCE_TAG)
 
 
 def get_student_rooms(student: Student) -> list[str]:

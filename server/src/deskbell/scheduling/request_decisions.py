@@ -2,6 +2,7 @@
 
 from sqlalchemy import ColumnElement, select
 
+from deskbell.api.cache_tags import SCHEDULE_REQUESTS_TAG
 from deskbell.clock import get_current_time
 from deskbell.extensions import db
 from deskbell.models.scheduling import DeclineReason, ScheduleRequest, ScheduleRequestStatus
@@ -19,7 +20,7 @@ def get_request_rooms(request: ScheduleRequest) -> list[str]:
 
 
 def invalidate_request_lists(request: ScheduleRequest) -> None:
-    emit_cache_invalidation(get_request_rooms(request), "scheduleRequests")
+    emit_cache_invalidation(get_request_rooms(request), SCHEDULE_REQUESTS_TAG)
 
 
 def record_decision(request: ScheduleRequest, status: ScheduleRequestStatus) -> None:

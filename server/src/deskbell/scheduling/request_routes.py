@@ -1,4 +1,7 @@
+from http import HTTPStatus
+
 from deskbell.api.access import ADMIN_DESK_OR_GUARDIAN, ADMIN_OR_DESK, GUARDIAN
+from deskbell.api.cache_tags import SCHEDULE_REQUESTS_TAG
 from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.auth.caller import (
@@ -19,7 +22,7 @@ from deskbell.scheduling.request_schemas import (
 )
 from deskbell.scheduling.slot_schemas import SlotListSchema, serialize_slots
 
-router = Router("scheduleRequests")
+router = Router(SCHEDULE_REQUESTS_TAG)
 
 
 @router.get("/students/<id>/switch-options", access=ADMIN_DESK_OR_GUARDIAN)
@@ -41,7 +44,7 @@ def list_pending_schedule_requests() -> PendingScheduleRequestListSchema:
     return PendingScheduleRequestListSchema.model_validate({"items": items})
 
 
-@router.post("/schedule-requests", access=GUARDIAN, status=201)
+@router.post("/schedule-requests", access=GUARDIAN, status=HTTPStatus.CREATED)
 def create_schedule_request(body: CreateScheduleRequestBody) -> ScheduleRequestSchema:
     request = request_service.create_request(get_current_guardian(), body)
     return ScheduleRequestSchema.model_validate(request)

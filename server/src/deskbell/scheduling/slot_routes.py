@@ -1,4 +1,7 @@
+from http import HTTPStatus
+
 from deskbell.api.access import ADMIN, ADMIN_OR_DESK
+from deskbell.api.cache_tags import SLOTS_TAG
 from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.auth.caller import get_current_center
@@ -18,7 +21,7 @@ from deskbell.scheduling.slot_schemas import (
     serialize_slots,
 )
 
-router = Router("slots")
+router = Router(SLOTS_TAG)
 
 
 @router.get("/slots", access=ADMIN_OR_DESK)
@@ -41,13 +44,13 @@ def get_slot(path: IdPath) -> SlotDetailSchema:
     )
 
 
-@router.post("/slots", access=ADMIN, status=201)
+@router.post("/slots", access=ADMIN, status=HTTPStatus.CREATED)
 def create_slot(body: CreateSlotBody) -> SlotSeatsSchema:
     [slot] = slot_service.create_slots(get_current_center().id, [body.weekday], body)
     return serialize_slot(slot, enrolled_count=0)
 
 
-@router.post("/slot-batches", access=ADMIN, status=201)
+@router.post("/slot-batches", access=ADMIN, status=HTTPStatus.CREATED)
 def create_slot_batch(body: CreateSlotBatchBody) -> SlotListSchema:
     slots = slot_service.create_slots(get_current_center().id, body.weekdays, body)
     return serialize_slots(dict.fromkeys(slots, 0))

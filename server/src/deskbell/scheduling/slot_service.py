@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from deskbell.api.cache_tags import SLOTS_TAG
 from deskbell.clock import get_current_time, get_local_date
 from deskbell.extensions import db
 from deskbell.models.centers import Center
@@ -58,7 +59,7 @@ def create_slots(center_id: UUID, weekdays: Iterable[int], fields: SlotFields) -
         assign_fields(slot, fields)
     db.session.add_all(slots)
     db.session.flush()
-    emit_cache_invalidation(get_center_rooms(center_id), "slots")
+    emit_cache_invalidation(get_center_rooms(center_id), SLOTS_TAG)
     return slots
 
 

@@ -1,9 +1,8 @@
+from deskbell.api.cache_tags import STAFF_MEMBERS_TAG
 from deskbell.auth.memberships import notify_invitee
 from deskbell.models.memberships import StaffMember
 from deskbell.realtime.events import emit_cache_invalidation
 from deskbell.realtime.rooms import get_staff_rooms
-
-STAFF_MEMBERS_TAG = "staffMembers"
 
 
 def emit_staff_member_change(staff_member: StaffMember) -> None:

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
+from deskbell.api.cache_tags import STAFF_MEMBERS_TAG
 from deskbell.auth.locales import find_saved_locale, get_member_locale
 from deskbell.clock import get_current_time
 from deskbell.errors import ConflictError, RateLimitedError
@@ -18,7 +19,6 @@ from deskbell.outbox.branded_email import EmailLink, build_branded_email
 from deskbell.outbox.service import enqueue_email
 from deskbell.settings import get_settings
 from deskbell.staff import texts
-from deskbell.staff.events import STAFF_MEMBERS_TAG
 from deskbell.staff.schemas import StaffInviteSchema
 
 RESEND_INTERVAL = timedelta(minutes=1)

@@ -1,4 +1,7 @@
+from http import HTTPStatus
+
 from deskbell.api.access import ADMIN, ANY_STAFF
+from deskbell.api.cache_tags import STAFF_MEMBERS_TAG
 from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.auth.caller import get_current_center, get_current_staff_member
@@ -6,7 +9,6 @@ from deskbell.extensions import limiter
 from deskbell.locks import lock_staff_member
 from deskbell.models.memberships import Role, StaffMember
 from deskbell.staff import invites, service
-from deskbell.staff.events import STAFF_MEMBERS_TAG
 from deskbell.staff.schemas import (
     CreateStaffMemberBody,
     StaffMemberListSchema,
@@ -27,7 +29,7 @@ def list_staff_members() -> StaffMemberListSchema:
     return StaffMemberListSchema(items=serialize_staff_members(staff_members))
 
 
-@router.post("/staff-members", access=ADMIN, status=201)
+@router.post("/staff-members", access=ADMIN, status=HTTPStatus.CREATED)
 @limit_invite_emails
 def create_staff_member(body: CreateStaffMemberBody) -> StaffMemberSchema:
     staff_member = service.invite_staff_member(

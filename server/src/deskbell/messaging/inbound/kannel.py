@@ -7,10 +7,10 @@ from uuid import UUID
 from pydantic import Field
 
 from deskbell.api.schemas import Schema
+from deskbell.gateways.kannel import UCS2_CODING
 from deskbell.models.outbox import DeliveryStatus
 from deskbell.phones import parse_phone
 
-UCS2_CODING = 2
 # Delivered, failed, rejected by the carrier, and expired. Other reports are intermediate.
 DELIVERY_STATUS_BY_REPORT_STATUS = {
     1: DeliveryStatus.SENT,
