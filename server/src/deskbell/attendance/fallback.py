@@ -3,6 +3,7 @@
 from sqlalchemy import exists, or_, select
 from sqlalchemy.orm import joinedload
 
+from deskbell.api.cache_tags import ATTENDANCE_TAG
 from deskbell.attendance.texts import EMAIL_FOOTER
 from deskbell.auth.student_scope import match_visible_students
 from deskbell.clock import get_current_time
@@ -22,7 +23,6 @@ from deskbell.realtime.events import emit_cache_invalidation
 from deskbell.realtime.rooms import get_staff_rooms
 
 SWEEP_BATCH_SIZE = 200
-CACHE_TAG = "attendance"
 
 
 def send_due_fallbacks() -> None:
@@ -36,7 +36,7 @@ def send_due_fallbacks() -> None:
         if message is None and alert.kind in PICKUP_ALERT_KINDS:
             unreached_center_ids.add(alert.notification.center_id)
     for center_id in unreached_center_ids:
-        emit_cache_invalidation(get_staff_rooms(center_id), CACHE_TAG)
+        emit_cache_invalidation(get_staff_rooms(center_id), ATTENDANCE_TAG)
 
 
 def lock_due_alerts() -> list[AttendanceAlert]:
@@ -83,7 +83,7 @@ def was_retracted_alert_sent(correction: AttendanceAlert) -> bool:
 def enqueue_fallback(alert: AttendanceAlert) -> OutboxMessage | None:
     guardian, notification = alert.guardian, alert.notification
     # A failed pickup alert turns into "Not reached" on the board.
-    cache_tag = CACHE_TAG if alert.kind in PICKUP_ALERT_KINDS else None
+    cache_tag = ATTENDANCE_TAG if alert.kind in PICKUP_ALERT_KINDS else None
     if guardian.is_sms_allowed:
         return enqueue_sms(guardian, f"{notification.title}. {notification.body}", cache_tag)
     user = guardian.user

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from deskbell.api.cache_tags import ATTENDANCE_TAG
 from deskbell.attendance.days import hide_staff_fields
 from deskbell.attendance.recipients import RecipientsByStudentId, load_recipients
 from deskbell.attendance.schemas import AttendanceSchema, AttendanceUpdateSchema, StudentDaySchema
@@ -38,7 +39,7 @@ def emit_attendance_invalidation(center_id: UUID, student_ids: set[UUID]) -> Non
         for recipient in recipients
     }
     emit_cache_invalidation(
-        get_staff_rooms(center_id) + get_guardian_rooms(guardians), "attendance"
+        get_staff_rooms(center_id) + get_guardian_rooms(guardians), ATTENDANCE_TAG
     )
 
 

@@ -1,4 +1,5 @@
 from deskbell.api.access import ADMIN_DESK_OR_GUARDIAN, ADMIN_OR_DESK, ANY_MEMBER, GUARDIAN
+from deskbell.api.cache_tags import ATTENDANCE_TAG
 from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.attendance.board import load_days, load_today
@@ -23,7 +24,7 @@ from deskbell.auth.caller import (
 )
 from deskbell.models.attendance import ParentSignal
 
-router = Router("attendance")
+router = Router(ATTENDANCE_TAG)
 
 
 # The subscription is checked per event, because queued and visit-ending events still sync.
