@@ -5,7 +5,7 @@ import {
   openTab,
   pressButton,
 } from '../support/actions';
-import { callApi, createDemoCenter } from '../support/api';
+import { cancelSubscription, createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 import { holdRequests } from '../support/held-requests';
@@ -92,10 +92,7 @@ test('admin list, detail and deletion', async ({ openDevice }) => {
 
   await pressButton(page, 'Delete announcement');
   await getVisibleText(page, 'New announcement').waitFor();
-  await callApi('PUT /dev/subscription', {
-    account: admin,
-    body: { status: 'canceled' },
-  });
+  await cancelSubscription(admin);
   await page.getByRole('button', { name: 'Subscribe' }).waitFor();
   await captureScreen(page, 'announcements/manage-read-only');
 });

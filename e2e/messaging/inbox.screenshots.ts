@@ -2,7 +2,7 @@ import { getStudentRow } from '../desk/desk-actions';
 import { buildEvent, syncEvents } from '../kids/attendance-events';
 import { getVisibleText, openTab, pressButton } from '../support/actions';
 import { API_URL } from '../support/addresses';
-import { callApi, createDemoCenter } from '../support/api';
+import { callApi, cancelSubscription, createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 import {
@@ -72,10 +72,7 @@ test('thread with a failed email', async ({ openDevice }) => {
   await callApi('POST /dev/inbound-sms', {
     body: { sender: demo.accounts['Marisol Reyes'].identifier, body: 'STOP' },
   });
-  await callApi('PUT /dev/subscription', {
-    account: demo.admin,
-    body: { status: 'canceled' },
-  });
+  await cancelSubscription(demo.admin);
   await page.getByRole('button', { name: 'Subscribe' }).waitFor();
   await getVisibleText(page, 'texts turned off').waitFor();
   await captureScreen(page, 'messaging/thread-read-only');

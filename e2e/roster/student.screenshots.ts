@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { pressButton } from '../support/actions';
-import { callApi, createDemoCenter } from '../support/api';
+import { callApi, cancelSubscription, createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 import { fillField, openStudent, openStudents } from './navigation';
@@ -77,10 +77,7 @@ test('student with long names and a failed invite, for the desk', async ({
 
 test('read-only student', async ({ openDevice }) => {
   const { admin } = await createDemoCenter();
-  await callApi('PUT /dev/subscription', {
-    account: admin,
-    body: { status: 'canceled' },
-  });
+  await cancelSubscription(admin);
   const page = await openDevice(admin);
   await openStudent(page, 'Maya Okafor');
   await captureScreen(page, 'roster/student-read-only');

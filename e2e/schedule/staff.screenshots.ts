@@ -1,5 +1,5 @@
 import { getVisibleText, openMoreItem, pressButton } from '../support/actions';
-import { callApi, createDemoCenter } from '../support/api';
+import { callApi, cancelSubscription, createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 import { holdRequests } from '../support/held-requests';
@@ -136,10 +136,7 @@ test('closures', async ({ openDevice }) => {
 
 test('read-only requests', async ({ openDevice }) => {
   const { admin } = await createDemoCenter('full');
-  await callApi('PUT /dev/subscription', {
-    account: admin,
-    body: { status: 'canceled' },
-  });
+  await cancelSubscription(admin);
   const page = await openDevice(admin);
   await openMoreItem(page, /^Requests/);
   await captureScreen(page, 'schedule/requests-read-only');

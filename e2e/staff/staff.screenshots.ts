@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getVisibleText, openMoreItem, pressButton } from '../support/actions';
-import { callApi, createDemoCenter } from '../support/api';
+import { callApi, cancelSubscription, createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 
@@ -83,10 +83,7 @@ test('change of the admin’s own role', async ({ openDevice }) => {
 
 test('staff list when read-only', async ({ openDevice }) => {
   const { admin } = await createDemoCenter();
-  await callApi('PUT /dev/subscription', {
-    account: admin,
-    body: { status: 'canceled' },
-  });
+  await cancelSubscription(admin);
   const page = await openDevice(admin);
   await openStaffMembers(page);
   await getVisibleText(page, 'Tomas Rivera').waitFor();

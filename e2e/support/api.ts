@@ -48,6 +48,14 @@ export function createDemoCenter(
   return callApi('POST /dev/demo-centers', { body: { content } });
 }
 
+/** Makes the center of account read-only for its staff. */
+export async function cancelSubscription(account: DemoAccount) {
+  await callApi('PUT /dev/subscription', {
+    account,
+    body: { status: 'canceled' },
+  });
+}
+
 export async function listSentMessages(recipient: string) {
   const { items } = await callApi(
     `GET /dev/sent-messages?recipient=${encodeURIComponent(recipient)}`,

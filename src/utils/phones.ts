@@ -23,23 +23,17 @@ export function parsePhone(text: string, countryCode: string): string | null {
   return phone?.isValid() ? phone.number : null;
 }
 
-/** Formats an E.164 phone for a text field: nationally in countryCode, else internationally. */
-export function formatPhoneForInput(
-  e164Phone: string,
-  countryCode: string,
-): string {
+/** Formats an E.164 phone so that it never wraps: nationally in countryCode, else internationally. */
+export function formatPhone(e164Phone: string, countryCode: string): string {
   const phone = parsePhoneNumberFromString(e164Phone);
   if (!phone) {
     return e164Phone;
   }
-  return phone.country === countryCode
-    ? phone.formatNational()
-    : phone.formatInternational();
-}
-
-/** Formats an E.164 phone for display, so that it never wraps. */
-export function formatPhone(e164Phone: string, countryCode: string): string {
-  return formatPhoneForInput(e164Phone, countryCode)
+  const text =
+    phone.country === countryCode
+      ? phone.formatNational()
+      : phone.formatInternational();
+  return text
     .replaceAll(' ', NO_BREAK_SPACE)
     .replaceAll('-', `-${WORD_JOINER}`);
 }

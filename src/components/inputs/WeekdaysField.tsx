@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useDateFormats } from '../../i18n/useDateFormats';
 import { useTheme } from '../../themes/ThemeProvider';
 import { WEEKDAYS } from '../../utils/dates';
+import { toggleItem } from '../../utils/selection';
 import { Chip } from '../buttons/Chip';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
@@ -25,11 +26,7 @@ export function WeekdaysField({
       onChange([weekday]);
       return;
     }
-    onChange(
-      value.includes(weekday)
-        ? value.filter(day => day !== weekday)
-        : [...value, weekday],
-    );
+    onChange(toggleItem(value, weekday));
   }
 
   return (

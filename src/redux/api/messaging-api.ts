@@ -50,7 +50,9 @@ export const messagingApi = api
   });
 
 export const {
+  useGetThreadQuery,
   useListMessagePagesInfiniteQuery,
+  useListMessageRecipientsQuery,
   useListThreadPagesInfiniteQuery,
 } = messagingApi;
 

@@ -7,6 +7,7 @@ import {
   type EventQueue,
   type QueuedEvent,
 } from '../../services/sync/event-queue-storage';
+import { hasDeskAccess } from '../roles';
 import { selectServerOffsetMs } from '../slices/clock-slice';
 import {
   eventQueueChanged,
@@ -30,7 +31,7 @@ export interface EventSubject {
 /** The center whose queue is loaded, or null unless the member may record attendance. */
 export function selectQueueCenterId(state: RootState): string | null {
   const membership = selectMembership(state);
-  return membership?.role === 'admin' || membership?.role === 'desk'
+  return membership && hasDeskAccess(membership.role)
     ? membership.center.id
     : null;
 }

@@ -11,6 +11,7 @@ import {
 } from '../../../test/fake-api';
 import { createFakeServices } from '../../../test/fake-services';
 import { createProfile } from '../../../test/profiles';
+import { MINUTE_MS } from '../../utils/dates';
 import { api } from '../api/generated-api';
 import { refetchProfile } from '../api/refetch';
 import { selectAuthStatus, selectEndReason } from '../slices/auth-slice';
@@ -19,7 +20,6 @@ import { createSocketAction } from '../socket-events';
 import { completeUnlock } from './pin-thunks';
 import { signOut, switchCenter } from './session-thunks';
 
-const MINUTE_MS = 60 * 1000;
 const STUDENT = {
   id: 'student-1',
   name: 'Maya Okafor',

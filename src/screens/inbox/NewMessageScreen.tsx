@@ -9,7 +9,7 @@ import { Avatar } from '../../components/images/Avatar';
 import { SearchField } from '../../components/inputs/SearchField';
 import { AppList } from '../../components/lists/AppList';
 import { ListRow } from '../../components/lists/ListRow';
-import { useListMessageRecipientsQuery } from '../../redux/api/generated-api';
+import { useListMessageRecipientsQuery } from '../../redux/api/messaging-api';
 import type { RootScreenProps } from '../../types/navigation/root-params';
 import { createSearchMatcher, normalizeSearchText } from '../../utils/search';
 import { StackScreen } from '../shared/StackScreen';

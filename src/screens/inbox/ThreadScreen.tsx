@@ -5,7 +5,7 @@ import { IconButton } from '../../components/buttons/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
 import { usePhoneCall } from '../../hooks/usePhoneCall';
-import { useGetThreadQuery } from '../../redux/api/generated-api';
+import { useGetThreadQuery } from '../../redux/api/messaging-api';
 import type { RootScreenProps } from '../../types/navigation/root-params';
 import { getFirstName } from '../../utils/names';
 import { Conversation } from '../messages/Conversation';

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { advanceTime, flushAsyncWork } from '../../../test/actions';
 import {
   createErrorResponse,
   mockApi,
@@ -58,13 +59,9 @@ function getMayaCard() {
   return within(screen.getByLabelText(MAYA.name));
 }
 
-function advanceTime(durationMs = 50) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 async function pressCardButton(name: string | RegExp) {
   fireEvent.press(getMayaCard().getByRole('button', { name }));
-  await advanceTime();
+  await flushAsyncWork();
 }
 
 async function receiveDay(store: AppStore, day: StudentDaySchema) {
@@ -74,7 +71,7 @@ async function receiveDay(store: AppStore, day: StudentDaySchema) {
       payload: day,
     });
   });
-  await advanceTime();
+  await flushAsyncWork();
 }
 
 it.each<[string, Partial<AttendanceSchema>]>([
@@ -286,7 +283,7 @@ describe('a status that may have changed', () => {
     jest.setSystemTime(new Date(buildLocalInstant('16:03')));
 
     await act(async () => store.dispatch(appForegrounded()));
-    await advanceTime();
+    await flushAsyncWork();
 
     expect(getMayaCard().getByText(STALE_NOTICE)).toBeOnTheScreen();
   });

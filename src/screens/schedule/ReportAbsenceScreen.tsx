@@ -19,6 +19,7 @@ import {
 import type { RootScreenProps } from '../../types/navigation/root-params';
 import { addDays } from '../../utils/dates';
 import { getFirstName } from '../../utils/names';
+import { toggleItem } from '../../utils/selection';
 import { useUpcomingClosures } from '../closures/useUpcomingClosures';
 import { FormScreen } from '../shared/FormScreen';
 import { useSlotFormats } from '../slots/useSlotFormats';
@@ -78,12 +79,7 @@ function AbsenceForm({ schedule }: { schedule: StudentScheduleSchema }) {
   const { dates } = form.values;
 
   function toggleDate(date: string) {
-    form.setFieldValue(
-      'dates',
-      dates.includes(date)
-        ? dates.filter(otherDate => otherDate !== date)
-        : [...dates, date],
-    );
+    form.setFieldValue('dates', toggleItem(dates, date));
   }
 
   return (

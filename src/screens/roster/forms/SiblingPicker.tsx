@@ -11,6 +11,7 @@ import { OptionSheet } from '../../../components/modals/OptionSheet';
 import { ErrorText } from '../../../components/text/ErrorText';
 import { useFormats } from '../../../hooks/useFormats';
 import { getFirstName } from '../../../utils/names';
+import { toggleItem } from '../../../utils/selection';
 import { joinNames } from '../families';
 import { InviteBadge } from '../invites/InviteBadge';
 import { getInviteState } from '../invites/invite-state';
@@ -41,11 +42,7 @@ export function SiblingPicker({
   const sibling = candidates.find(({ id }) => id === siblingId);
 
   function toggleGuardian(guardianId: string) {
-    onChange(
-      value.includes(guardianId)
-        ? value.filter(id => id !== guardianId)
-        : [...value, guardianId],
-    );
+    onChange(toggleItem(value, guardianId));
   }
 
   if (candidates.length === 0) {
