@@ -1,5 +1,9 @@
 import { expect } from '@playwright/test';
-import { fillField, getGuardianCard, openStudents } from '../roster/navigation';
+import {
+  fillField,
+  getGuardianCard,
+  openStudents,
+} from '../roster/roster-actions';
 import { pressButton } from '../support/actions';
 import { createDemoCenter } from '../support/api';
 import { test } from '../support/fixtures';

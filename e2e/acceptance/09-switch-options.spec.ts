@@ -3,7 +3,7 @@ import {
   createSlot,
   deleteAllSlots,
   getSwitchOptions,
-} from '../schedule/helpers';
+} from '../schedule/schedule-actions';
 import { openTab, pressButton } from '../support/actions';
 import { createDemoCenter } from '../support/api';
 import { test } from '../support/fixtures';

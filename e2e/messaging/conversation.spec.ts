@@ -2,7 +2,12 @@ import { expect } from '@playwright/test';
 import { getVisibleText, openTab, pressButton } from '../support/actions';
 import { callApi, createDemoCenter, listSentMessages } from '../support/api';
 import { test } from '../support/fixtures';
-import { openThread, postMessage, sendMessage, startThread } from './support';
+import {
+  openThread,
+  postMessage,
+  sendMessage,
+  startThread,
+} from './messaging-actions';
 
 test('a parent and the desk converse live', async ({ openDevice }) => {
   const { accounts } = await createDemoCenter();

@@ -10,7 +10,7 @@ import {
   openThread,
   sendMessage,
   startThread,
-} from './support';
+} from './messaging-actions';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
 

@@ -4,7 +4,7 @@ import { createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 import { holdRequests } from '../support/held-requests';
-import { sendMessage } from './support';
+import { sendMessage } from './messaging-actions';
 
 test('conversation and unsent messages', async ({ openDevice }) => {
   const { accounts } = await createDemoCenter('full');

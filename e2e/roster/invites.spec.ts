@@ -8,7 +8,7 @@ import {
   type DemoCenter,
 } from '../support/api';
 import { test } from '../support/fixtures';
-import { getGuardianCard, openStudent } from './navigation';
+import { getGuardianCard, openStudent } from './roster-actions';
 
 async function fetchPendingGuardian(center: DemoCenter) {
   const { items } = await callApi('GET /students', { account: center.admin });

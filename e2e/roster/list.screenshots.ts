@@ -4,7 +4,7 @@ import { callApi, createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 import { openSignedIn } from '../support/sign-in';
-import { fillField, openStudents } from './navigation';
+import { fillField, openStudents } from './roster-actions';
 
 test('student list', async ({ openDevice }) => {
   const { admin, unusedPhones } = await createDemoCenter('full');

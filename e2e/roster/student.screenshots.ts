@@ -3,7 +3,7 @@ import { pressButton } from '../support/actions';
 import { callApi, cancelSubscription, createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
-import { fillField, openStudent, openStudents } from './navigation';
+import { fillField, openStudent, openStudents } from './roster-actions';
 
 async function waitForToastExpiry(page: Page, text: string) {
   const toast = page.getByRole('alert').getByText(text);

@@ -2,7 +2,11 @@ import { getVisibleText, openTab, pressButton } from '../support/actions';
 import { createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
-import { createSlot, deleteAllSlots, getSwitchOptions } from './helpers';
+import {
+  createSlot,
+  deleteAllSlots,
+  getSwitchOptions,
+} from './schedule-actions';
 
 test('schedule and switch', async ({ openDevice }) => {
   const { accounts } = await createDemoCenter('full');

@@ -7,7 +7,11 @@ import {
 } from '../support/actions';
 import { createDemoCenter } from '../support/api';
 import { test } from '../support/fixtures';
-import { getSwitchOptions, openClosures, pickNextMonthStart } from './helpers';
+import {
+  getSwitchOptions,
+  openClosures,
+  pickNextMonthStart,
+} from './schedule-actions';
 
 test('a parent sees the approval of a switch without refreshing', async ({
   openDevice,

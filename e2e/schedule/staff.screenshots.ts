@@ -3,7 +3,11 @@ import { callApi, cancelSubscription, createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 import { holdRequests } from '../support/held-requests';
-import { createSlot, openClosures, pickNextMonthStart } from './helpers';
+import {
+  createSlot,
+  openClosures,
+  pickNextMonthStart,
+} from './schedule-actions';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
 

@@ -3,7 +3,7 @@ import { createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 import { enterPin, enterSentCode, openSignedIn } from '../support/sign-in';
-import { addVirtualAuthenticator, signInOnDevice } from './steps';
+import { addVirtualAuthenticator, signInOnDevice } from './settings-actions';
 
 const FACE_ID_URL = '/?banners=off&biometrics=faceId';
 

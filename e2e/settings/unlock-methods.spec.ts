@@ -3,7 +3,7 @@ import { getVisibleText, pressButton } from '../support/actions';
 import { createDemoCenter } from '../support/api';
 import { test } from '../support/fixtures';
 import { enterPin, enterSentCode, submitIdentifier } from '../support/sign-in';
-import { addVirtualAuthenticator } from './steps';
+import { addVirtualAuthenticator } from './settings-actions';
 
 test('a passkey added in Settings unlocks the app', async ({ openDevice }) => {
   const { admin } = await createDemoCenter('admin_only');
