@@ -14,9 +14,13 @@ function getDayKey(day: VersionedDay): string {
 }
 
 /** Returns days with incomingDay added, unless days holds a higher version of it. */
-export function mergeStudentDay<Day extends VersionedDay>(days: Day[], incomingDay: Day): Day[] {
+export function mergeStudentDay<Day extends VersionedDay>(
+  days: Day[],
+  incomingDay: Day,
+): Day[] {
   const cachedDay = days.find(
-    day => day.studentId === incomingDay.studentId && day.date === incomingDay.date,
+    day =>
+      day.studentId === incomingDay.studentId && day.date === incomingDay.date,
   );
   if (!cachedDay) {
     return [...days, incomingDay];
@@ -32,7 +36,11 @@ export function mergeAttendanceDays<Day extends VersionedDay>(
   cachedDays: Day[],
   response: DaysResponse<Day>,
 ): Day[] {
-  const newerDays = cachedDays.filter(day => day.version > (response.versions[day.studentId] ?? 0));
-  const dayByKey = new Map([...response.items, ...newerDays].map(day => [getDayKey(day), day]));
+  const newerDays = cachedDays.filter(
+    day => day.version > (response.versions[day.studentId] ?? 0),
+  );
+  const dayByKey = new Map(
+    [...response.items, ...newerDays].map(day => [getDayKey(day), day]),
+  );
   return [...dayByKey.values()];
 }

@@ -2,9 +2,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { SubmitButton } from '../../components/buttons/SubmitButton';
-import {
-  PhoneField,
-} from '../../components/inputs/PhoneField';
+import { PhoneField } from '../../components/inputs/PhoneField';
 import { Caption } from '../../components/text/Caption';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
