@@ -12,6 +12,7 @@ from deskbell.extensions import db
 from deskbell.gateways.registry import get_gateways
 from deskbell.models.memberships import StaffMember
 from deskbell.models.team import Certification
+from deskbell.rows import fetch_or_404
 from deskbell.team.certification_schemas import CertificationStatus
 from deskbell.team.invalidation import CERTIFICATIONS_TAG, invalidate_staff_caches
 from deskbell.team.members import get_visible_staff_member, match_visible_staff
@@ -101,11 +102,9 @@ def replace_photo(certification: Certification, photo: bytes | None) -> None:
 
 
 def lock_certification(caller: StaffMember, certification_id: UUID) -> Certification:
-    certification = db.session.scalar(
+    statement = (
         select_visible_certifications(caller)
         .where(Certification.id == certification_id)
         .with_for_update(of=Certification)
     )
-    if certification is None:
-        raise NotFoundError("certification", certification_id)
-    return certification
+    return fetch_or_404(statement, "certification", certification_id)

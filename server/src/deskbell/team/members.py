@@ -7,9 +7,10 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 
-from deskbell.errors import ConflictError, NotFoundError
+from deskbell.errors import ConflictError
 from deskbell.extensions import db
 from deskbell.models.memberships import Role, StaffMember
+from deskbell.rows import fetch_or_404
 
 
 def match_visible_staff(caller: StaffMember) -> ColumnElement[bool]:
@@ -20,24 +21,19 @@ def match_visible_staff(caller: StaffMember) -> ColumnElement[bool]:
 
 
 def get_visible_staff_member(caller: StaffMember, staff_id: UUID) -> StaffMember:
-    staff_member = db.session.scalar(
-        select(StaffMember).where(StaffMember.id == staff_id, match_visible_staff(caller))
-    )
-    if staff_member is None:
-        raise NotFoundError("staff member", staff_id)
-    return staff_member
+    statement = select(StaffMember).where(StaffMember.id == staff_id, match_visible_staff(caller))
+    return fetch_or_404(statement, "staff member", staff_id)
 
 
 def lock_active_staff_member(center_id: UUID, staff_id: UUID) -> StaffMember:
     """Serialize the changes to one staff member's schedule, including their deactivation."""
-    staff_member = db.session.scalar(
+    statement = (
         select(StaffMember)
         .filter_by(id=staff_id, center_id=center_id)
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
     )
-    if staff_member is None:
-        raise NotFoundError("staff member", staff_id)
+    staff_member = fetch_or_404(statement, "staff member", staff_id)
     if not staff_member.active:
         raise ConflictError("staff_member_inactive", f"staff member {staff_id} is not active")
     return staff_member

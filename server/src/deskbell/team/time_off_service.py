@@ -12,6 +12,7 @@ from deskbell.errors import ConflictError, FieldValidationError, NotFoundError
 from deskbell.extensions import db
 from deskbell.models.memberships import StaffMember
 from deskbell.models.team import Shift, ShiftStatus, TimeOff, TimeOffStatus
+from deskbell.rows import fetch_or_404
 from deskbell.scheduling.dates import validate_not_past
 from deskbell.team import texts
 from deskbell.team.cover_service import request_covers
@@ -146,12 +147,10 @@ def request_overlapping_covers(admin: StaffMember, time_off: TimeOff) -> None:
 
 
 def lock_time_off(caller: StaffMember, time_off_id: UUID) -> TimeOff:
-    time_off = db.session.scalar(
+    statement = (
         select_visible_time_off(caller).where(TimeOff.id == time_off_id).with_for_update(of=TimeOff)
     )
-    if time_off is None:
-        raise NotFoundError("time off", time_off_id)
-    return time_off
+    return fetch_or_404(statement, "time off", time_off_id)
 
 
 def lock_pending_time_off(admin: StaffMember, time_off_id: UUID) -> TimeOff:
