@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { flushAsyncWork } from '../../../test/actions';
+import { flushAsyncWork, pressButton } from '../../../test/actions';
 import { pressText } from '../../../test/desk-screens';
 import { mockApi } from '../../../test/fake-api';
 import { createFakeServices } from '../../../test/fake-services';
@@ -104,6 +104,21 @@ describe('TeamScheduleScreen', () => {
     await renderScreen(TeamScheduleScreen, { profile: createProfile('admin') });
 
     expect(await screen.findAllByText('Day off')).toHaveLength(2);
+  });
+
+  it('deletes a shift with its following weeks', async () => {
+    mockApi({
+      'GET /shifts': { items: [createShift({ seriesId: 'series-1' })] },
+      'DELETE /shifts/shift-1': new Response(null, { status: 204 }),
+    });
+    await renderScreen(TeamScheduleScreen, { profile: createProfile('admin') });
+
+    fireEvent.press(await screen.findByText(CALLER.staffName));
+    await pressButton('Delete');
+    await pressText('This and the following weeks');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Shifts deleted')).toBeOnTheScreen();
   });
 });
 
@@ -247,6 +262,23 @@ describe('CertificationFormScreen', () => {
     await pressLabel('Take photo');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('deletes a certification after a confirmation', async () => {
+    mockApi({
+      'DELETE /certifications/certification-1': new Response(null, {
+        status: 204,
+      }),
+    });
+    await renderScreen(CertificationFormScreen, {
+      profile: createProfile('tutor'),
+      params: { certification: createCertification() },
+    });
+
+    await pressButton('Delete certification');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Certification deleted')).toBeOnTheScreen();
   });
 
   it('picks an expiry date in a later year', async () => {

@@ -1,9 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/buttons/Button';
 import { showToast } from '../../../components/feedback/toast';
-import { ConfirmSheet } from '../../../components/modals/ConfirmSheet';
+import { ConfirmButton } from '../../../components/modals/ConfirmButton';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import {
   useDeleteCertificationMutation,
@@ -25,7 +23,6 @@ export function DeleteCertificationButton({
   const { t } = useTranslation();
   const isReadOnly = useIsReadOnly();
   const [deleteCertification] = useDeleteCertificationMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   async function handleConfirm() {
     onDeleting();
@@ -35,27 +32,20 @@ export function DeleteCertificationButton({
   }
 
   return (
-    <>
-      <Button
-        variant="dangerText"
-        icon={Trash}
-        label={t('team.certifications.delete')}
-        isDisabled={isReadOnly}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          isDestructive
-          icon={Trash}
-          title={t('team.certifications.deleteTitle', {
-            name: certification.name,
-          })}
-          description={t('team.certifications.deleteDescription')}
-          confirmLabel={t('common.delete')}
-          onConfirm={handleConfirm}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      variant="dangerText"
+      icon={Trash}
+      label={t('team.certifications.delete')}
+      isDisabled={isReadOnly}
+      sheet={{
+        icon: Trash,
+        title: t('team.certifications.deleteTitle', {
+          name: certification.name,
+        }),
+        description: t('team.certifications.deleteDescription'),
+        confirmLabel: t('common.delete'),
+      }}
+      onConfirm={handleConfirm}
+    />
   );
 }

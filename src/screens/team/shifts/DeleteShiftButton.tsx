@@ -2,10 +2,9 @@ import Info from 'lucide-react-native/icons/info';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/buttons/Button';
 import { Banner } from '../../../components/feedback/Banner';
 import { showToast } from '../../../components/feedback/toast';
-import { ConfirmSheet } from '../../../components/modals/ConfirmSheet';
+import { ConfirmButton } from '../../../components/modals/ConfirmButton';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import {
   useDeleteShiftMutation,
@@ -19,7 +18,6 @@ export function DeleteShiftButton({ shift }: { shift: ShiftSchema }) {
   const isReadOnly = useIsReadOnly();
   const { formatShiftPeriod } = useShiftText();
   const [deleteShift] = useDeleteShiftMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
   const [includesFollowing, setIncludesFollowing] = useState(false);
 
   async function handleConfirm() {
@@ -31,40 +29,38 @@ export function DeleteShiftButton({ shift }: { shift: ShiftSchema }) {
     );
   }
 
-  return (
+  const sheetContent = (
     <>
-      <Button
-        variant="danger"
-        icon={Trash}
-        label={t('common.delete')}
-        isDisabled={isReadOnly}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          isDestructive
-          icon={Trash}
-          title={t('team.shifts.deleteTitle')}
-          description={formatShiftPeriod(shift)}
-          confirmLabel={t('common.delete')}
-          onConfirm={handleConfirm}
-          onClose={() => setIsConfirming(false)}
-        >
-          {shift.status === 'cover_open' && (
-            <Banner
-              tone="warning"
-              icon={Info}
-              message={t('team.shifts.deleteClosesCover')}
-            />
-          )}
-          {shift.seriesId !== null && (
-            <SeriesScopeField
-              value={includesFollowing}
-              onChange={setIncludesFollowing}
-            />
-          )}
-        </ConfirmSheet>
+      {shift.status === 'cover_open' && (
+        <Banner
+          tone="warning"
+          icon={Info}
+          message={t('team.shifts.deleteClosesCover')}
+        />
+      )}
+      {shift.seriesId !== null && (
+        <SeriesScopeField
+          value={includesFollowing}
+          onChange={setIncludesFollowing}
+        />
       )}
     </>
+  );
+
+  return (
+    <ConfirmButton
+      variant="danger"
+      icon={Trash}
+      label={t('common.delete')}
+      isDisabled={isReadOnly}
+      sheet={{
+        icon: Trash,
+        title: t('team.shifts.deleteTitle'),
+        description: formatShiftPeriod(shift),
+        confirmLabel: t('common.delete'),
+        children: sheetContent,
+      }}
+      onConfirm={handleConfirm}
+    />
   );
 }
