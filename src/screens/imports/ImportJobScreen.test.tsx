@@ -135,6 +135,22 @@ it('lists the rows that a confirmed import left out', async () => {
   expect(screen.getByText('Eli Brandt')).toBeOnTheScreen();
 });
 
+it('stops offering Invite all when no guardian is left to invite', async () => {
+  await renderJob({
+    [GET_JOB]: createImportJob({ status: 'confirmed' }),
+    'GET /bulk-invite': {
+      guardianCount: 0,
+      unreachableCount: 0,
+      restrictedCount: 0,
+    },
+  });
+
+  await act(() => jest.advanceTimersByTimeAsync(50));
+
+  expect(screen.getByText('View students')).toBeOnTheScreen();
+  expect(screen.queryByText('Invite all')).not.toBeOnTheScreen();
+});
+
 it('disables the import without a subscription', async () => {
   await renderJob({}, { subscriptionStatus: 'canceled' });
 

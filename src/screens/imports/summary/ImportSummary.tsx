@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Send from 'lucide-react-native/icons/send';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -12,6 +12,7 @@ import { SectionHeader } from '../../../components/headers/SectionHeader';
 import { Caption } from '../../../components/text/Caption';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import type { ImportJobSchema } from '../../../redux/api/generated-api';
+import { usePreviewBulkInviteQuery } from '../../../redux/api/roster-api';
 import { InviteAllSheet } from '../../roster/invites/InviteAllSheet';
 import { StackScreen } from '../../shared/StackScreen';
 import { hasSeveralSheets, isLeftOut } from '../import-rows';
@@ -23,26 +24,38 @@ export function ImportSummary({ job }: { job: ImportJobSchema }) {
   const navigation = useNavigation();
   const isReadOnly = useIsReadOnly();
   const [isInviting, setIsInviting] = useState(false);
+  const { data: invitePreview } = usePreviewBulkInviteQuery();
+  const canInvite = invitePreview?.guardianCount !== 0;
   const leftOutRows = job.rows.filter(isLeftOut);
+
+  function openStudents() {
+    // Back then returns to the tabs, not to the finished import.
+    navigation.dispatch(StackActions.popToTop());
+    navigation.navigate('Students');
+  }
 
   return (
     <StackScreen
       isScrollable={false}
       footer={
         <>
-          <Caption isCentered>{t('imports.summary.inviteNote')}</Caption>
+          {canInvite && (
+            <Caption isCentered>{t('imports.summary.inviteNote')}</Caption>
+          )}
           <ButtonRow>
             <Button
-              variant="secondary"
+              variant={canInvite ? 'secondary' : 'primary'}
               label={t('imports.summary.viewStudents')}
-              onPress={() => navigation.navigate('Students')}
+              onPress={openStudents}
             />
-            <Button
-              icon={Send}
-              label={t('roster.inviteAll.action')}
-              isDisabled={isReadOnly}
-              onPress={() => setIsInviting(true)}
-            />
+            {canInvite && (
+              <Button
+                icon={Send}
+                label={t('roster.inviteAll.action')}
+                isDisabled={isReadOnly}
+                onPress={() => setIsInviting(true)}
+              />
+            )}
           </ButtonRow>
         </>
       }
