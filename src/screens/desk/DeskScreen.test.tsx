@@ -232,6 +232,20 @@ describe('check-out', () => {
     ]);
   });
 
+  it('offers a call when no guardian has accepted an invite', async () => {
+    const guardians = [
+      createGuardian('Dana Okafor', { inviteStatus: 'pending' }),
+    ];
+    await renderDeskScreen(DeskScreen, {
+      students: [createStudent(MAYA, { guardians })],
+      days: [createDay(MAYA, CHECKED_IN)],
+    });
+
+    await pressText(MAYA);
+
+    expect(screen.getByLabelText('Call Dana Okafor')).toBeOnTheScreen();
+  });
+
   it('says which namesake it is for', async () => {
     await renderDeskScreen(DeskScreen, {
       students: [

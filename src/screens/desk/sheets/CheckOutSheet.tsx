@@ -4,29 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { PersonHeader } from '../../../components/headers/PersonHeader';
 import { FormSheet } from '../../../components/modals/FormSheet';
-import { Caption } from '../../../components/text/Caption';
-import type { StudentSchema } from '../../../redux/api/generated-api';
-import { useAppSelector } from '../../../redux/hooks';
-import { selectIsOnline } from '../../../redux/slices/connection-slice';
 import { getFirstName } from '../../../utils/names';
 import { useAttendanceActions } from '../useAttendanceActions';
 import { useEntryTexts } from '../useEntryTexts';
 import { CheckInAgainButton } from './CheckInAgainButton';
 import { NoteField } from './NoteField';
+import { PickupAlertHint } from './PickupAlertHint';
 import { PickupFields } from './PickupFields';
 import { PickupFooter } from './PickupFooter';
 import { StudentNotices } from './StudentNotices';
 import type { EntrySheetProps } from './sheet-props';
 import { usePickupForm } from './usePickupForm';
-
-function getAlertOutcome(student: StudentSchema, isOnline: boolean) {
-  if (
-    !student.guardians.some(({ inviteStatus }) => inviteStatus === 'accepted')
-  ) {
-    return 'noRecipient';
-  }
-  return isOnline ? 'immediate' : 'deferred';
-}
 
 export function CheckOutSheet({ onClose, ...contentProps }: EntrySheetProps) {
   const { entry, now, onDone } = contentProps;
@@ -34,7 +22,6 @@ export function CheckOutSheet({ onClose, ...contentProps }: EntrySheetProps) {
   const { t } = useTranslation();
   const { describeForSheet } = useEntryTexts();
   const { checkOut, confirmPickup } = useAttendanceActions(onDone);
-  const isOnline = useAppSelector(selectIsOnline);
   const pickupForm = usePickupForm(student);
   const [note, setNote] = useState('');
   const [isHandingOver, setIsHandingOver] = useState(false);
@@ -82,13 +69,7 @@ export function CheckOutSheet({ onClose, ...contentProps }: EntrySheetProps) {
       <StudentNotices entry={entry} />
       {isHandingOver && <PickupFields form={pickupForm} />}
       <NoteField value={note} onChange={setNote} />
-      {!isHandingOver && (
-        <Caption>
-          {t(`desk.checkOut.alert.${getAlertOutcome(student, isOnline)}`, {
-            name,
-          })}
-        </Caption>
-      )}
+      {!isHandingOver && <PickupAlertHint student={student} />}
       {!isHandingOver && note === '' && (
         <CheckInAgainButton {...contentProps} />
       )}
