@@ -55,7 +55,13 @@ function useBoardBadge(entry: DeskEntry, now: number): BadgeProps | undefined {
   }
   if (status === 'late' && attendance?.slot) {
     const duration = formatElapsedTime(attendance.slot.startsAt, now);
-    return { tone: 'danger', label: t('desk.status.lateBy', { duration }) };
+    const hasSlotEnded = Date.parse(attendance.slot.endsAt) <= now;
+    return {
+      tone: 'danger',
+      label: hasSlotEnded
+        ? t('desk.status.noCheckIn')
+        : t('desk.status.lateBy', { duration }),
+    };
   }
   if (!hasUnfinishedVisit(entry)) {
     return undefined;

@@ -52,6 +52,14 @@ it('flags a student as late when the clock reaches 10 minutes into the slot', as
   expect(screen.getByText('10 min late')).toBeOnTheScreen();
 });
 
+it('says “Never checked in” once a late student’s slot has ended', async () => {
+  await renderDeskScreen(TodayScreen, { days: [createDay(MAYA)] });
+
+  await moveClockTo(buildTime('17:00'));
+
+  expect(screen.getByText('Never checked in')).toBeOnTheScreen();
+});
+
 it('starts the next day from the cache while offline', async () => {
   const date = '2027-01-14';
   await renderDeskScreen(TodayScreen, {
