@@ -38,3 +38,13 @@ export function countDaysBetween(fromDate: string, toDate: string): number {
 export function getWeekday(date: string): number {
   return moment.utc(date).day();
 }
+
+/** Returns the first date on or after fromDate that falls on weekday. */
+export function getFirstOccurrence(weekday: number, fromDate: string): string {
+  return addDays(fromDate, (weekday - getWeekday(fromDate) + 7) % 7);
+}
+
+/** Returns the last date on or before toDate that falls on weekday. */
+export function getLastOccurrence(weekday: number, toDate: string): string {
+  return getFirstOccurrence(weekday, addDays(toDate, -6));
+}

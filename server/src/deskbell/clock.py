@@ -1,6 +1,6 @@
 """The current instant, and conversions to a center's time zone."""
 
-from datetime import UTC, date, datetime, time
+from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 
@@ -21,3 +21,8 @@ def build_instant(timezone: str, local_date: date, local_time: time = time.min) 
 def get_weekday(local_date: date) -> int:
     """Return the weekday of local_date, where 0 is Sunday."""
     return local_date.isoweekday() % 7
+
+
+def get_first_occurrence(weekday: int, from_date: date) -> date:
+    """Return the first date on or after from_date that falls on weekday."""
+    return from_date + timedelta(days=(weekday - get_weekday(from_date)) % 7)

@@ -13,6 +13,7 @@ import type {
   SlotSchema,
 } from '../../redux/api/generated-api';
 import { useTheme } from '../../themes/ThemeProvider';
+import { getFirstOccurrence } from '../../utils/dates';
 import { useSlotFormats } from '../slots/useSlotFormats';
 import { RequestStatusBadge } from './RequestStatusBadge';
 import { useRequestOutcome } from './useRequestOutcome';
@@ -52,7 +53,10 @@ export function RequestDetails({ request, badge }: RequestDetailsProps) {
           title={student.name}
           subtitle={t('schedule.requests.summary', {
             subject: fromSlot.subject,
-            date: formatDate(request.startsOn, 'short'),
+            date: formatDate(
+              getFirstOccurrence(toSlot.weekday, request.startsOn),
+              'short',
+            ),
           })}
           badge={badge ?? <RequestStatusBadge status={status} />}
         />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../hooks/useFormats';
 import { useToday } from '../../hooks/useToday';
 import type { ScheduleRequestSchema } from '../../redux/api/generated-api';
+import { getFirstOccurrence } from '../../utils/dates';
 
 /** Returns the line that explains request's status, such as "That time filled up". */
 export function useRequestOutcome(request: ScheduleRequestSchema): string {
@@ -10,12 +11,13 @@ export function useRequestOutcome(request: ScheduleRequestSchema): string {
   const today = useToday();
 
   if (request.status === 'approved') {
-    return t(
-      request.startsOn > today ? 'schedule.startsOn' : 'schedule.startedOn',
-      {
-        date: formatDate(request.startsOn),
-      },
+    const firstDate = getFirstOccurrence(
+      request.toSlot.weekday,
+      request.startsOn,
     );
+    return t(firstDate < today ? 'schedule.startedOn' : 'schedule.startsOn', {
+      date: formatDate(firstDate),
+    });
   }
   if (request.declineReason) {
     return t(`schedule.declineReason.${request.declineReason}`);

@@ -26,6 +26,7 @@ import { useSlotFormats } from '../slots/useSlotFormats';
 import { StudentCard } from './StudentCard';
 import { StudentScheduleBoundary } from './StudentScheduleBoundary';
 import { listExpectedDays } from './student-schedule';
+import { useFirstReportableDate } from './useFirstReportableDate';
 
 const PAGE_DAY_COUNT = 21;
 
@@ -62,7 +63,8 @@ function AbsenceForm({ schedule }: { schedule: StudentScheduleSchema }) {
   const [reportAbsences] = useReportAbsencesMutation();
   const [dayCount, setDayCount] = useState(PAGE_DAY_COUNT);
   const { student } = schedule;
-  const days = listExpectedDays(schedule, closures, today, dayCount);
+  const firstDate = useFirstReportableDate(student.id);
+  const days = listExpectedDays(schedule, closures, firstDate, dayCount);
 
   const form = useForm({
     initialValues: INITIAL_VALUES,
@@ -99,7 +101,7 @@ function AbsenceForm({ schedule }: { schedule: StudentScheduleSchema }) {
       {days.length === 0 ? (
         <Caption isCentered>
           {t('schedule.absence.noDays', {
-            date: formatDate(addDays(today, dayCount)),
+            date: formatDate(addDays(firstDate, dayCount)),
           })}
         </Caption>
       ) : (

@@ -1,11 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse, mockApi } from '../../../test/fake-api';
+import {
+  createAttendance,
+  createDaysResponse,
+  createStudentDay,
+} from '../../../test/kids';
 import { createProfile } from '../../../test/profiles';
 import { renderScreen } from '../../../test/render';
 import {
   createClosure,
+  createEnrollment,
   createScheduleRequest,
   createStudentSchedule,
+  MONDAY_SLOT,
   STUDENT,
   THURSDAY_SLOT,
 } from '../../../test/scheduling';
@@ -69,6 +76,41 @@ describe('Schedule', () => {
       expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     },
   );
+
+  it.each([
+    [{ startsOn: '2027-01-14' }, 'Starts January 18'],
+    [{ startsOn: '2027-01-18' }, 'Starts January 18'],
+    [{ endsOn: '2027-01-18' }, 'Until January 18'],
+    [{ endsOn: '2027-01-24' }, 'Until January 18'],
+    [{ endsOn: '2027-01-17' }, 'No more sessions'],
+  ])(
+    'dates a Monday enrollment with %j by its sessions',
+    async (dates, expectedText) => {
+      const enrollments = [createEnrollment(dates)];
+
+      await renderAsGuardian(ScheduleScreen, {
+        'GET /student-schedules': {
+          items: [createStudentSchedule({ enrollments })],
+        },
+      });
+
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
+  it('dates an approved switch by its first session', async () => {
+    const request = createScheduleRequest({
+      status: 'approved',
+      toSlot: THURSDAY_SLOT,
+      startsOn: '2027-01-19',
+    });
+
+    await renderAsGuardian(ScheduleScreen, {
+      'GET /schedule-requests': { items: [request], nextCursor: null },
+    });
+
+    expect(await screen.findByText('Starts January 21')).toBeOnTheScreen();
+  });
 
   it('takes back a reported absence', async () => {
     const absence = {
@@ -172,3 +214,29 @@ it('reports an absence on each chosen date', async () => {
     reason: '',
   });
 });
+
+it.each([
+  ['expected', 1],
+  ['checked_in', 0],
+] as const)(
+  'when today’s session is %s, offers %i absences for today',
+  async (status, expectedCount) => {
+    const enrollments = [
+      createEnrollment({ slot: { ...MONDAY_SLOT, weekday: 3 } }),
+    ];
+    const day = createStudentDay([
+      createAttendance({ studentId: STUDENT.id, status }),
+    ]);
+    await renderAsGuardian(ReportAbsenceScreen, {
+      'GET /student-schedules': {
+        items: [createStudentSchedule({ enrollments })],
+      },
+      'GET /attendance/days': createDaysResponse([day]),
+    });
+
+    await screen.findByText('Wednesday, January 20');
+    await act(() => jest.advanceTimersByTimeAsync(50));
+
+    expect(screen.queryAllByText('Today')).toHaveLength(expectedCount);
+  },
+);

@@ -22,7 +22,7 @@ export function EnrollmentRow({ enrollment, ...rowProps }: EnrollmentRowProps) {
       subtitle={
         <>
           <Caption>{formatSlotSummary(slot)}</Caption>
-          <EnrollmentDates enrollment={enrollment} />
+          <EnrollmentDates enrollment={enrollment} weekday={slot.weekday} />
         </>
       }
       {...rowProps}

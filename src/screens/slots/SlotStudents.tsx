@@ -45,7 +45,7 @@ export function SlotStudents({ slot, enrollments }: SlotDetailSchema) {
               navigation.navigate('StudentDetail', { studentId: student.id })
             }
           >
-            <EnrollmentDates enrollment={enrollment} />
+            <EnrollmentDates enrollment={enrollment} weekday={slot.weekday} />
           </SlotStudentRow>
         ))}
         {enrollments.length === 0 && (

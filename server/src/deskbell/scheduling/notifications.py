@@ -5,6 +5,7 @@ from functools import partial
 
 from babel.dates import format_date, format_time
 
+from deskbell.clock import get_first_occurrence
 from deskbell.localization import Locale, LocalizedText
 from deskbell.models.memberships import Membership
 from deskbell.models.notifications import NotificationCategory, NotificationTarget
@@ -70,12 +71,13 @@ def send_schedule_notifications(
 
 
 def render_request_text(text: LocalizedText, request: ScheduleRequest, locale: Locale) -> str:
+    first_date = get_first_occurrence(request.to_slot.weekday, request.starts_on)
     return render_slot_text(
         text,
         request.student,
         request.to_slot,
         locale,
-        date=format_date(request.starts_on, texts.DATE_PATTERN.render(locale), locale.value),
+        date=format_date(first_date, texts.DATE_PATTERN.render(locale), locale.value),
         note=request.decline_note or "",
     )
 
