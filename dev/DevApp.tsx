@@ -52,7 +52,7 @@ export function DevApp({ services, banners }: DevAppProps) {
         setBanner({
           source: `${channel === 'sms' ? 'Text' : 'Email'} to ${recipient}`,
           title: subject,
-          body: body.replaceAll('\n\n', ' '),
+          body: body.replaceAll('\n\n', '\n'),
         }),
     );
   }, [services, banners]);
