@@ -51,6 +51,10 @@ REFUSALS = {
     "empty file": (lambda: b"", "import_empty_file"),
     "only separators": (lambda: b",,\n,,\n", "import_empty_file"),
     "only a header": (lambda: build_csv(HEADER), "import_no_rows"),
+    "name and phone in one cell": (
+        lambda: build_csv("Monday", "Ana Ruiz 415-555-0101 4pm", "Ben Cho 415-555-0102 5pm"),
+        "import_single_column",
+    ),
     "unclosed quote": (lambda: build_csv(HEADER, f'"{ANA_ROW}', BEN_ROW), "import_malformed_row"),
     "binary data": (lambda: bytes(range(256)) * 4, "import_unreadable_file"),
     "truncated workbook": (

@@ -4,7 +4,8 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from functools import cache, partial
 
-from deskbell.imports.cells.contacts import find_phones
+from deskbell.imports.cells.contacts import find_phones, has_phone
+from deskbell.imports.cells.text import has_letter
 from deskbell.imports.files.file_reader import read_sheets
 from deskbell.imports.files.grid import ImportFileError, Sheet, validate_table_count
 from deskbell.imports.layout.columns import (
@@ -56,6 +57,8 @@ def parse_file(
     if not any(table.table.body_rows for table in tables):
         raise ImportFileError("import_no_rows", "file has a header and no other row")
     records = read_records(tables)
+    if not any(record.student_name for record in records) and any(map(has_unsplit_rows, tables)):
+        raise ImportFileError("import_single_column", "rows have a name and a phone in one cell")
     for table in tables:
         records += [
             table.create_record(row, ImportSkipReason.TITLE) for row in table.table.title_rows
@@ -66,6 +69,15 @@ def parse_file(
     exclude_staff(records, tables)
     records.sort(key=lambda record: tuple(map(int, record.key.split("-"))))
     return ParsedFile(tables, records, assumptions)
+
+
+def has_unsplit_rows(table: MappedTable) -> bool:
+    """Return whether rows with a phone are one cell, such as "Ana Ruiz 415-555-0101 Mon 4-5"."""
+    rows = [row for row in table.table.body_rows if any(map(has_phone, row.cells))]
+    unsplit_row_count = sum(
+        len(texts) == 1 and has_letter(texts[0]) for texts in (row.list_texts() for row in rows)
+    )
+    return unsplit_row_count * 2 >= len(rows) > 0
 
 
 def map_tables(

@@ -20,6 +20,8 @@ NOT_PHONE_PATTERN = re.compile(
 PLAIN_PHONE_PATTERN = re.compile(r"[\d+(). -]{1,20}")
 EMAIL_PATTERN = re.compile(r"[\w.+'-]{1,64}@[\w-]+(?:\.[\w-]+)+")
 EXTENSION_PATTERN = re.compile(r"(?<=\d),? ?(?:x|ext\.?|#) ?\d{1,5}\b", re.IGNORECASE)
+# Mexico dropped the 1 after its country code in 2019, and WhatsApp contacts still have it.
+MEXICAN_MOBILE_PREFIX_PATTERN = re.compile(r"(?:^|\+)52[ -]?1(?=(?:[ ().-]{0,2}\d){10}(?!\d))")
 FLOAT_PATTERN = re.compile(r"\d+\.0+|\d(?:\.\d+)?[eE]\+?\d\d?")
 # A bracket that is still open at the next phone starts that phone's label.
 SEPARATOR_PATTERN = re.compile(r"[\n;/|,&]|\b(?:or|and|o|y)\b|\((?![^(]*\))")
@@ -46,7 +48,7 @@ MOBILE_WORDS = build_word_set("""
     cell cellphone cellular mobile mob text sms whatsapp celular cel movil portable handy telemovel
     cellulare
 """)
-HOME_WORDS = build_word_set("home landline evening casa fijo fixe festnetz")
+HOME_WORDS = build_word_set("home house residence landline evening casa fijo fixe festnetz")
 WORK_WORDS = build_word_set("work office business daytime trabajo oficina")
 LANDLINE_WORDS = HOME_WORDS | WORK_WORDS
 LABEL_WORDS = (
@@ -111,7 +113,7 @@ def restore_integer(text: str) -> str:
 
 def find_phones(text: str, country_code: str) -> list[LabeledPhone]:
     """Return the valid phones in text as E.164, each with the words that belong to it."""
-    text = restore_integer(text)
+    text = MEXICAN_MOBILE_PREFIX_PATTERN.sub("+52", restore_integer(text))
     if PLAIN_PHONE_PATTERN.fullmatch(text):
         phone = parse_phone(text, country_code)
         return [LabeledPhone(phone)] if phone else []

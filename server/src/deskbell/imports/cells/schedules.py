@@ -94,7 +94,7 @@ def parse_schedule(text: str, is_spanish: bool = False) -> Schedule:
     for clause in split_clauses(tokens):
         subject_words, time_ranges = clause.subject_words, clause.time_ranges
         unknown_words += [word for word in clause.words if word not in subject_words]
-        weekdays, has_ambiguous_weekdays = list_weekdays(clause.tokens)
+        weekdays, has_ambiguous_weekdays = list_weekdays(clause.tokens, is_spanish)
         is_ambiguous |= has_ambiguous_weekdays or are_times_ambiguous(time_ranges, len(weekdays))
         parts += combine_clause(weekdays, time_ranges, restore_spelling(subject_words, text))
     if is_conditional(tokens) or is_prose(tokens, len(unknown_words)):
@@ -162,7 +162,7 @@ def find_clause_end(tokens: list[Token]) -> int:
     return value_end_index if tokens[0].kind is TokenKind.WORD else len(tokens)
 
 
-def list_weekdays(tokens: list[Token]) -> tuple[list[int], bool]:
+def list_weekdays(tokens: list[Token], is_spanish: bool) -> tuple[list[int], bool]:
     """Return the weekdays with ranges expanded, and whether another reading is plausible."""
     link_indexes = [
         index
@@ -175,12 +175,16 @@ def list_weekdays(tokens: list[Token]) -> tuple[list[int], bool]:
     is_ambiguous = False
     for index, token in enumerate(tokens):
         weekdays += token.weekdays
-        # "Mon-Wed-Fri" is a list. "Mon-Wed" is a range, although some people mean two days.
+        # "Mon-Wed-Fri" is a list.
         is_chained = index - 2 in link_indexes or index + 2 in link_indexes
         if index in link_indexes and not is_chained:
             inner_weekdays = expand_weekday_range(weekdays[-1], tokens[index + 1].weekdays[0])[1:-1]
-            weekdays += inner_weekdays
-            is_ambiguous |= token.kind is TokenKind.DASH and len(inner_weekdays) == 1
+            may_be_pair = token.kind is TokenKind.DASH and len(inner_weekdays) == 1
+            # "Mon-Wed" is more often a range, and "T-Th" or "Lun-Mié" is more often two days.
+            is_pair_notation = is_spanish or tokens[index - 1].kind is TokenKind.WEEKDAY_CODE
+            if not (may_be_pair and is_pair_notation):
+                weekdays += inner_weekdays
+            is_ambiguous |= may_be_pair
     distinct_weekdays = list(dict.fromkeys(weekdays))
     return distinct_weekdays, is_ambiguous or distinct_weekdays != weekdays
 

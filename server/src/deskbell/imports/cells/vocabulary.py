@@ -2,6 +2,7 @@
 
 import re
 
+from deskbell.imports.cells.names import is_name_like, parse_name
 from deskbell.imports.cells.text import build_word_set, fold_text, split_words
 
 MAX_ROLE_WORD_COUNT = 3
@@ -30,6 +31,11 @@ TEACHER_WORDS = build_word_set("""
 """)
 OFFICE_WORDS = build_word_set("office desk reception fax oficina recepcion secretaria")
 STAFF_WORDS = TEACHER_WORDS | OFFICE_WORDS
+STAFF_SURNAMES = build_word_set("mentor host duty maestro lehrer")
+# Before one of STAFF_SURNAMES, these make a role, such as "Peer Mentor".
+ROLE_QUALIFIER_WORDS = SUBJECT_WORDS | build_word_set("""
+    peer student youth academic lead head senior junior guest event class session on off the our el
+""")
 INACTIVE_PATTERN = re.compile(
     r"\b(?:inactiv[eoa]s?|withdr[ae]wn?|withdrawals?|cancell?(?:ed|ations?)|cancel|dropped"
     r"|drop(?![ -]?(?:ins?|off))|quit|left|former|alumni|graduated|archived?|paused|(?:on )?hold"
@@ -64,9 +70,20 @@ def has_staff_word(text: str) -> bool:
     return not STAFF_WORDS.isdisjoint(split_words(text))
 
 
+def is_staff_name(text: str) -> bool:
+    """Return whether text is like "Mentor Lee" or "Front Desk", and not like "Ana Mentor"."""
+    if not has_staff_word(text):
+        return False
+    words = split_words(parse_name(text))
+    has_given_name = bool(words) and words[0] not in STAFF_WORDS | ROLE_QUALIFIER_WORDS
+    staff_words = STAFF_WORDS.intersection(split_words(text))
+    is_surname = staff_words <= STAFF_SURNAMES.intersection(words) and is_name_like(text)
+    return not (has_given_name and is_surname)
+
+
 def is_staff_label(text: str) -> bool:
     """Return whether text, found where a student is expected, names an adult or the office."""
-    return has_staff_word(text) or HONORIFIC_PATTERN.match(fold_text(text)) is not None
+    return is_staff_name(text) or HONORIFIC_PATTERN.match(fold_text(text)) is not None
 
 
 def is_inactive_label(text: str) -> bool:

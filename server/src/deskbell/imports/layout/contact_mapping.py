@@ -4,6 +4,7 @@ A guardian's phone grants access to the student, so another person's column stay
 """
 
 from deskbell.imports.cells.contacts import LANDLINE_WORDS
+from deskbell.imports.cells.text import build_word_set
 from deskbell.imports.files.grid import Row
 from deskbell.imports.layout.columns import (
     Column,
@@ -18,8 +19,8 @@ from deskbell.imports.layout.headers import NAME_TOPICS, Owner, Topic
 MIN_FAMILIES_PER_STAFF_CONTACT = 2
 NOT_CONTACT_CONTENTS = (Content.CHECKBOX, Content.TIME, Content.DATE, Content.WEEKDAY)
 OUTDATED_WORDS = frozenset({"old", "previous", "former", "anterior", "antiguo"})
-NOT_CONTACT_WORDS = frozenset(
-    {"id", "type", "label", "carrier", "account", "tipo", "dni", "matricula"}
+NOT_CONTACT_WORDS = build_word_set(
+    "id type label carrier account member ref code tipo dni matricula codigo expediente"
 )
 
 

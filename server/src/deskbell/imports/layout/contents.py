@@ -20,6 +20,9 @@ from deskbell.imports.files.grid import Row
 
 SAMPLE_SIZE = 60
 NUMBER_PATTERN = re.compile(r"[$€£]?\d{1,6}(?:[.,]\d+)?")
+AMOUNT_PATTERN = re.compile(
+    r"[a-z]{0,3}[$€£₹] ?\d[\d.,]*|\d[\d.,]* ?[$€]|\D*\d{1,3}(?:,\d{3}\.|\.\d{3},)\d\d\D*"
+)
 GRADE_PATTERN = re.compile(
     r"(?:grade|gr\.?|year|grado) ?(?:\d\d?|k)|\d\d?(?:st|nd|rd|th|\.?o|°|ro|do|to)(?: \w+)?"
     r"|k|tk|pre-?k|kinder(?:garten)?"
@@ -67,7 +70,7 @@ def classify_values(values: list[str], is_spanish: bool) -> Content:
 
 def classify_value(text: str, is_spanish: bool = False) -> Content:
     folded_text = fold_text(restore_integer(text))
-    if NUMBER_PATTERN.fullmatch(folded_text):
+    if NUMBER_PATTERN.fullmatch(folded_text) or AMOUNT_PATTERN.fullmatch(folded_text):
         return Content.NUMBER
     if has_phone(folded_text):
         return Content.PHONE

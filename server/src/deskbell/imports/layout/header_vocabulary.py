@@ -12,7 +12,7 @@ STUDENT_WORDS = (PLURAL_STUDENT_WORDS - {"names"}) | build_word_set("""
     student stu child childs kid kiddo pupil learner participant attendee camper scholar tutee
     enrollee sibling son daughter dancer swimmer player athlete alumno alumna alumnado estudiante
     nino nina hijo hija menor participante eleve enfant aluno aluna crianca schuler schulerin kind
-    studente alunno allievo
+    studente alunno allievo dependent dependant minor
 """)
 MOTHER_WORDS = build_word_set("mother mothers mom moms mum mums madre mama mere mae mutter")
 FATHER_WORDS = build_word_set("father fathers dad dads padre papa pere pai vater")
@@ -29,7 +29,7 @@ GUARDIAN_WORDS = (
 # These mean the guardian only in a header that names nobody else.
 WEAK_GUARDIAN_WORDS = build_word_set("""
     contact your you family families household account contacto familia familias familiar su tu
-    usted
+    usted inscribe completing filling
 """)
 SPANISH_GUARDIAN_WORDS = build_word_set("tutor tutora tutores")
 PLACE_WORDS = build_word_set("""
@@ -103,7 +103,7 @@ PHONE_WORDS = MOBILE_WORDS | build_word_set("""
 """)
 ID_WORDS = build_word_set("id code number no num ref codigo numero matricula expediente")
 NAME_WORDS = build_word_set(
-    "name names fullname who client customer member invitee nombre nombres cliente nom nome"
+    "name names fullname who client customer member invitee nombre nombres llama cliente nom nome"
 )
 FIRST_NAME_WORDS = build_word_set("first firstname fname given forename pila prenom vorname")
 LAST_NAME_WORDS = build_word_set(

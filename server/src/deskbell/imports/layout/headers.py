@@ -38,6 +38,12 @@ FALLBACK_CONTACT_PATTERN = re.compile(
     r"|(?:^if|who)\b.{1,60}(?:can['’]t|cannot) (?:be )?reach(?:ed)?)\b",
     re.IGNORECASE,
 )
+# These ask for the student's name without a word for "student".
+STUDENT_QUESTION_PATTERN = re.compile(
+    r"\bwho (?:are you (?:signing up|registering|enrolling|booking for)|is this (?:\w+ )?for)\b"
+    r"|\ba qui[eé]n (?:\w+ ){0,2}inscrib\w+",
+    re.IGNORECASE,
+)
 GUARDIAN_CODE_PATTERN = re.compile(r"^(?:p/?g|[pg](?=\d))(?![a-z])", re.IGNORECASE)
 
 
@@ -152,6 +158,7 @@ def parse_header(text: str, is_spanish: bool = False, is_tutor_guardian: bool = 
     label = OPTIONAL_PLURAL_PATTERN.sub(r"\1", EXAMPLE_PATTERN.sub("", text))
     label = GUARDIAN_CODE_PATTERN.sub("parent ", POSSESSIVE_PATTERN.sub("", label))
     label = FALLBACK_CONTACT_PATTERN.sub("emergency", CENTER_REFERENCE_PATTERN.sub("", label))
+    label = STUDENT_QUESTION_PATTERN.sub("student name", label)
     word_list = split_words(CAMEL_CASE_PATTERN.sub(" ", label.replace("WhatsApp", "whatsapp")))
     words = frozenset(word_list)
     person_key = detect_person_key(word_list)

@@ -19,7 +19,7 @@ from deskbell.imports.layout.header_vocabulary import (
     PICKUP_WORDS,
     WITHDRAWAL_WORDS,
 )
-from deskbell.imports.layout.headers import NAME_TOPICS, Header, Owner, Topic
+from deskbell.imports.layout.headers import NAME_TOPICS, Header, Owner, Topic, parse_header
 from deskbell.imports.layout.name_guessing import guess_name_columns
 from deskbell.imports.layout.name_mapping import map_name_columns
 from deskbell.imports.layout.schedule_mapping import refine_schedule_columns
@@ -55,6 +55,8 @@ PERIOD_WORDS = build_word_set("week weekly wk month monthly semana semanales mes
 COMMON_DURATIONS = build_word_set("30 40 45 50 60 75 90 120")
 WITHDRAWAL_DATE_WORDS = WITHDRAWAL_WORDS | build_word_set("date time at on of out fecha de")
 SCHOOL_WORDS = build_word_set("school escuela colegio")
+QUESTION_WORDS = build_word_set("question pregunta")
+ANSWER_WORDS = build_word_set("answer response respuesta")
 GENDER_CODES = build_word_set("m f h")
 
 
@@ -71,9 +73,9 @@ def is_spanish_table(table: Table) -> bool:
 def map_columns(table: Table, is_spanish: bool) -> list[Column]:
     rows = [row for row in table.body_rows if len(row.list_texts()) > 1] or table.body_rows
     column_count = max([len(table.headers), *(len(row.cells) for row in rows)])
-    columns = []
+    columns: list[Column] = []
     for index in range(column_count):
-        header = table.get_header(index)
+        header = resolve_header(table.get_header(index), columns, is_spanish)
         values = sample_column(table.body_rows if header.is_slot else rows, index)
         if header.text or values:
             column = Column(index, header, classify_values(values, is_spanish), values)
@@ -90,6 +92,17 @@ def map_columns(table: Table, is_spanish: bool) -> list[Column]:
         map_name_columns(columns, rows, table.sheet.name)
         guess_name_columns(columns, rows)
     return columns
+
+
+def resolve_header(header: Header, previous_columns: list[Column], is_spanish: bool) -> Header:
+    """Return header, or for "Response 1" the question that fills the "Question 1" column."""
+    if not previous_columns or not header.words & ANSWER_WORDS:
+        return header
+    question_column = previous_columns[-1]
+    questions = set(question_column.sample_values)
+    if question_column.header.words & QUESTION_WORDS and len(questions) == 1:
+        return parse_header(questions.pop(), is_spanish)
+    return header
 
 
 def detect_field(column: Column) -> ImportField:

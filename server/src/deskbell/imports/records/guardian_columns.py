@@ -1,7 +1,7 @@
 """Groups contact columns into the sets that describe one guardian each."""
 
 from collections import Counter, defaultdict
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from deskbell.imports.layout.columns import (
     GUARDIAN_FIELDS,
@@ -40,7 +40,28 @@ def group_guardian_columns(columns: list[Column]) -> list[GuardianColumns]:
         if person_key is None or column.field in GUARDIAN_NAME_FIELDS:
             occurrence_counts[kind] += 1
         columns_by_person[person].append(column)
-    return [build_guardian_columns(group) for group in columns_by_person.values()]
+    return reassign_household_phones(list(map(build_guardian_columns, columns_by_person.values())))
+
+
+def reassign_household_phones(groups: list[GuardianColumns]) -> list[GuardianColumns]:
+    """Beside the phones of two guardians, "Home phone" is only a fallback for the first one."""
+    household = next(filter(has_only_household_phones, groups), None)
+    parents = [group for group in groups if group.phones and not has_only_household_phones(group)]
+    if household is None or len(parents) < 2:
+        return groups
+    return [
+        replace(parents[0], phones=parents[0].phones + household.phones),
+        *(group for group in groups if group not in (parents[0], household)),
+        replace(household, phones=[]),
+    ]
+
+
+def has_only_household_phones(group: GuardianColumns) -> bool:
+    return bool(group.phones) and all(
+        column.header.phone_kind in (PhoneKind.HOME, PhoneKind.WORK)
+        and column.header.person_key is None
+        for column in group.phones
+    )
 
 
 def list_person_keys(columns: list[Column]) -> list[str | None]:

@@ -23,7 +23,7 @@ from deskbell.imports.cells.names import (
     remove_annotations,
 )
 from deskbell.imports.cells.text import split_words
-from deskbell.imports.cells.vocabulary import has_staff_word
+from deskbell.imports.cells.vocabulary import is_staff_name
 from deskbell.imports.files.grid import Row
 from deskbell.imports.layout.columns import Column, list_values
 from deskbell.imports.layout.header_vocabulary import FAMILY_RELATION_WORDS
@@ -69,7 +69,7 @@ def read_guardian_group(
 
     relations = list_values(row, columns.relations) + list(map(extract_annotations, name_texts))
     is_third_party = (
-        any(has_staff_word(remove_annotations(text)) for text in name_texts)
+        any(is_staff_name(remove_annotations(text)) for text in name_texts)
         or is_third_party_label(" ".join(relations))
         or any(is_outside_family(row, column) for column in columns.relations)
     )

@@ -58,6 +58,7 @@ class ListReader:
             for column in columns
             if column.header.topic in (None, Topic.GRADE, Topic.NOTES, Topic.TIME)
             and not column.header.owner
+            and column not in self.name_columns
         ]
         self.recurrence_columns = [
             column for column in columns if column.header.words & RECURRENCE_WORDS

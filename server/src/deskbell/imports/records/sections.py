@@ -48,6 +48,7 @@ TOTAL_PATTERN = re.compile(
     r"(?:grand |sub-?)?total|(?:head)?count\b|sum[a:]|sum$|average|number of|# of"
     r"|\d+ (?:students?|kids|children|enrolled|alumn[oa]s?|estudiantes?|ninos|rows|records)\b"
     r"|.* (?:sub)?total:?$|(?:spots|seats|spaces|capacity|plazas|cupos)\b"
+    r"|(?:tax|vat|gst|hst|discounts?|descuentos?|iva(?=.*%))[\W\d]*$"
 )
 
 
