@@ -1,6 +1,6 @@
-import babel from '@rolldown/plugin-babel';
+import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
 
 const extensions = [
   '.web.tsx',
@@ -21,21 +21,29 @@ const address = {
 };
 const apiUrl = `http://127.0.0.1:${process.env.API_PORT ?? 8000}`;
 
+// Without the worklets transform, animated styles never update.
+const workletsPlugin: Plugin = {
+  name: 'worklets',
+  enforce: 'pre',
+  transform: {
+    filter: { id: /\/src\/.*\.tsx?$/, code: 'react-native-reanimated' },
+    async handler(source, filename) {
+      const result = await transformAsync(source, {
+        filename,
+        configFile: false,
+        sourceMaps: true,
+        parserOpts: { plugins: ['typescript', 'jsx'] },
+        plugins: ['react-native-worklets/plugin'],
+      });
+      return { code: result?.code ?? source, map: result?.map };
+    },
+  },
+};
+
 export default defineConfig({
   root: import.meta.dirname,
   clearScreen: false,
-  plugins: [
-    react(),
-    babel({
-      include: /\/src\/.*\.tsx?$/,
-      presets: [
-        {
-          preset: { plugins: ['react-native-worklets/plugin'] },
-          rolldown: { filter: { code: 'react-native-reanimated' } },
-        },
-      ],
-    }),
-  ],
+  plugins: [workletsPlugin, react()],
   define: { ...define, 'import.meta.env.API_URL': JSON.stringify(apiUrl) },
   resolve: {
     alias: { 'react-native': 'react-native-web' },

@@ -30,6 +30,10 @@ class StackOptions:
     environment: Mapping[str, str] = field(default_factory=dict)
     gunicorn_arguments: Sequence[str] = ()
 
+    def build_command(self, module_name: str, *arguments: str) -> list[str]:
+        # `poetry -C server install` writes scripts that start only from the server directory.
+        return [str(self.bin_directory / "python"), "-m", module_name, *arguments]
+
 
 @dataclass(frozen=True)
 class Instance:
@@ -89,12 +93,12 @@ class Stack:
         address = f"{HOST}:{allocate_port()}"
         url = f"http://{address}"
         process = ManagedProcess(
-            [
-                self.options.bin_directory / "gunicorn",
+            self.options.build_command(
+                "gunicorn",
                 "--config=python:deskbell.gunicorn_config",
                 f"--bind={address}",
                 *self.options.gunicorn_arguments,
-            ],
+            ),
             self.directory / f"instance-{len(self.instances)}.log",
             is_ready=lambda: is_instance_ready(url),
             environment=self.environment | environment,
@@ -105,9 +109,9 @@ class Stack:
         return instance
 
     def create_celery_process(self, command: str, *arguments: str) -> ManagedProcess:
-        celery_path = self.options.bin_directory / "celery"
+        celery_command = self.options.build_command("celery", "--app=deskbell.worker", "--quiet")
         return ManagedProcess(
-            [celery_path, "--app=deskbell.worker", "--quiet", command, *arguments],
+            [*celery_command, command, *arguments],
             self.directory / f"{command}.log",
             environment=self.environment,
         )
@@ -123,7 +127,7 @@ class Stack:
 
     def run_flask_command(self, *arguments: str) -> str:
         return subprocess.check_output(
-            [self.options.bin_directory / "flask", "--app=deskbell.wsgi", *arguments],
+            self.options.build_command("flask", "--app=deskbell.wsgi", *arguments),
             cwd=self.directory,
             env=self.environment,
             text=True,
