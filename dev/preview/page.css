@@ -32,10 +32,15 @@ textarea {
   outline: none;
 }
 
-/* A hidden screen keeps its size, as on a phone. A list of zero-height rows would render them all. */
+/*
+ * A hidden screen keeps its size and takes no space from its siblings, as on a phone.
+ * A list of zero-height rows would render them all.
+ */
 [style*='display: none'][aria-hidden='true'],
 [style*='display: none']:has(> [aria-hidden='true']) {
   display: flex !important;
+  position: absolute;
+  inset: 0;
   visibility: hidden;
 }
 [style*='display: none'] * {

@@ -16,6 +16,18 @@ function setVisibility(page: Page, visibilityState: 'hidden' | 'visible') {
   }, visibilityState);
 }
 
+test('the lock screen shows its whole keypad without scrolling', async ({
+  openDevice,
+}) => {
+  const page = await openDevice((await createDemoCenter('admin_only')).admin);
+
+  await page.reload();
+
+  await expect(
+    page.getByRole('button', { name: '0', exact: true }),
+  ).toBeInViewport({ ratio: 1 });
+});
+
 test('the background lock hides an open sheet until the PIN is entered', async ({
   openDevice,
 }) => {
