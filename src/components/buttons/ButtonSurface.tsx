@@ -7,22 +7,22 @@ import { AppText } from '../text/AppText';
 const VARIANTS = {
   primary: {
     surface: 'bg-primary',
-    disabledSurface: 'bg-input',
+    disabledSurface: 'bg-border/70',
     color: 'onPrimary',
   },
   secondary: {
     surface: 'border-controlBorder',
-    disabledSurface: 'bg-input',
+    disabledSurface: 'bg-border/70',
     color: 'text',
   },
   danger: {
     surface: 'border-controlBorder',
-    disabledSurface: 'bg-input',
+    disabledSurface: 'bg-border/70',
     color: 'dangerText',
   },
   destructive: {
     surface: 'bg-dangerText',
-    disabledSurface: 'bg-input',
+    disabledSurface: 'bg-border/70',
     color: 'background',
   },
   text: { surface: '', disabledSurface: '', color: 'primaryText' },

@@ -26,9 +26,10 @@ export function PersonHeader({
   const { tw } = useTheme();
   const { isNarrow } = useWindowSize();
   const hasLargeSize = isLarge && !isNarrow;
+  const defaultAvatarSize = isNarrow ? 44 : 52;
   return (
     <View style={tw`flex-row items-center gap-3`}>
-      <Avatar name={name} size={hasLargeSize ? 64 : 52} />
+      <Avatar name={name} size={hasLargeSize ? 64 : defaultAvatarSize} />
       <View style={tw`flex-1`}>
         <AppText role="heading" variant={hasLargeSize ? 'title' : 'heading'}>
           {title}

@@ -13,7 +13,7 @@ export function EntryStatus({ isBusy, errorMessage }: EntryStatusProps) {
   const { t } = useTranslation();
   const { tw, colors } = useTheme();
   return (
-    <View style={tw`min-h-14 pb-1 pt-3`}>
+    <View style={tw`min-h-14 py-2`}>
       {isBusy ? (
         <ActivityIndicator
           aria-label={t('common.loading')}

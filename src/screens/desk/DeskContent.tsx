@@ -101,19 +101,21 @@ export function DeskContent({ data, onRefresh }: DeskContentProps) {
           value={query}
           onChange={changeQuery}
         />
-        <ChipSelect<DeskFilter>
-          value={filter}
-          onChange={selectFilter}
-          options={[
-            { value: 'all', label: t('common.all') },
-            ...GROUP_FILTERS.map(group => ({
-              value: group,
-              label: t(`desk.groups.${group}.filter`, {
-                count: data.groups[group].length,
-              }),
-            })),
-          ]}
-        />
+        {data.students.size > 0 && (
+          <ChipSelect<DeskFilter>
+            value={filter}
+            onChange={selectFilter}
+            options={[
+              { value: 'all', label: t('common.all') },
+              ...GROUP_FILTERS.map(group => ({
+                value: group,
+                label: t(`desk.groups.${group}.filter`, {
+                  count: data.groups[group].length,
+                }),
+              })),
+            ]}
+          />
+        )}
       </View>
       <AppList
         ref={listRef}

@@ -20,7 +20,12 @@ function DeskSkeleton() {
     <Skeleton>
       <SkeletonBlock classes="h-15 rounded-panel" />
       <SkeletonBlock classes="h-[54px] rounded-field" />
-      <View style={tw`gap-6 pt-3`}>
+      <View style={tw`h-11 flex-row gap-2`}>
+        <SkeletonBlock classes="w-12" />
+        <SkeletonBlock classes="w-20" />
+        <SkeletonBlock classes="w-20" />
+      </View>
+      <View style={tw`gap-6 pt-2`}>
         {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
           <SkeletonRow key={index} />
         ))}

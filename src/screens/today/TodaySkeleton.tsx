@@ -6,23 +6,52 @@ import {
 } from '../../components/feedback/Skeleton';
 import { Card } from '../../components/layout/Card';
 import { useTheme } from '../../themes/ThemeProvider';
+import { useWindowSize } from '../../themes/useWindowSize';
+
+function RowsSkeleton({ rowCount }: { rowCount: number }) {
+  const { tw } = useTheme();
+  return (
+    <Card variant="filled" style={tw`gap-5`}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <SkeletonRow key={index} />
+      ))}
+    </Card>
+  );
+}
 
 function SectionSkeleton({ rowCount }: { rowCount: number }) {
-  const { tw } = useTheme();
   return (
     <>
       <SkeletonBlock classes="my-1.5 h-4 w-2/5" />
-      <Card variant="filled" style={tw`gap-5`}>
-        {Array.from({ length: rowCount }, (_, index) => (
-          <SkeletonRow key={index} />
-        ))}
-      </Card>
+      <RowsSkeleton rowCount={rowCount} />
     </>
+  );
+}
+
+function ColumnSkeleton({ rowCount }: { rowCount: number }) {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`flex-1 gap-3`}>
+      <SkeletonBlock classes="h-19 rounded-card" />
+      <RowsSkeleton rowCount={rowCount} />
+    </View>
   );
 }
 
 export function TodaySkeleton() {
   const { tw } = useTheme();
+  const { isTablet } = useWindowSize();
+  if (isTablet) {
+    return (
+      <Skeleton>
+        <View style={tw`flex-row gap-4`}>
+          <ColumnSkeleton rowCount={4} />
+          <ColumnSkeleton rowCount={2} />
+          <ColumnSkeleton rowCount={3} />
+        </View>
+      </Skeleton>
+    );
+  }
   return (
     <Skeleton>
       <View style={tw`h-19 flex-row gap-2`}>
