@@ -5,10 +5,9 @@ import {
   parsePhoneNumberFromString,
   type CountryCode,
 } from 'libphonenumber-js';
+import { preventLineBreaks } from './line-breaks';
 
 const DEFAULT_COUNTRY_CODE = 'US';
-const NO_BREAK_SPACE = '\u00a0';
-const WORD_JOINER = '\u2060';
 
 export function resolveCountryCode(countryCode: string): CountryCode {
   return isSupportedCountry(countryCode) ? countryCode : DEFAULT_COUNTRY_CODE;
@@ -33,9 +32,7 @@ export function formatPhone(e164Phone: string, countryCode: string): string {
     phone.country === countryCode
       ? phone.formatNational()
       : phone.formatInternational();
-  return text
-    .replaceAll(' ', NO_BREAK_SPACE)
-    .replaceAll('-', `-${WORD_JOINER}`);
+  return preventLineBreaks(text);
 }
 
 /** Formats a phone field's text after an edit that changed it from previousText. */

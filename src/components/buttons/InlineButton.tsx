@@ -12,6 +12,8 @@ export interface InlineAction {
 
 interface InlineButtonProps extends InlineAction {
   color?: ColorName;
+  /** Uses a footnote's text size, with an underline that marks it as an action. */
+  isFootnote?: boolean;
 }
 
 /** A text action at the end of a header, banner or toast. */
@@ -21,6 +23,7 @@ export function InlineButton({
   accessibilityLabel,
   isDisabled,
   color = 'primaryText',
+  isFootnote,
 }: InlineButtonProps) {
   const { tw } = useTheme();
   return (
@@ -34,9 +37,10 @@ export function InlineButton({
       )}
     >
       <AppText
+        variant={isFootnote ? 'footnote' : 'body'}
         weight="semibold"
         color={isDisabled ? 'textSecondary' : color}
-        style={tw`text-[15px]`}
+        style={tw.style(isFootnote ? 'underline' : 'text-[15px]')}
       >
         {label}
       </AppText>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useDateFormats } from '../../i18n/useDateFormats';
 import { useTheme } from '../../themes/ThemeProvider';
+import { useWindowSize } from '../../themes/useWindowSize';
 import { WEEKDAYS } from '../../utils/dates';
 import { toggleItem } from '../../utils/selection';
 import { Chip } from '../buttons/Chip';
@@ -12,6 +13,7 @@ interface WeekdaysFieldProps extends FieldProps {
   isSingleChoice?: boolean;
 }
 
+/** One row of seven chips, or rows of four on a narrow screen. */
 export function WeekdaysField({
   value,
   onChange,
@@ -19,6 +21,7 @@ export function WeekdaysField({
   ...fieldProps
 }: WeekdaysFieldProps) {
   const { tw } = useTheme();
+  const { isNarrow } = useWindowSize();
   const { formatWeekday } = useDateFormats();
 
   function toggleWeekday(weekday: number) {
@@ -31,7 +34,12 @@ export function WeekdaysField({
 
   return (
     <FieldFrame {...fieldProps}>
-      <View style={tw`flex-row flex-wrap gap-1`}>
+      <View
+        style={tw.style(
+          'flex-row',
+          isNarrow ? 'flex-wrap gap-1.5' : 'justify-between',
+        )}
+      >
         {WEEKDAYS.map(weekday => (
           <Chip
             key={weekday}
@@ -41,7 +49,7 @@ export function WeekdaysField({
             isSelected={value.includes(weekday)}
             isDisabled={fieldProps.isDisabled}
             onPress={() => toggleWeekday(weekday)}
-            style={tw`min-w-11.5 px-1.5`}
+            style={tw.style('px-1', isNarrow ? 'min-w-[23.3%]' : 'w-[13.4%]')}
           />
         ))}
       </View>

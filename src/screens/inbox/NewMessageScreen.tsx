@@ -1,3 +1,4 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +30,7 @@ export function NewMessageScreen({
       title={t('messaging.newMessage.emptyTitle')}
       description={t('messaging.newMessage.emptyDescription')}
       action={{
+        icon: UserPlus,
         label: t('messaging.newMessage.addStudent'),
         onPress: () => navigation.navigate('AddStudent'),
       }}

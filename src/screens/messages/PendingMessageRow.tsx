@@ -27,6 +27,7 @@ export function PendingMessageRow({ message }: { message: PendingMessage }) {
           onRetry={() => dispatch(messageSubmitted(message))}
         >
           <InlineButton
+            isFootnote
             label={t('common.delete')}
             color="textSecondary"
             onPress={() => setIsConfirmingDeletion(true)}

@@ -38,6 +38,7 @@ export function SendFailure({
         text={t(`messaging.sendFailure.${channel}`)}
       />
       <InlineButton
+        isFootnote
         label={t('common.retry')}
         color="dangerText"
         isDisabled={isReadOnly || isRetrying}

@@ -83,6 +83,7 @@ function StaffMemberDetails({
   return (
     <>
       <PersonHeader
+        isLarge
         name={staffMember.name}
         subtitle={staffMember.email ?? undefined}
       />

@@ -93,18 +93,15 @@ function StaffMemberRow({ staffMember }: { staffMember: StaffMemberSchema }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCurrentUser = useMembership().id === staffMember.id;
+  const isInvited = getStaffStatus(staffMember) === 'invited';
   const role = t(`common.roles.${staffMember.role}`);
   return (
     <ListRow
-      hasChevron
+      hasChevron={!isInvited}
       leading={<Avatar name={staffMember.name} />}
       title={staffMember.name}
       subtitle={isCurrentUser ? t('staff.ownRole', { role }) : role}
-      badge={
-        getStaffStatus(staffMember) === 'invited' && (
-          <StaffInviteBadge staffMember={staffMember} />
-        )
-      }
+      badge={isInvited && <StaffInviteBadge staffMember={staffMember} />}
       onPress={() =>
         navigation.navigate('StaffMember', { staffMemberId: staffMember.id })
       }

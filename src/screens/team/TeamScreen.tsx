@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
 import { SectionHeader } from '../../components/headers/SectionHeader';
 import { IconCircle } from '../../components/images/IconCircle';
@@ -15,6 +16,7 @@ import {
   useListOwnShiftsQuery,
   useListTimeOffQuery,
 } from '../../redux/api/team-api';
+import { useTheme } from '../../themes/ThemeProvider';
 import { TabScreen } from '../shared/TabScreen';
 import { SectionsSkeleton } from './SectionsSkeleton';
 import { TeamTiles } from './TeamTiles';
@@ -25,6 +27,7 @@ import { MyShiftsSection } from './shifts/MyShiftsSection';
 
 export function TeamScreen() {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const { role } = useMembership();
   const shiftsQuery = useListOwnShiftsQuery();
@@ -60,17 +63,19 @@ export function TeamScreen() {
   return (
     <TabScreen title={t('common.tabs.team')} onRefresh={refetchQueries}>
       <CertificationWarnings certifications={certifications} />
-      <QueryBoundary
-        query={scheduleQuery}
-        skeleton={<SectionsSkeleton rowCounts={[2, 1]} />}
-      >
-        {({ shifts, coverRequests }) => (
-          <>
-            <MyShiftsSection shifts={shifts} />
-            <OpenCoversSection coverRequests={coverRequests} />
-          </>
-        )}
-      </QueryBoundary>
+      <View style={tw`gap-3`}>
+        <QueryBoundary
+          query={scheduleQuery}
+          skeleton={<SectionsSkeleton rowCounts={[2, 1]} />}
+        >
+          {({ shifts, coverRequests }) => (
+            <>
+              <MyShiftsSection shifts={shifts} />
+              <OpenCoversSection coverRequests={coverRequests} />
+            </>
+          )}
+        </QueryBoundary>
+      </View>
       <TeamTiles
         timeOffList={timeOffQuery.currentData?.items ?? []}
         certifications={certifications}

@@ -27,19 +27,22 @@ interface TeamTileProps {
 
 function TeamTile({ icon, tone, label, notice, onPress }: TeamTileProps) {
   const { tw } = useTheme();
-  const { isNarrow } = useWindowSize();
+  const { isNarrow, isTablet } = useWindowSize();
+  // Half of a phone's width is too little for the spacing of a ListRow.
+  const isCompact = !isNarrow && !isTablet;
   return (
     <Card
       variant="filled"
       onPress={onPress}
       style={tw.style(
-        'min-h-16 grow flex-row items-center gap-2 py-2 pl-2.5 pr-0',
+        'min-h-16 grow flex-row items-center py-2',
+        isCompact && 'gap-2 pl-2.5 pr-0',
         isNarrow ? 'w-full' : 'w-2/5',
       )}
     >
-      <IconCircle icon={icon} tone={tone} size={34} />
+      <IconCircle icon={icon} tone={tone} size={isCompact ? 34 : 40} />
       <View style={tw`flex-1`}>
-        <AppText weight="semibold" style={tw`text-[15px]`}>
+        <AppText weight="semibold" style={tw.style(isCompact && 'text-[15px]')}>
           {label}
         </AppText>
         {notice ? (

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { QueryBoundary } from '../../../components/feedback/QueryBoundary';
 import { useMembership } from '../../../hooks/useMembership';
 import { useListAvailabilityQuery } from '../../../redux/api/team-api';
-import { WEEKDAYS } from '../../../utils/dates';
 import { StackScreen } from '../../shared/StackScreen';
 import { AvailabilityEditor } from './AvailabilityEditor';
+import { AvailabilitySkeleton } from './AvailabilitySkeleton';
 
 export function AvailabilityScreen() {
   const { t } = useTranslation();
@@ -22,7 +21,7 @@ export function AvailabilityScreen() {
     <StackScreen title={t('team.availability.title')}>
       <QueryBoundary
         query={availabilityQuery}
-        skeleton={<ListSkeleton isGrouped rowCount={WEEKDAYS.length} />}
+        skeleton={<AvailabilitySkeleton />}
       >
         {() => null}
       </QueryBoundary>

@@ -11,7 +11,7 @@ export function TeamPostsSkeleton() {
   return (
     <Skeleton>
       {Array.from({ length: CARD_COUNT }, (_, index) => (
-        <Card key={index}>
+        <Card key={index} variant="filled">
           <SkeletonRow />
           <SkeletonBlock classes="h-3.5 w-full" />
           <SkeletonBlock classes="h-3.5 w-2/3" />

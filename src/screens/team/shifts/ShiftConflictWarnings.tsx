@@ -9,6 +9,7 @@ import {
   type ShiftConflict,
   type UpdateShiftBody,
 } from '../../../redux/api/generated-api';
+import { preventLineBreaks } from '../../../utils/line-breaks';
 
 const MAX_LISTED_DATE_COUNT = 3;
 
@@ -34,7 +35,7 @@ export function ShiftConflictWarnings({
     const matchingItems = items.filter(item => item.conflict === conflict);
     const dates = matchingItems
       .slice(0, MAX_LISTED_DATE_COUNT)
-      .map(item => formatDate(item.date, 'short'))
+      .map(item => preventLineBreaks(formatDate(item.date, 'short')))
       .join(', ');
     const unlistedCount = matchingItems.length - MAX_LISTED_DATE_COUNT;
     return unlistedCount > 0
