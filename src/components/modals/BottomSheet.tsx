@@ -96,14 +96,19 @@ export function BottomSheet({
                 tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 style={tw`grow-0`}
-                contentContainerStyle={tw`gap-3 px-5 pb-4`}
+                contentContainerStyle={tw.style(
+                  'gap-3 px-5',
+                  footer ? 'pb-2' : 'pb-4',
+                )}
               >
                 {children}
               </ScrollView>
             ) : (
               children
             )}
-            {footer ? <View style={tw`gap-2 px-5 pb-4`}>{footer}</View> : null}
+            {footer ? (
+              <View style={tw`gap-2 px-5 pb-4 pt-2`}>{footer}</View>
+            ) : null}
           </Animated.View>
         </KeyboardAvoidingView>
         <ToastHost />
