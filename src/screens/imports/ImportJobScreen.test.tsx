@@ -100,6 +100,16 @@ it('copies the guardians of the row above into a row that has none', async () =>
   expect(screen.getByDisplayValue('(415) 555-0111')).toBeOnTheScreen();
 });
 
+it('stops asking for a phone in the editor once the form has one', async () => {
+  await renderJob();
+  await pressButton(/Eli Brandt/);
+  const initialCount = screen.getAllByText('Add a phone').length;
+
+  await pressButton('Same parents as Amara Diallo');
+
+  expect(screen.queryAllByText('Add a phone')).toHaveLength(initialCount - 1);
+});
+
 it('does not offer the row above to a row that names another guardian', async () => {
   const guardians = [
     { name: 'Jonas Brandt', phone: null, email: null, invalidPhoneText: '' },

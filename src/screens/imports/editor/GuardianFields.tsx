@@ -6,6 +6,7 @@ import { TextField } from '../../../components/inputs/TextField';
 import { Card } from '../../../components/layout/Card';
 import { useMembership } from '../../../hooks/useMembership';
 import type { ImportRowSchema } from '../../../redux/api/generated-api';
+import { useTheme } from '../../../themes/ThemeProvider';
 import { CellIssues } from '../table/CellIssues';
 import { buildGuardianValues } from './row-form';
 import type { RowForm } from './useRowForm';
@@ -22,9 +23,14 @@ export function GuardianFields({
   form: RowForm;
 }) {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   const { countryCode } = useMembership().center;
   const { value: guardians, onChange: setGuardians } =
     form.bindField('guardians');
+  const hasPhone = guardians.some(({ phone }) => phone.text !== '');
+  const issues = hasPhone
+    ? row.issues.filter(({ code }) => code !== 'missing_phone')
+    : row.issues;
 
   function bindGuardianField<Name extends keyof GuardianValues>(
     guardian: GuardianValues,
@@ -51,7 +57,7 @@ export function GuardianFields({
             setGuardians([...guardians, buildGuardianValues(countryCode)]),
         }}
       />
-      <CellIssues row={row} cell="guardians" />
+      <CellIssues row={{ ...row, issues }} cell="guardians" />
       {siblingRow && (
         <Button
           isCompact
@@ -69,7 +75,7 @@ export function GuardianFields({
         />
       )}
       {guardians.map((guardian, index) => (
-        <Card key={index}>
+        <Card key={index} style={tw`bg-sheet`}>
           <PhoneField
             label={t('imports.editor.phone')}
             {...bindGuardianField(guardian, index, 'phone')}

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '../../../components/buttons/SubmitButton';
 import { TextField } from '../../../components/inputs/TextField';
-import { TimeField } from '../../../components/inputs/TimeField';
+import { TimeRangeFields } from '../../../components/inputs/TimeRangeFields';
 import { WeekdaysField } from '../../../components/inputs/WeekdaysField';
+import type { TimeRange } from '../../../components/inputs/time-range';
 import { FormSheet } from '../../../components/modals/FormSheet';
 import { useForm } from '../../../hooks/useForm';
 import type { ImportSlotSchema } from '../../../redux/api/generated-api';
@@ -36,6 +37,11 @@ export function SlotEditorSheet({
     },
   });
 
+  async function changeTimes({ startTime, endTime }: TimeRange) {
+    await form.setFieldValue('endTime', endTime);
+    await form.setFieldValue('startTime', startTime);
+  }
+
   return (
     <FormSheet
       title={t(slot ? 'imports.editor.editSlot' : 'imports.editor.addSlot')}
@@ -49,13 +55,10 @@ export function SlotEditorSheet({
         value={[form.values.weekday]}
         onChange={([weekday]) => form.setFieldValue('weekday', weekday)}
       />
-      <TimeField
-        label={t('imports.editor.startTime')}
-        {...form.bindField('startTime')}
-      />
-      <TimeField
-        label={t('imports.editor.endTime')}
-        {...form.bindField('endTime')}
+      <TimeRangeFields
+        value={form.values}
+        error={form.getFieldError('endTime')}
+        onChange={changeTimes}
       />
       <TextField
         label={t('imports.editor.subject')}

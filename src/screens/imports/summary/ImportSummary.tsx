@@ -83,7 +83,9 @@ export function ImportSummary({ job }: { job: ImportJobSchema }) {
                 count: leftOutRows.length,
               })}
             />
-            <Caption>{t('imports.summary.leftOutHint')}</Caption>
+            <Caption>
+              {t('imports.summary.leftOutHint', { count: leftOutRows.length })}
+            </Caption>
           </>
         )}
       </RowTable>
