@@ -125,9 +125,7 @@ function AbsenceForm({ schedule }: { schedule: StudentScheduleSchema }) {
         onPress={() => setDayCount(dayCount + PAGE_DAY_COUNT)}
       />
       <TextField
-        isLabelHidden
         label={t('schedule.reason')}
-        placeholder={t('schedule.reason')}
         maxLength={MAX_REASON_LENGTH}
         returnKeyType="done"
         {...form.bindField('reason')}

@@ -50,7 +50,7 @@ export function UnlinkGuardianButton({
             : 'roster.unlink.lastDescription',
           names,
         ),
-        confirmLabel: t('common.remove'),
+        confirmLabel: t('roster.unlink.confirm'),
       }}
       onConfirm={handleConfirm}
     />

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
-import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { QueryBoundary } from '../../../components/feedback/QueryBoundary';
 import { IllustratedHeading } from '../../../components/headers/IllustratedHeading';
 import { useTheme } from '../../../themes/ThemeProvider';
@@ -13,6 +12,7 @@ import { StackScreen } from '../../shared/StackScreen';
 import { useRosterAccess } from '../useRosterAccess';
 import { useStudentsQuery } from '../useStudents';
 import { StudentList } from './StudentList';
+import { StudentListSkeleton } from './StudentListSkeleton';
 
 function EmptyRoster() {
   const { t } = useTranslation();
@@ -61,7 +61,7 @@ export function StudentsScreen() {
         !isEmpty && (
           <IconButton
             icon={Plus}
-            variant="filled"
+            variant="tinted"
             label={t('roster.addStudent')}
             isDisabled={isReadOnly}
             onPress={() => navigation.navigate('AddStudent')}
@@ -72,7 +72,7 @@ export function StudentsScreen() {
       <QueryBoundary
         isPadded
         query={studentsQuery}
-        skeleton={<ListSkeleton rowCount={9} />}
+        skeleton={<StudentListSkeleton />}
       >
         {students =>
           isEmpty ? (
