@@ -20,6 +20,7 @@ from deskbell.discovery import import_modules
 from deskbell.settings import REDIS_TIMEOUT_OPTIONS, Settings
 from deskbell.transaction import begin_transaction
 
+REDIS_TRANSPORT = "deskbell.celery_transport:RedisTransport"
 DEFAULT_QUEUE = "default"
 # Separate, so that an alert's fallback does not wait behind a bulk invite.
 PERIODIC_QUEUE = "periodic"
@@ -59,6 +60,7 @@ def create_celery_app(app: Flask, settings: Settings) -> Celery:
     celery_app: Celery = Celery(app.name, task_cls=TransactionalTask)
     celery_app.conf.update(
         broker_url=settings.redis_url or "memory://localhost",
+        broker_transport=REDIS_TRANSPORT if settings.redis_url else None,
         # The worker and beat reconnect forever. A request that enqueues a task does not retry.
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
