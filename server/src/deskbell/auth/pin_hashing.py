@@ -1,10 +1,13 @@
 """Argon2 hashing of PINs. One hash takes 64 MiB and tens of milliseconds of CPU."""
 
-from collections.abc import Iterator
+import os
+import sys
+from collections.abc import Callable, Iterator
 from concurrent.futures import Executor, ThreadPoolExecutor
 from contextlib import contextmanager
 from functools import cache
 from threading import BoundedSemaphore
+from typing import TypeVar
 
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
@@ -13,6 +16,9 @@ from gevent import monkey, threadpool
 from deskbell.extensions import db
 
 MAX_CONCURRENT_HASHES = 4
+HASH_THREAD_NICENESS = 15
+
+ResultT = TypeVar("ResultT")
 
 password_hasher = PasswordHasher()
 pin_request_semaphore = BoundedSemaphore(MAX_CONCURRENT_HASHES)
@@ -28,11 +34,11 @@ def limit_pin_concurrency() -> Iterator[None]:
 
 
 def hash_pin(pin: str) -> str:
-    return get_hash_executor().submit(password_hasher.hash, pin).result()
+    return run_in_hash_thread(lambda: password_hasher.hash(pin))
 
 
 def is_matching_pin(pin_hash: str, pin: str) -> bool:
-    return get_hash_executor().submit(compare_pin, pin_hash, pin).result()
+    return run_in_hash_thread(lambda: compare_pin(pin_hash, pin))
 
 
 def compare_pin(pin_hash: str, pin: str) -> bool:
@@ -40,6 +46,17 @@ def compare_pin(pin_hash: str, pin: str) -> bool:
         return password_hasher.verify(pin_hash, pin)
     except VerifyMismatchError:
         return False
+
+
+def run_in_hash_thread(compute: Callable[[], ResultT]) -> ResultT:
+    def compute_at_low_priority() -> ResultT:
+        # A hash runs four threads, which would take the CPU from the event loop. Only Linux sets
+        # niceness per thread.
+        if sys.platform == "linux":
+            os.nice(max(HASH_THREAD_NICENESS - os.nice(0), 0))
+        return compute()
+
+    return get_hash_executor().submit(compute_at_low_priority).result()
 
 
 @cache
