@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
 import { useGetAnnouncementQuery } from '../../redux/api/generated-api';
 import type { RootScreenProps } from '../../types/navigation/root-params';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 import { AnnouncementForm } from './AnnouncementForm';
 import { AnnouncementSkeleton } from './AnnouncementSkeleton';
 

@@ -7,7 +7,7 @@ import {
   useMarkAnnouncementReadMutation,
 } from '../../redux/api/generated-api';
 import type { RootScreenProps } from '../../types/navigation/root-params';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 import { AnnouncementActions } from './AnnouncementActions';
 import { AnnouncementArticle } from './AnnouncementArticle';
 import { AnnouncementSkeleton } from './AnnouncementSkeleton';

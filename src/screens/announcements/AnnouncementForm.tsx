@@ -15,7 +15,7 @@ import {
   useUpdateAnnouncementMutation,
 } from '../../redux/api/generated-api';
 import { useTheme } from '../../themes/ThemeProvider';
-import { FormScreen } from '../shared/FormScreen';
+import { FormScreen } from '../common/FormScreen';
 import { AnnouncementPreview } from './AnnouncementPreview';
 
 const MAX_TITLE_LENGTH = 80;

@@ -5,7 +5,7 @@ import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import type { RootScreenProps } from '../../types/navigation/root-params';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 import { AnnouncementList } from './AnnouncementList';
 
 export function ManageAnnouncementsScreen({

@@ -10,7 +10,7 @@ import { TimezoneField } from '../../components/inputs/TimezoneField';
 import { useCountryOptions } from '../../components/inputs/useCountryOptions';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { SwitchRow } from '../../components/lists/SwitchRow';
-import { FormScreen } from '../shared/FormScreen';
+import { FormScreen } from '../common/FormScreen';
 import { useCreateCenterForm } from './useCreateCenterForm';
 
 const MAX_NAME_LENGTH = 100;

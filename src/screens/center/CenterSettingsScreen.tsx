@@ -11,7 +11,7 @@ import { ListRow } from '../../components/lists/ListRow';
 import { SwitchRow } from '../../components/lists/SwitchRow';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useMembership } from '../../hooks/useMembership';
-import { FormScreen } from '../shared/FormScreen';
+import { FormScreen } from '../common/FormScreen';
 import { useCenterSettingsForm } from './useCenterSettingsForm';
 
 export function CenterSettingsScreen() {

@@ -9,7 +9,7 @@ import { Caption } from '../../components/text/Caption';
 import { useMembership } from '../../hooks/useMembership';
 import { usePendingRequestCount } from '../../hooks/usePendingRequestCount';
 import { useGetCenterOverviewQuery } from '../../redux/api/center-api';
-import { TabScreen } from '../shared/TabScreen';
+import { TabScreen } from '../common/TabScreen';
 import { SubscriptionBadge } from '../subscription/SubscriptionBadge';
 import { TrialCountdownBanner } from '../subscription/TrialCountdownBanner';
 import { MembershipCard } from './MembershipCard';

@@ -13,7 +13,7 @@ import {
   type ClosureListSchema,
   type ClosureSchema,
 } from '../../redux/api/generated-api';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 import { AnnouncementOffer } from './AnnouncementOffer';
 import { ClosureCard } from './ClosureCard';
 import { ClosureSheet } from './ClosureSheet';

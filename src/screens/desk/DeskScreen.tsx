@@ -7,7 +7,7 @@ import {
   SkeletonRow,
 } from '../../components/feedback/Skeleton';
 import { useTheme } from '../../themes/ThemeProvider';
-import { TabScreen } from '../shared/TabScreen';
+import { TabScreen } from '../common/TabScreen';
 import { ReadOnlyNotice } from '../subscription/ReadOnlyNotice';
 import { DeskContent } from './DeskContent';
 import { useDeskData } from './useDeskData';

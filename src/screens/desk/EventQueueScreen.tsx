@@ -13,7 +13,7 @@ import {
   selectIsOnline,
 } from '../../redux/slices/connection-slice';
 import { selectEventQueue } from '../../redux/slices/event-queue-slice';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 import { QueuedEventCard } from './QueuedEventCard';
 import { UnreadableEventsCard } from './UnreadableEventsCard';
 

@@ -9,7 +9,7 @@ import {
 } from '../../components/feedback/Skeleton';
 import { Card } from '../../components/layout/Card';
 import { useTheme } from '../../themes/ThemeProvider';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 
 const SKELETON_ROW_COUNT = 5;
 

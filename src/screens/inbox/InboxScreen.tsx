@@ -17,7 +17,7 @@ import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useToday } from '../../hooks/useToday';
 import { useListThreadPagesInfiniteQuery } from '../../redux/api/messaging-api';
 import { useTheme } from '../../themes/ThemeProvider';
-import { TabScreen } from '../shared/TabScreen';
+import { TabScreen } from '../common/TabScreen';
 import { InboxEmptyState } from './InboxEmptyState';
 import { ScheduleRequestsBanner } from './ScheduleRequestsBanner';
 import { ThreadRow } from './ThreadRow';

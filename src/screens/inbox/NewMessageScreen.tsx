@@ -13,7 +13,7 @@ import { ListRow } from '../../components/lists/ListRow';
 import { useListMessageRecipientsQuery } from '../../redux/api/messaging-api';
 import type { RootScreenProps } from '../../types/navigation/root-params';
 import { createSearchMatcher, normalizeSearchText } from '../../utils/search';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 import { formatGuardianRelation } from './guardian-labels';
 
 export function NewMessageScreen({

@@ -8,9 +8,9 @@ import { usePhoneCall } from '../../hooks/usePhoneCall';
 import { useGetThreadQuery } from '../../redux/api/messaging-api';
 import type { RootScreenProps } from '../../types/navigation/root-params';
 import { getFirstName } from '../../utils/names';
+import { StackScreen } from '../common/StackScreen';
 import { Conversation } from '../messages/Conversation';
 import { ConversationSkeleton } from '../messages/ConversationSkeleton';
-import { StackScreen } from '../shared/StackScreen';
 import { ReplyComposer } from './ReplyComposer';
 import { formatGuardianRelation } from './guardian-labels';
 

@@ -15,7 +15,7 @@ import { useListPastVisitsInfiniteQuery } from '../../redux/api/attendance-api';
 import { useTheme } from '../../themes/ThemeProvider';
 import type { RootScreenProps } from '../../types/navigation/root-params';
 import { joinDetails } from '../../utils/details';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 import { DayPanels } from './DayPanels';
 import { ChildDetailSkeleton } from './KidsSkeleton';
 import { PastVisitRow } from './PastVisitRow';

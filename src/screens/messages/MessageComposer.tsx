@@ -9,7 +9,7 @@ import type { MessageChannel } from '../../redux/api/generated-api';
 import { useAppDispatch } from '../../redux/hooks';
 import { messageSubmitted } from '../../redux/slices/pending-messages-slice';
 import { useTheme } from '../../themes/ThemeProvider';
-import { DiscardGuard } from '../shared/DiscardGuard';
+import { DiscardGuard } from '../common/DiscardGuard';
 import { MessageInput } from './MessageInput';
 
 const MAX_MESSAGE_LENGTH = 2000;

@@ -2,7 +2,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { useMembership } from '../../hooks/useMembership';
-import { TabScreen } from '../shared/TabScreen';
+import { TabScreen } from '../common/TabScreen';
 import { Conversation } from './Conversation';
 import { MessageComposer } from './MessageComposer';
 

@@ -15,7 +15,7 @@ import {
   useGetAttendanceReportQuery,
   useLazyExportAttendanceReportQuery,
 } from '../../redux/api/generated-api';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 import { ReportContent } from './ReportContent';
 import { ReportRangePicker } from './ReportRangePicker';
 import { buildRecentRange } from './report-range';

@@ -8,7 +8,7 @@ import {
   useListPendingScheduleRequestsQuery,
   type PendingScheduleRequestListSchema,
 } from '../../redux/api/generated-api';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 import { AnsweredRequestList } from './AnsweredRequestList';
 import { PendingRequestCard } from './PendingRequestCard';
 import { RequestCardsSkeleton } from './RequestCardsSkeleton';

@@ -9,7 +9,7 @@ import {
   SkeletonRow,
 } from '../../components/feedback/Skeleton';
 import type { StudentSchema } from '../../redux/api/generated-api';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 import { useStudentsQuery } from './useStudents';
 
 interface StudentBoundaryProps {

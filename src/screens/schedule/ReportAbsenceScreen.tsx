@@ -21,7 +21,7 @@ import { addDays } from '../../utils/dates';
 import { getFirstName } from '../../utils/names';
 import { toggleItem } from '../../utils/selection';
 import { useUpcomingClosures } from '../closures/useUpcomingClosures';
-import { FormScreen } from '../shared/FormScreen';
+import { FormScreen } from '../common/FormScreen';
 import { useSlotFormats } from '../slots/useSlotFormats';
 import { StudentCard } from './StudentCard';
 import { StudentScheduleBoundary } from './StudentScheduleBoundary';

@@ -8,7 +8,7 @@ import { useListClosuresQuery } from '../../redux/api/generated-api';
 import { useListStudentSchedulesQuery } from '../../redux/api/scheduling-api';
 import { getFirstName } from '../../utils/names';
 import { ClosureNotice } from '../closures/ClosureNotice';
-import { TabScreen } from '../shared/TabScreen';
+import { TabScreen } from '../common/TabScreen';
 import { FamilyRequests, useFamilyRequestsQuery } from './FamilyRequests';
 import { ScheduleSkeleton } from './ScheduleSkeleton';
 import { StudentSchedule } from './StudentSchedule';

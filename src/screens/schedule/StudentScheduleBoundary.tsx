@@ -6,7 +6,7 @@ import { ListSkeleton } from '../../components/feedback/ListSkeleton';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
 import type { StudentScheduleSchema } from '../../redux/api/generated-api';
 import { useListStudentSchedulesQuery } from '../../redux/api/scheduling-api';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 import { useMessageCenterAction } from './useMessageCenterAction';
 
 interface StudentScheduleBoundaryProps {

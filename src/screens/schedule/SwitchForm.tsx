@@ -23,7 +23,7 @@ import {
 } from '../../redux/api/generated-api';
 import { addDays } from '../../utils/dates';
 import { getFirstName } from '../../utils/names';
-import { FormScreen } from '../shared/FormScreen';
+import { FormScreen } from '../common/FormScreen';
 import { useSlotFormats } from '../slots/useSlotFormats';
 import { StudentCard } from './StudentCard';
 import { SwitchOptions } from './SwitchOptions';

@@ -8,7 +8,7 @@ import { useAppDispatch } from '../../redux/hooks';
 import { changePin } from '../../redux/thunks/pin-thunks';
 import { NewPinEntry } from '../auth/NewPinEntry';
 import { StepHeading } from '../auth/StepHeading';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 
 export function ChangePinScreen() {
   const { t } = useTranslation();

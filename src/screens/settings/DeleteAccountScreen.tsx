@@ -10,7 +10,7 @@ import { IconCircle } from '../../components/images/IconCircle';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { useMembership } from '../../hooks/useMembership';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 export function DeleteAccountScreen() {

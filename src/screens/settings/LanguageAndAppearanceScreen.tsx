@@ -11,7 +11,7 @@ import {
   selectAppearance,
   selectLanguage,
 } from '../../redux/slices/preferences-slice';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 
 const LANGUAGE_OPTIONS = ['system', ...LANGUAGES] as const;
 const APPEARANCE_OPTIONS = ['system', 'light', 'dark'] as const;

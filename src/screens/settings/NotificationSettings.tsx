@@ -20,7 +20,7 @@ import {
   type NotificationCategory,
   type Role,
 } from '../../redux/api/generated-api';
-import { NotificationsOffBanner } from '../shared/NotificationsOffBanner';
+import { NotificationsOffBanner } from '../common/NotificationsOffBanner';
 import { ContactEmailRow } from './ContactEmailRow';
 import { SmsOptInRow } from './SmsOptInRow';
 

@@ -5,7 +5,7 @@ import {
   useGetUnlockMethodsQuery,
   useListDevicesQuery,
 } from '../../redux/api/generated-api';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 import { DeviceSection } from './DeviceSection';
 import { PasskeySection } from './PasskeySection';
 

@@ -18,7 +18,7 @@ import { useGetAccountSettingsQuery } from '../../redux/api/generated-api';
 import { useAppSelector } from '../../redux/hooks';
 import { selectUser } from '../../redux/slices/profile-slice';
 import { SignOutSheet } from '../auth/SignOutSheet';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 import { BiometricsRow } from './BiometricsRow';
 import { NotificationSettings } from './NotificationSettings';
 

@@ -4,7 +4,7 @@ import { showToast } from '../../components/feedback/toast';
 import { useForm } from '../../hooks/useForm';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useCreateSlotBatchMutation } from '../../redux/api/generated-api';
-import { FormScreen } from '../shared/FormScreen';
+import { FormScreen } from '../common/FormScreen';
 import { SlotFormFields } from './SlotFormFields';
 import { createSlotFormSchema, type SlotFormValues } from './slot-form';
 

@@ -19,8 +19,8 @@ import {
   useUpdateSlotMutation,
 } from '../../redux/api/scheduling-api';
 import type { RootScreenProps } from '../../types/navigation/root-params';
-import { FormScreen } from '../shared/FormScreen';
-import { StackScreen } from '../shared/StackScreen';
+import { FormScreen } from '../common/FormScreen';
+import { StackScreen } from '../common/StackScreen';
 import { SlotFormFields } from './SlotFormFields';
 import { parseSeatConflict } from './seat-conflicts';
 import { createSlotFormSchema } from './slot-form';

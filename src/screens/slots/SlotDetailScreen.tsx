@@ -6,7 +6,7 @@ import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useMembership } from '../../hooks/useMembership';
 import { useGetSlotQuery } from '../../redux/api/scheduling-api';
 import type { RootScreenProps } from '../../types/navigation/root-params';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 import { DeleteSlotButton } from './DeleteSlotButton';
 import { SlotStudents } from './SlotStudents';
 import { SlotSummary } from './SlotSummary';

@@ -11,7 +11,7 @@ import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useMembership } from '../../hooks/useMembership';
 import { useListSlotsQuery } from '../../redux/api/generated-api';
 import { WEEKDAYS } from '../../utils/dates';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 import {
   filterByWeekday,
   WeekdayFilter,

@@ -13,7 +13,7 @@ import {
   type CreateStaffMemberBody,
 } from '../../redux/api/generated-api';
 import { getFirstName } from '../../utils/names';
-import { FormScreen } from '../shared/FormScreen';
+import { FormScreen } from '../common/FormScreen';
 import { RoleSelect } from './RoleSelect';
 import { buildStaffMemberSchema } from './staff-member-schema';
 

@@ -14,7 +14,7 @@ import {
   type StaffMemberSchema,
 } from '../../redux/api/generated-api';
 import type { RootScreenProps } from '../../types/navigation/root-params';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 import { RenameStaffMemberSheet } from './RenameStaffMemberSheet';
 import { RoleSection } from './RoleSection';
 import { StaffAccessButton } from './StaffAccessButton';

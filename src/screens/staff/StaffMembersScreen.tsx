@@ -16,7 +16,7 @@ import {
   useListStaffMembersQuery,
   type StaffMemberSchema,
 } from '../../redux/api/generated-api';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 import { StaffInviteBadge } from './StaffInviteBadge';
 import { getStaffStatus, STAFF_STATUSES } from './staff-status';
 

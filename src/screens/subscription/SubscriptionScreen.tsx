@@ -10,7 +10,7 @@ import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { useServices } from '../../hooks/useServices';
 import { useGetSubscriptionQuery } from '../../redux/api/generated-api';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 import { ContactOperator } from './ContactOperator';
 import { PlanPicker } from './PlanPicker';
 import { SubscriptionStatusCard } from './SubscriptionStatusCard';

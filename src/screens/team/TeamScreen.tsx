@@ -17,7 +17,7 @@ import {
   useListTimeOffQuery,
 } from '../../redux/api/team-api';
 import { useTheme } from '../../themes/ThemeProvider';
-import { TabScreen } from '../shared/TabScreen';
+import { TabScreen } from '../common/TabScreen';
 import { SectionsSkeleton } from './SectionsSkeleton';
 import { TeamTiles } from './TeamTiles';
 import { TeamPostCard } from './board/TeamPostCard';

@@ -10,7 +10,7 @@ import type {
   ImportRowSchema,
 } from '../../../redux/api/generated-api';
 import { useDeleteImportMutation } from '../../../redux/api/imports-api';
-import { StackScreen } from '../../shared/StackScreen';
+import { StackScreen } from '../../common/StackScreen';
 import { RowEditorSheet } from '../editor/RowEditorSheet';
 import {
   findPossibleSiblingRow,

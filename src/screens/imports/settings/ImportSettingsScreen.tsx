@@ -3,7 +3,7 @@ import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import type { ImportJobSchema } from '../../../redux/api/generated-api';
 import { useGetImportQuery } from '../../../redux/api/imports-api';
 import type { RootScreenProps } from '../../../types/navigation/root-params';
-import { FormScreen } from '../../shared/FormScreen';
+import { FormScreen } from '../../common/FormScreen';
 import { JobPlaceholder } from '../JobPlaceholder';
 import { ColumnMapping } from './ColumnMapping';
 import { OptionFields } from './OptionFields';

@@ -14,7 +14,7 @@ import {
   useListImportPagesInfiniteQuery,
 } from '../../../redux/api/imports-api';
 import { useTheme } from '../../../themes/ThemeProvider';
-import { StackScreen } from '../../shared/StackScreen';
+import { StackScreen } from '../../common/StackScreen';
 import { ImportSteps } from './ImportSteps';
 import { PastImportRow } from './PastImportRow';
 import { UploadPanel } from './UploadPanel';

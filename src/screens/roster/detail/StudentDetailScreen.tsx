@@ -11,7 +11,7 @@ import { AppText } from '../../../components/text/AppText';
 import type { StudentSchema } from '../../../redux/api/generated-api';
 import type { RootScreenProps } from '../../../types/navigation/root-params';
 import { getFirstName } from '../../../utils/names';
-import { StackScreen } from '../../shared/StackScreen';
+import { StackScreen } from '../../common/StackScreen';
 import { StudentEnrollments } from '../../slots/StudentEnrollments';
 import { StudentBoundary } from '../StudentBoundary';
 import { useRosterAccess } from '../useRosterAccess';

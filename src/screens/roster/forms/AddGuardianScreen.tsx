@@ -9,7 +9,7 @@ import {
   type StudentSchema,
 } from '../../../redux/api/generated-api';
 import type { RootScreenProps } from '../../../types/navigation/root-params';
-import { FormScreen } from '../../shared/FormScreen';
+import { FormScreen } from '../../common/FormScreen';
 import { StudentBoundary } from '../StudentBoundary';
 import { GuardianFields } from './GuardianFields';
 import { LinkGuardiansSheet } from './LinkGuardiansSheet';

@@ -5,7 +5,7 @@ import { SectionHeader } from '../../../components/headers/SectionHeader';
 import { Card } from '../../../components/layout/Card';
 import { useTheme } from '../../../themes/ThemeProvider';
 import type { RootScreenProps } from '../../../types/navigation/root-params';
-import { FormScreen } from '../../shared/FormScreen';
+import { FormScreen } from '../../common/FormScreen';
 import { SlotSelectionField } from '../../slots/SlotSelectionField';
 import { useRosterAccess } from '../useRosterAccess';
 import { GuardianFields } from './GuardianFields';

@@ -17,8 +17,8 @@ import {
 } from '../../../redux/api/generated-api';
 import type { RootScreenProps } from '../../../types/navigation/root-params';
 import { getFirstName } from '../../../utils/names';
-import { FormScreen } from '../../shared/FormScreen';
-import { StackScreen } from '../../shared/StackScreen';
+import { FormScreen } from '../../common/FormScreen';
+import { StackScreen } from '../../common/StackScreen';
 import { StudentBoundary } from '../StudentBoundary';
 import { joinNames, listGuardianStudents } from '../families';
 import { canSignIn } from '../invites/invite-state';

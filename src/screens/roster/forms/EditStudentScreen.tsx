@@ -13,7 +13,7 @@ import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import type { StudentSchema } from '../../../redux/api/generated-api';
 import { useUpdateStudentMutation } from '../../../redux/api/roster-api';
 import type { RootScreenProps } from '../../../types/navigation/root-params';
-import { FormScreen } from '../../shared/FormScreen';
+import { FormScreen } from '../../common/FormScreen';
 import { StudentBoundary } from '../StudentBoundary';
 import { StudentFields } from './StudentFields';
 import { createStudentSchema } from './form-schemas';

@@ -8,7 +8,7 @@ import { IconButton } from '../../../components/buttons/IconButton';
 import { QueryBoundary } from '../../../components/feedback/QueryBoundary';
 import { IllustratedHeading } from '../../../components/headers/IllustratedHeading';
 import { useTheme } from '../../../themes/ThemeProvider';
-import { StackScreen } from '../../shared/StackScreen';
+import { StackScreen } from '../../common/StackScreen';
 import { useRosterAccess } from '../useRosterAccess';
 import { useStudentsQuery } from '../useStudents';
 import { StudentList } from './StudentList';

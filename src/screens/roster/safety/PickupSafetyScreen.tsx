@@ -15,7 +15,7 @@ import type { StudentSchema } from '../../../redux/api/generated-api';
 import { useUpdateStudentMutation } from '../../../redux/api/roster-api';
 import type { RootScreenProps } from '../../../types/navigation/root-params';
 import { getFirstName } from '../../../utils/names';
-import { StackScreen } from '../../shared/StackScreen';
+import { StackScreen } from '../../common/StackScreen';
 import { StudentBoundary } from '../StudentBoundary';
 import { useRosterAccess } from '../useRosterAccess';
 import { useStudentsQuery } from '../useStudents';

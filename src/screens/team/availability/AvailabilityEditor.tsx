@@ -12,7 +12,7 @@ import {
   type AvailabilityRangeBody,
 } from '../../../redux/api/generated-api';
 import { WEEKDAYS } from '../../../utils/dates';
-import { FormScreen } from '../../shared/FormScreen';
+import { FormScreen } from '../../common/FormScreen';
 import { AvailabilityDayRow } from './AvailabilityDayRow';
 import { AvailabilityRangeSheet } from './AvailabilityRangeSheet';
 

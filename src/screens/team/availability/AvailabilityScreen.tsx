@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryBoundary } from '../../../components/feedback/QueryBoundary';
 import { useMembership } from '../../../hooks/useMembership';
 import { useListAvailabilityQuery } from '../../../redux/api/team-api';
-import { StackScreen } from '../../shared/StackScreen';
+import { StackScreen } from '../../common/StackScreen';
 import { AvailabilityEditor } from './AvailabilityEditor';
 import { AvailabilitySkeleton } from './AvailabilitySkeleton';
 

@@ -18,7 +18,7 @@ import {
 } from '../../../redux/api/generated-api';
 import { useListAvailabilityQuery } from '../../../redux/api/team-api';
 import { getWeekday } from '../../../utils/dates';
-import { StackScreen } from '../../shared/StackScreen';
+import { StackScreen } from '../../common/StackScreen';
 import { useAvailabilityText } from './useAvailabilityText';
 
 export function TeamAvailabilityScreen() {

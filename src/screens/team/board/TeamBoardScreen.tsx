@@ -17,7 +17,7 @@ import {
   type TeamPostSchema,
 } from '../../../redux/api/generated-api';
 import { useListTeamPostPagesInfiniteQuery } from '../../../redux/api/team-api';
-import { StackScreen } from '../../shared/StackScreen';
+import { StackScreen } from '../../common/StackScreen';
 import { ComposePostSheet } from './ComposePostSheet';
 import { TeamPostCard } from './TeamPostCard';
 import { TeamPostsSkeleton } from './TeamPostsSkeleton';

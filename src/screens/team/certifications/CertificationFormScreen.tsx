@@ -14,7 +14,7 @@ import { useMembership } from '../../../hooks/useMembership';
 import { useToday } from '../../../hooks/useToday';
 import { useSaveCertificationMutation } from '../../../redux/api/team-api';
 import type { RootScreenProps } from '../../../types/navigation/root-params';
-import { FormScreen } from '../../shared/FormScreen';
+import { FormScreen } from '../../common/FormScreen';
 import { useActiveStaff } from '../useActiveStaff';
 import { DeleteCertificationButton } from './DeleteCertificationButton';
 import { buildPhotoValue, PhotoField, type PhotoValue } from './PhotoField';

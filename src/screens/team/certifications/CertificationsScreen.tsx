@@ -10,7 +10,7 @@ import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { useMembership } from '../../../hooks/useMembership';
 import type { CertificationListSchema } from '../../../redux/api/generated-api';
 import { useListCertificationsQuery } from '../../../redux/api/team-api';
-import { StackScreen } from '../../shared/StackScreen';
+import { StackScreen } from '../../common/StackScreen';
 import { CertificationList } from './CertificationList';
 import { CertificationOverview } from './CertificationOverview';
 

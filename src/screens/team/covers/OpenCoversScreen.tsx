@@ -5,7 +5,7 @@ import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { QueryBoundary } from '../../../components/feedback/QueryBoundary';
 import { AppList } from '../../../components/lists/AppList';
 import { useListOpenCoverRequestsQuery } from '../../../redux/api/team-api';
-import { StackScreen } from '../../shared/StackScreen';
+import { StackScreen } from '../../common/StackScreen';
 import { CoverCard } from './CoverCard';
 import { useOfferedCovers } from './useOfferedCovers';
 

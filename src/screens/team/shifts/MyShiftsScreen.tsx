@@ -10,7 +10,7 @@ import { Caption } from '../../../components/text/Caption';
 import { useMembership } from '../../../hooks/useMembership';
 import { useListOwnShiftsQuery } from '../../../redux/api/team-api';
 import { useTheme } from '../../../themes/ThemeProvider';
-import { StackScreen } from '../../shared/StackScreen';
+import { StackScreen } from '../../common/StackScreen';
 import { SectionsSkeleton } from '../SectionsSkeleton';
 import { OwnShiftList } from './OwnShiftList';
 import { ShiftSheet } from './ShiftSheet';

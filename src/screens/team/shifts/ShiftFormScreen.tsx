@@ -20,7 +20,7 @@ import {
 } from '../../../redux/api/generated-api';
 import type { RootScreenProps } from '../../../types/navigation/root-params';
 import { addDays, getWeekday } from '../../../utils/dates';
-import { FormScreen } from '../../shared/FormScreen';
+import { FormScreen } from '../../common/FormScreen';
 import { AssigneeField } from './AssigneeField';
 import { SeriesScopeField } from './SeriesScopeField';
 import { ShiftConflictWarnings } from './ShiftConflictWarnings';

@@ -14,7 +14,7 @@ import {
   useListShiftsQuery,
   useListTimeOffQuery,
 } from '../../../redux/api/team-api';
-import { StackScreen } from '../../shared/StackScreen';
+import { StackScreen } from '../../common/StackScreen';
 import { SectionsSkeleton } from '../SectionsSkeleton';
 import { filterApprovedTimeOff } from '../time-off/time-off-filters';
 import { useActiveStaff } from '../useActiveStaff';

@@ -15,7 +15,7 @@ import { useMembership } from '../../../hooks/useMembership';
 import { useToday } from '../../../hooks/useToday';
 import type { TimeOffListSchema } from '../../../redux/api/generated-api';
 import { useListTimeOffQuery } from '../../../redux/api/team-api';
-import { StackScreen } from '../../shared/StackScreen';
+import { StackScreen } from '../../common/StackScreen';
 import { SectionsSkeleton } from '../SectionsSkeleton';
 import { OwnTimeOffCard } from './OwnTimeOffCard';
 import { RequestTimeOffSheet } from './RequestTimeOffSheet';
