@@ -23,3 +23,8 @@ export async function pressText(text: string) {
   fireEvent.press(screen.getByText(text));
   await flushAsyncWork();
 }
+
+export async function pressLabel(label: string | RegExp) {
+  fireEvent.press(screen.getByLabelText(label));
+  await flushAsyncWork();
+}
