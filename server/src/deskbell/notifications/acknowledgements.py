@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select, update
+from sqlalchemy import ColumnElement, and_, bindparam, exists, or_, select, update
 
 from deskbell.api.cache_tags import ATTENDANCE_TAG
 from deskbell.clock import get_current_time
@@ -21,6 +21,17 @@ ACKNOWLEDGEMENT_TIMEOUT = timedelta(seconds=5)
 MAX_UNACKNOWLEDGED_AGE = timedelta(hours=12)
 MAX_UNACKNOWLEDGED_COUNT = 50
 DESK_TARGETS = (NotificationTarget.THREAD, NotificationTarget.SCHEDULE_REQUESTS)
+
+ACKNOWLEDGE_STATEMENT = (
+    update(Notification)
+    .where(
+        Notification.id.in_(bindparam("ids", expanding=True)),
+        Notification.user_id == bindparam("recipient_id"),
+        Notification.acknowledged_at.is_(None),
+    )
+    .values(acknowledged_at=bindparam("now"))
+    .returning(Notification.center_id, Notification.category, Notification.created_at)
+)
 
 
 def list_unacknowledged(user: User) -> list[Notification]:
@@ -79,18 +90,11 @@ def match_outdated_alerts() -> ColumnElement[bool]:
     )
 
 
-def record_acknowledgements(user: User, notification_ids: Collection[UUID]) -> None:
+def record_acknowledgements(user_id: UUID, notification_ids: Collection[UUID]) -> None:
     """Ignores ids that are unknown, already acknowledged or another user's."""
     now = get_current_time()
-    rows = db.session.execute(
-        update(Notification)
-        .where(
-            Notification.id.in_(notification_ids),
-            Notification.user_id == user.id,
-            Notification.acknowledged_at.is_(None),
-        )
-        .values(acknowledged_at=now)
-        .returning(Notification.center_id, Notification.category, Notification.created_at)
+    rows = db.session.connection().execute(
+        ACKNOWLEDGE_STATEMENT, {"ids": list(notification_ids), "recipient_id": user_id, "now": now}
     )
     # A late acknowledgement of a pickup alert clears "Not reached" on the board.
     center_ids = {

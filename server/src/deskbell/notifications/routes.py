@@ -1,6 +1,6 @@
 from deskbell.api.access import ANY_USER
 from deskbell.api.router import Router
-from deskbell.auth.caller import get_current_user
+from deskbell.auth.caller import get_current_auth_session, get_current_user
 from deskbell.notifications.acknowledgements import list_unacknowledged, record_acknowledgements
 from deskbell.notifications.schemas import NotificationIdsBody, NotificationListSchema
 
@@ -14,4 +14,4 @@ def list_unacknowledged_notifications() -> NotificationListSchema:
 
 @router.post("/notifications/acknowledge", access=ANY_USER)
 def acknowledge_notifications(body: NotificationIdsBody) -> None:
-    record_acknowledgements(get_current_user(), body.ids)
+    record_acknowledgements(get_current_auth_session().user_id, body.ids)
