@@ -1,5 +1,6 @@
 """The application with the real gateways, configured from the environment."""
 
+import gc
 import sys
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
@@ -38,7 +39,17 @@ def create_production_app(async_mode: Literal["threading", "gevent"]) -> Flask:
         file_storage=DirectoryFileStorage(settings.upload_directory),
     )
     configure_logging(settings.log_level)
-    return create_app(settings, gateways, async_mode)
+    app = create_app(settings, gateways, async_mode)
+    configure_garbage_collector()
+    return app
+
+
+def configure_garbage_collector() -> None:
+    # A full collection would otherwise traverse every imported module, which pauses all sockets
+    # and copies the memory that the worker's forked processes share.
+    gc.freeze()
+    # With the default of 700, one long list triggers hundreds of collections that free nothing.
+    gc.set_threshold(10_000)
 
 
 def load_settings(settings_class: type[SettingsT]) -> SettingsT:

@@ -17,6 +17,11 @@ def run_after_commit(callback: Callable[[], object]) -> None:
     db.session.info.setdefault(CALLBACKS_KEY, []).append(callback)
 
 
+def release_connection() -> None:
+    """End the transaction in which authorization has read, before a request waits for its turn."""
+    db.session.commit()
+
+
 @contextmanager
 def begin_transaction() -> Iterator[None]:
     try:

@@ -1,7 +1,5 @@
 """The production entry point of the Celery worker and beat."""
 
-import gc
-
 from celery import Celery
 from celery.signals import setup_logging
 
@@ -14,6 +12,3 @@ def keep_logging_configuration(**_arguments: object) -> None:
 
 
 app: Celery = create_production_app("threading").extensions["celery"]
-
-# Keeps the memory of imported modules shared between the worker's forked processes.
-gc.freeze()

@@ -30,7 +30,7 @@ def bind_request_id() -> None:
 def log_response(response: Response) -> Response:
     # The route and not the URL, whose query string can hold a secret, an SMS or a name.
     logger.info(
-        "request_finished",
+        "request_forwarded" if g.get("is_forwarded") else "request_finished",
         method=request.method,
         route=request.url_rule.rule if request.url_rule else None,
         status=response.status_code,

@@ -20,6 +20,7 @@ ViewResult = Schema | ApiError | Response | None
 View = Callable[..., ViewResult]
 
 policy_by_endpoint: dict[str, AccessPolicy] = {}
+cpu_bound_endpoints: set[str] = set()
 
 
 class Router:
@@ -47,11 +48,19 @@ class Router:
         access: AccessPolicy,
         status: int = HTTPStatus.OK,
         media_type: str | None = None,
+        is_cpu_bound: bool = False,
     ) -> Callable[[View], View]:
-        """Return a view decorator. media_type describes a view that returns a flask.Response."""
+        """Return a view decorator.
+
+        media_type describes a view that returns a flask.Response. is_cpu_bound marks a view that
+        reads or writes a whole file, which production serves in a subprocess.
+        """
 
         def register_view(view: View) -> View:
-            policy_by_endpoint[f"{self.blueprint.name}.{view.__name__}"] = access
+            endpoint = f"{self.blueprint.name}.{view.__name__}"
+            policy_by_endpoint[endpoint] = access
+            if is_cpu_bound:
+                cpu_bound_endpoints.add(endpoint)
             getattr(self.blueprint, method)(
                 rule,
                 operation_id=to_camel(view.__name__),

@@ -28,7 +28,7 @@ def list_imports(query: PageQuery) -> ImportListSchema:
     return ImportListSchema.model_validate(service.list_jobs(get_current_center(), query))
 
 
-@router.post("/imports", access=ADMIN, status=HTTPStatus.CREATED)
+@router.post("/imports", access=ADMIN, status=HTTPStatus.CREATED, is_cpu_bound=True)
 def create_import(form: CreateImportForm) -> ImportJobSchema | ApiError:
     # React Native's FormData percent-encodes the file name.
     file_name = unquote(form.file.filename or "")
@@ -38,26 +38,26 @@ def create_import(form: CreateImportForm) -> ImportJobSchema | ApiError:
     return result if isinstance(result, ApiError) else serialize_job(*result)
 
 
-@router.get("/imports/<id>", access=ADMIN)
+@router.get("/imports/<id>", access=ADMIN, is_cpu_bound=True)
 def get_import(path: IdPath) -> ImportJobSchema:
     job = service.get_job(get_current_center(), path.id)
     return serialize_job(job, decode_rows(job.rows))
 
 
-@router.patch("/imports/<id>", access=ADMIN)
+@router.patch("/imports/<id>", access=ADMIN, is_cpu_bound=True)
 def update_import(path: IdPath, body: UpdateImportBody) -> ImportJobSchema:
     job = service.get_job(get_current_center(), path.id, for_update=True)
     return serialize_job(job, service.update_options(job, body))
 
 
-@router.patch("/imports/<id>/rows/<rowKey>", access=ADMIN)
+@router.patch("/imports/<id>/rows/<rowKey>", access=ADMIN, is_cpu_bound=True)
 def update_import_row(path: ImportRowPath, body: UpdateImportRowBody) -> ImportRowUpdateSchema:
     job = service.get_job(get_current_center(), path.id, for_update=True)
     changed_rows = service.update_row(job, path.row_key, body)
     return ImportRowUpdateSchema(summary=job.summary, changed_rows=serialize_rows(changed_rows))
 
 
-@router.post("/imports/<id>/confirm", access=ADMIN)
+@router.post("/imports/<id>/confirm", access=ADMIN, is_cpu_bound=True)
 def confirm_import(path: IdPath) -> ImportSummarySchema | ApiError:
     job = service.get_job(get_current_center(), path.id, for_update=True)
     return service.confirm_job(job) or ImportSummarySchema.model_validate(job.summary)

@@ -13,7 +13,7 @@ def get_attendance_report(query: ReportRangeQuery) -> AttendanceReportSchema:
     return summarize_attendance(get_current_center(), query.from_date, query.to_date)
 
 
-@router.get("/reports/attendance/export", access=ADMIN)
+@router.get("/reports/attendance/export", access=ADMIN, is_cpu_bound=True)
 def export_attendance_report(query: ReportRangeQuery) -> ReportFileSchema:
     return export_attendance(
         get_current_center(), query.from_date, query.to_date, get_current_user().locale

@@ -25,7 +25,7 @@ def list_certifications() -> CertificationListSchema:
     return CertificationListSchema(items=[serialize_certification(item) for item in certifications])
 
 
-@router.post("/certifications", access=ANY_STAFF, status=201)
+@router.post("/certifications", access=ANY_STAFF, status=201, is_cpu_bound=True)
 def create_certification(form: CreateCertificationForm) -> CertificationSchema:
     caller = get_current_staff_member()
     photo = form.photo.read() if form.photo else None
@@ -35,7 +35,7 @@ def create_certification(form: CreateCertificationForm) -> CertificationSchema:
     return serialize_certification(certification)
 
 
-@router.put("/certifications/<id>", access=ANY_STAFF)
+@router.put("/certifications/<id>", access=ANY_STAFF, is_cpu_bound=True)
 def update_certification(path: IdPath, form: UpdateCertificationForm) -> CertificationSchema:
     photo = form.photo.read() if form.photo else None
     certification = certification_service.update_certification(

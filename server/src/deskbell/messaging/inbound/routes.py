@@ -14,7 +14,7 @@ from deskbell.settings import get_settings
 router = Router("webhooks", is_documented=False)
 
 
-@router.post("/webhooks/email", access=PUBLIC)
+@router.post("/webhooks/email", access=PUBLIC, is_cpu_bound=True)
 def receive_email() -> None:
     token = request.authorization.token if request.authorization else None
     verify_secret(token or "", get_settings().inbound_mail_secret)
