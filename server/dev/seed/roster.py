@@ -4,9 +4,9 @@ from datetime import timedelta
 from functools import cache
 from zoneinfo import ZoneInfo
 
-from argon2 import PasswordHasher
 from sqlalchemy import select
 
+from deskbell.auth.pin_hashing import hash_pin
 from deskbell.clock import get_weekday
 from deskbell.extensions import db
 from deskbell.models.memberships import Guardian, InviteStatus, Role, StaffMember
@@ -23,7 +23,7 @@ ENROLLMENT_AGE = timedelta(weeks=6)
 
 @cache
 def hash_demo_pin() -> str:
-    return PasswordHasher().hash(people.DEMO_PIN)
+    return hash_pin(people.DEMO_PIN)
 
 
 def reset_demo_user(*, phone: str | None = None, email: str | None = None) -> User:

@@ -1,4 +1,4 @@
-"""Argon2 hashing of PINs. One hash takes 64 MiB and tens of milliseconds of CPU."""
+"""Argon2 hashing of PINs. One hash takes 64 MiB and over 100 ms of CPU."""
 
 import os
 import sys
@@ -13,22 +13,22 @@ from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
 from gevent import monkey, threadpool
 
-from deskbell.extensions import db
+from deskbell.transaction import release_connection
 
 MAX_CONCURRENT_HASHES = 4
 HASH_THREAD_NICENESS = 15
 
 ResultT = TypeVar("ResultT")
 
-password_hasher = PasswordHasher()
+# The default memory and time costs on one lane. Four lanes take every core from the event loops.
+password_hasher = PasswordHasher(parallelism=1)
 pin_request_semaphore = BoundedSemaphore(MAX_CONCURRENT_HASHES)
 
 
 @contextmanager
 def limit_pin_concurrency() -> Iterator[None]:
     """Decorate a view that hashes a PIN, so that a burst waits without database connections."""
-    # Authorization has only read. Ending its transaction returns the connection to the pool.
-    db.session.commit()
+    release_connection()
     with pin_request_semaphore:
         yield
 
@@ -50,8 +50,7 @@ def compare_pin(pin_hash: str, pin: str) -> bool:
 
 def run_in_hash_thread(compute: Callable[[], ResultT]) -> ResultT:
     def compute_at_low_priority() -> ResultT:
-        # A hash runs four threads, which would take the CPU from the event loop. Only Linux sets
-        # niceness per thread.
+        # Only Linux sets niceness per thread.
         if sys.platform == "linux":
             os.nice(max(HASH_THREAD_NICENESS - os.nice(0), 0))
         return compute()
