@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import UUID
 
 import pytest
 
@@ -88,6 +89,13 @@ def test_search_finds_a_word_of_the_maximum_message_length(guardian, desk_client
     create_message(guardian, body="я" * 2000)
 
     assert list_guardian_names(desk_client, search="яя") == ["Dana Okafor"]
+
+
+def test_search_omits_another_center_with_the_same_term_prefix(center, desk_client):
+    other_center = factories.create_center(id=UUID(int=center.id.int ^ 1))
+    create_message(factories.create_guardian(other_center), body="marmalade")
+
+    assert list_guardian_names(desk_client, search="marmalade") == []
 
 
 def test_thread_opens_before_its_first_message(guardian, student, desk_client):

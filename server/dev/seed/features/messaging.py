@@ -5,7 +5,7 @@ from typing import NamedTuple
 from uuid import uuid4
 
 from deskbell.extensions import db
-from deskbell.messaging.search import build_search_vector
+from deskbell.messaging.search import build_search_terms
 from deskbell.models.memberships import Guardian
 from deskbell.models.messaging import Message, MessageChannel, SenderType, Thread
 from deskbell.models.outbox import DeliveryStatus, OutboxChannel, OutboxMessage
@@ -79,7 +79,7 @@ def build_message(demo: DemoCenter, guardian: Guardian, seed: MessageSeed) -> Me
         staff_member=demo.admin if seed.sender_type is STAFF else None,
         channel=seed.channel,
         body=seed.body,
-        search_vector=build_search_vector(seed.body),
+        search_terms=build_search_terms(guardian.center_id, seed.body),
         sent_at=sent_at,
         read_at=None if seed.is_unread else sent_at,
         outbox_message=build_failed_email(guardian, seed.body) if seed.has_failed else None,

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import FromClause, exists, func, select, true, tuple_
+from sqlalchemy import FromClause, func, select, true, tuple_
 
 from deskbell.api.pagination import decode_cursor, encode_cursor
 from deskbell.auth.student_scope import match_visible_students
@@ -28,8 +28,8 @@ PREVIEW_LENGTH = 140
 
 
 def list_threads(staff_member: StaffMember, query: ThreadListQuery) -> ThreadPageSchema:
-    is_unread = (
-        exists()
+    unread_message_ids = (
+        select(Message.id)
         .where(Message.thread_id == Thread.id, match_unread_messages(staff_member))
         .correlate(Thread)
     )
@@ -40,7 +40,8 @@ def list_threads(staff_member: StaffMember, query: ThreadListQuery) -> ThreadPag
             Thread.last_message_at,
             Guardian.id.label("guardian_id"),
             Guardian.name.label("guardian_name"),
-            is_unread.label("is_unread"),
+            # For EXISTS in this position, PostgreSQL hashes every center's unread messages.
+            unread_message_ids.limit(1).scalar_subquery().is_not(None).label("is_unread"),
             last_message,
         )
         .select_from(Thread)
@@ -51,7 +52,7 @@ def list_threads(staff_member: StaffMember, query: ThreadListQuery) -> ThreadPag
         .limit(query.limit + 1)
     )
     if query.is_unread_only:
-        statement = statement.where(is_unread)
+        statement = statement.where(unread_message_ids.exists())
     if query.channel:
         statement = statement.where(last_message.c.channel == query.channel)
     if query.search:

@@ -10,7 +10,7 @@ from deskbell.clock import get_current_time
 from deskbell.extensions import db
 from deskbell.messaging.channels import enqueue_delivery
 from deskbell.messaging.events import emit_message, notify_guardian, notify_inbox_staff
-from deskbell.messaging.search import build_search_vector
+from deskbell.messaging.search import build_search_terms
 from deskbell.messaging.threads import find_default_channel, get_thread_guardian
 from deskbell.models.memberships import Guardian, StaffMember
 from deskbell.models.messaging import Message, MessageChannel, SenderType, Thread
@@ -101,7 +101,7 @@ def append_message(guardian: Guardian, message: Message) -> None:
         thread.last_message_at = max(now, thread.last_message_at + timedelta.resolution)
     message.thread = thread
     message.sent_at = thread.last_message_at
-    message.search_vector = build_search_vector(message.body)
+    message.search_terms = build_search_terms(guardian.center_id, message.body)
     db.session.add(message)
     db.session.flush()
     emit_message(guardian, message)

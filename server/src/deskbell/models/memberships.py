@@ -10,6 +10,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from deskbell.localization import Locale
 from deskbell.models.base import Entity, map_foreign_key
 from deskbell.models.centers import Center
+from deskbell.models.search_names import map_search_name
 from deskbell.models.users import User
 
 
@@ -63,6 +64,7 @@ class Guardian(Entity):
     # Null until the invite is accepted.
     user_id: Mapped[UUID | None] = map_foreign_key("users", ondelete="SET NULL")
     name: Mapped[str]
+    search_name: Mapped[str] = map_search_name()
     phone: Mapped[str] = mapped_column(index=True)
     email: Mapped[str | None]
     invite_status: Mapped[InviteStatus | None]

@@ -52,7 +52,7 @@ class Message(Entity):
             "sender_type",
             postgresql_where=text("read_at IS NULL"),
         ),
-        Index(None, "search_vector", postgresql_using="gin"),
+        Index(None, "search_terms", postgresql_using="gin"),
     )
 
     thread_id: Mapped[UUID] = map_foreign_key("threads", index=False)
@@ -62,8 +62,8 @@ class Message(Entity):
     staff_member_id: Mapped[UUID | None] = map_foreign_key("staff_members", ondelete="SET NULL")
     channel: Mapped[MessageChannel]
     body: Mapped[str]
-    # The normalized words of body, for the inbox's search.
-    search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
+    # The words of body, as messaging/search.py indexes them.
+    search_terms: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
     sent_at: Mapped[datetime]
     # When the other side read it. Staff share one inbox, so one of them reads for all.
     read_at: Mapped[datetime | None]

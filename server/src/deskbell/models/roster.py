@@ -8,6 +8,7 @@ from deskbell.models.base import Base, Entity, map_foreign_key
 from deskbell.models.centers import Center
 from deskbell.models.memberships import Guardian
 from deskbell.models.outbox import OutboxMessage
+from deskbell.models.search_names import map_search_name
 
 
 class StudentGuardian(Base):
@@ -49,6 +50,7 @@ class Student(Entity):
 
     center_id: Mapped[UUID] = map_foreign_key("centers")
     name: Mapped[str]
+    search_name: Mapped[str] = map_search_name()
     grade: Mapped[str | None]
     client_student_id: Mapped[UUID | None]
     active: Mapped[bool] = mapped_column(default=True)
