@@ -15,7 +15,7 @@ from deskbell.rows import EntityT, fetch_or_404
 
 
 def lock_center(center_id: UUID) -> None:
-    """Serialize the center's roster and staff changes.
+    """Serialize the center's roster, enrollment and staff changes.
 
     So siblings saved at once share one guardian, and two admins cannot remove each other.
     """

@@ -1,10 +1,12 @@
 import unicodedata
+from concurrent.futures import ThreadPoolExecutor
 from datetime import time
 from functools import partial
 
 import pytest
 
 from deskbell.imports import writer
+from tests.attendance.helpers import build_event
 from tests.imports.factories import (
     ANA_ROW,
     BEN_ROW,
@@ -86,6 +88,21 @@ def test_concurrent_confirmations_create_each_student_once(admin, admin_client):
 
     assert {response.status_code for response in responses} == {200}
     assert len(list_students(admin_client)) == 2
+
+
+def test_check_in_does_not_wait_for_a_confirmation(admin_client, desk_client, student, monkeypatch):
+    body = {"events": [build_event("check_in", student)]}
+    responses = []
+
+    def check_in_before_commit(*_arguments):
+        future = executor.submit(desk_client.post, "/attendance/events", json=body)
+        responses.append(future.result(timeout=30))
+
+    monkeypatch.setattr(writer, "verify_plan", check_in_before_commit)
+    with ThreadPoolExecutor(1) as executor:
+        import_lines(admin_client, HEADER, ANA_ROW)
+
+    assert responses[0].json["results"][0]["status"] == "applied"
 
 
 def test_result_that_differs_from_the_preview_is_rolled_back(admin_client, monkeypatch):

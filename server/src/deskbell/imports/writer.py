@@ -24,15 +24,14 @@ from deskbell.scheduling.request_decisions import decline_pending_requests
 
 
 def lock_center_records(center: Center) -> None:
-    """Lock the roster, the students and the slots, in the order that other writers take them."""
+    """Lock the roster and the slots. Students stay unlocked, so that desks can check them in."""
     lock_center(center.id)
-    for model in (Student, Slot):
-        db.session.execute(
-            select(model.id)
-            .where(model.center_id == center.id)
-            .order_by(model.id)
-            .with_for_update(key_share=True)
-        )
+    db.session.execute(
+        select(Slot.id)
+        .where(Slot.center_id == center.id)
+        .order_by(Slot.id)
+        .with_for_update(key_share=True)
+    )
 
 
 def insert_rows(
@@ -71,11 +70,12 @@ def write_students(plan: Plan, center: Center) -> None:
         ],
         center_id=center.id,
     )
+    # In id order, in which a desk's batch locks its students.
     db.session.execute(
         update(Student),
         [
             {"id": student.id, "grade": student.grade, "staff_notes": student.staff_notes}
-            for student in plan.updated_students
+            for student in sorted(plan.updated_students, key=lambda student: student.id)
         ],
     )
 

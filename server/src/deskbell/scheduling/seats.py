@@ -1,6 +1,6 @@
 """Seat counts, and the locks under which they are reliable.
 
-To avoid deadlocks, a transaction locks a student first, then slots, then schedule requests.
+To avoid deadlocks, the lock order is center, student, slots, schedule requests.
 """
 
 from collections import Counter, defaultdict
@@ -13,6 +13,7 @@ from sqlalchemy import ColumnElement, and_, func, or_, select
 
 from deskbell.errors import ConflictError, NotFoundError
 from deskbell.extensions import db
+from deskbell.locks import lock_center
 from deskbell.models.roster import Student
 from deskbell.models.scheduling import Enrollment, Slot
 
@@ -41,6 +42,7 @@ def match_active_students() -> ColumnElement[bool]:
 
 
 def lock_student(student: Student) -> None:
+    lock_center(student.center_id)
     db.session.flush()
     db.session.refresh(student, ["active", "deleted_at"], with_for_update={"key_share": True})
 
