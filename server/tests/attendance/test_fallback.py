@@ -109,6 +109,48 @@ def test_alert_sent_by_sms_is_corrected_by_sms(desk_client, student, clock, mess
     assert correction.body.startswith("Correction: ")
 
 
+@pytest.mark.parametrize(
+    ("event_types", "expected_title"),
+    [
+        (["check_in", "check_out"], "Maya Okafor was checked in earlier"),
+        (["check_out", "pick_up"], "Maya Okafor was picked up"),
+    ],
+)
+def test_alert_that_became_outdated_is_sent_in_the_past_tense(
+    desk_client, student, clock, message_gateway, event_types, expected_title
+):
+    for event_type in event_types:
+        sync_events(desk_client, build_event(event_type, student))
+        clock.shift(timedelta(minutes=10))
+
+    run_fallbacks_after(clock)
+
+    assert message_gateway.list_messages()[-1].body.startswith(expected_title)
+
+
+def test_outdated_pickup_alert_keeps_its_note(desk_client, student, clock, message_gateway):
+    check_out = build_event("check_out", student, note="Great reading")
+    sync_separately(desk_client, check_out, build_event("pick_up", student))
+
+    run_fallbacks_after(clock)
+
+    [message] = message_gateway.list_messages()
+    assert message.body.endswith("Great reading")
+
+
+def test_pickup_that_an_outdated_alert_reported_is_corrected(
+    desk_client, student, clock, message_gateway
+):
+    pick_up = build_event("pick_up", student)
+    sync_separately(desk_client, build_event("check_out", student), pick_up)
+    run_fallbacks_after(clock)
+    sync_events(desk_client, build_undo(pick_up))
+
+    run_fallbacks_after(clock)
+
+    assert "picked up by mistake" in message_gateway.list_messages()[0].body
+
+
 @pytest.mark.parametrize(("sms_enabled", "sms_opt_in"), [(False, True), (True, False)])
 def test_alert_goes_to_the_confirmed_email_where_sms_is_not_allowed(
     desk_client, guardian, student, clock, message_gateway, sms_enabled, sms_opt_in

@@ -4,6 +4,7 @@ from sqlalchemy import exists, or_, select
 from sqlalchemy.orm import joinedload
 
 from deskbell.api.cache_tags import ATTENDANCE_TAG
+from deskbell.attendance.outdated_alerts import rewrite_outdated_alert
 from deskbell.attendance.texts import EMAIL_FOOTER
 from deskbell.auth.student_scope import match_visible_students
 from deskbell.clock import get_current_time
@@ -81,6 +82,7 @@ def was_retracted_alert_sent(correction: AttendanceAlert) -> bool:
 
 
 def enqueue_fallback(alert: AttendanceAlert) -> OutboxMessage | None:
+    rewrite_outdated_alert(alert)
     guardian, notification = alert.guardian, alert.notification
     # A failed pickup alert turns into "Not reached" on the board.
     cache_tag = ATTENDANCE_TAG if alert.kind in PICKUP_ALERT_KINDS else None

@@ -35,6 +35,9 @@ TITLES = {
         es="Corrección: la recogida de {name} se registró por error",
     ),
 }
+WAS_CHECKED_IN_TITLE = LocalizedText(
+    en="{name} was checked in earlier", es="Se registró la entrada de {name}"
+)
 PICKED_UP_TITLE = LocalizedText(en="{name} was picked up", es="Ya recogieron a {name}")
 LEFT_TITLE = LocalizedText(en="{name} left the center", es="{name} salió del centro")
 

@@ -1,0 +1,42 @@
+"""Rewrites an alert whose visit moved on before the alert was delivered, as during an outage."""
+
+from deskbell.attendance.texts import WAS_CHECKED_IN_TITLE, render_alert_body, render_alert_title
+from deskbell.attendance.visits import Visit
+from deskbell.extensions import db
+from deskbell.models.attendance import AlertKind, Attendance, AttendanceAlert, AttendanceStatus
+from deskbell.models.roster import Student
+from deskbell.models.users import User
+
+
+def rewrite_outdated_alert(alert: AttendanceAlert) -> None:
+    """Put alert in the past tense if its student is no longer checked in, or no longer waiting."""
+    if alert.kind not in (AlertKind.CHECKED_IN, AlertKind.READY):
+        return
+    attendance = db.session.get(Attendance, alert.attendance_id)
+    if attendance is None or attendance.status is AttendanceStatus.CHECKED_IN:
+        return
+    visit, notification = build_visit(attendance), alert.notification
+    name = db.session.get_one(Student, attendance.student_id).name
+    locale = db.session.get_one(User, notification.user_id).locale
+    if alert.kind is AlertKind.CHECKED_IN:
+        notification.title = WAS_CHECKED_IN_TITLE.render(locale, name=name)
+    elif not visit.is_open:
+        # So that undoing the pickup corrects this alert.
+        alert.kind = AlertKind.ENDED
+        notification.title = render_alert_title(alert.kind, visit, name, locale)
+        notification.body = render_alert_body(alert.kind, visit, alert.guardian.center, locale)
+
+
+def build_visit(attendance: Attendance) -> Visit:
+    return Visit(
+        date=attendance.date,
+        status=attendance.status,
+        slot=None,
+        check_in_at=attendance.check_in_at,
+        check_out_at=attendance.check_out_at,
+        notes=[attendance.note] if attendance.note else [],
+        picked_up_at=attendance.picked_up_at,
+        pickup_method=attendance.pickup_method,
+        collector_type=attendance.collector_type,
+        collector_name=attendance.collector_name,
+    )
