@@ -82,6 +82,43 @@ it('refetches a query that was invalidated during its first load', async () => {
   expect(listSlots).toHaveBeenCalledTimes(2);
 });
 
+it('refetches a query that was invalidated during a refetch', async () => {
+  const { handlers, countRefetches } = await openSocket({
+    [CLOSURES_ROUTE]: delayResponse({ items: [] }, 500),
+  });
+  await advanceTime(500);
+  handlers.onConnect();
+  await flushAsyncWork();
+
+  handlers.onEvent('cache:invalidated', { tags: ['closures'] });
+  await advanceTime(1000);
+
+  expect(countRefetches()).toBe(2);
+});
+
+it.each([
+  ['query', 'GET /slots', () => api.endpoints.listSlots.initiate()],
+  [
+    'mutation',
+    'POST /imports/import-1/confirm',
+    () => api.endpoints.confirmImport.initiate({ id: 'import-1' }),
+  ],
+])(
+  'refetches an invalidated query while an unrelated %s is pending',
+  async (_kind, slowRoute, startRequest) => {
+    const { store, handlers, countRefetches } = await openSocket({
+      [slowRoute]: delayResponse({}, 15_000),
+    });
+    store.dispatch(startRequest());
+    await flushAsyncWork();
+
+    handlers.onEvent('cache:invalidated', { tags: ['closures'] });
+    await flushAsyncWork();
+
+    expect(countRefetches()).toBe(1);
+  },
+);
+
 it('disconnects when the app locks', async () => {
   const { store, disconnect } = await openSocket();
 
