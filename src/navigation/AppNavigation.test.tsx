@@ -17,13 +17,16 @@ import {
   throwNetworkError,
 } from '../../test/fake-api';
 import { createFakeServices } from '../../test/fake-services';
+import { createMessage } from '../../test/messaging';
 import { createProfile } from '../../test/profiles';
 import { showToast } from '../components/feedback/toast';
 import { TextField } from '../components/inputs/TextField';
 import { BottomSheet } from '../components/modals/BottomSheet';
 import { ServicesContext } from '../hooks/useServices';
-import { appLocked } from '../redux/slices/auth-slice';
+import { appLocked, inviteLinkOpened } from '../redux/slices/auth-slice';
+import { createSocketAction } from '../redux/socket-events';
 import type { AppStore } from '../redux/store';
+import { submitMessage } from '../redux/thunks/message-thunks';
 import type { Services } from '../services/services';
 import { AppNavigation } from './AppNavigation';
 import { MemberNavigator } from './MemberNavigator';
@@ -207,6 +210,50 @@ describe('revocation', () => {
     await enterPin(VALID_PIN);
 
     expect(screen.getByLabelText('Note')).toBeOnTheScreen();
+  });
+});
+
+describe('forced sign-out with an unsent message', () => {
+  async function renderEndedApp(reason, hasOtherMembership = false) {
+    mockAuthApi({ 'POST /messages': throwNetworkError });
+    const store = await renderApp(await startLockedStore('guardian'));
+    act(() => {
+      store.dispatch(submitMessage(createMessage()));
+      store.dispatch(
+        createSocketAction('auth:ended')({ reason, hasOtherMembership }),
+      );
+    });
+    await flushAsyncWork();
+    return store;
+  }
+
+  it.each([
+    ['pin_changed', false, /1 message wasn’t sent. Sign in again/],
+    ['invite_revoked', false, /1 message wasn’t sent. It was deleted/],
+    ['invite_revoked', true, /1 message wasn’t sent. It was deleted/],
+  ])(
+    'reports the message after %s, with hasOtherMembership %s',
+    async (reason, hasOtherMembership, expectedText) => {
+      await renderEndedApp(reason, hasOtherMembership);
+
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
+  it('keeps the notice when an invite link opens', async () => {
+    const store = await renderEndedApp('phone_changed');
+
+    await act(async () => store.dispatch(inviteLinkOpened('guardian')));
+
+    expect(screen.getByText('1 message wasn’t sent.')).toBeOnTheScreen();
+  });
+
+  it('returns to Welcome from the notice', async () => {
+    await renderEndedApp('expired');
+
+    await pressText('Back to sign-in');
+
+    expect(screen.getByText('I’m a parent')).toBeOnTheScreen();
   });
 });
 

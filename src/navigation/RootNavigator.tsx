@@ -6,6 +6,7 @@ import {
   selectSignInIdentifier,
 } from '../redux/slices/auth-slice';
 import { selectMembership } from '../redux/slices/profile-slice';
+import { selectUnsentNotice } from '../redux/slices/unsent-notice-slice';
 import { PinRecoveryScreen } from '../screens/auth/PinRecoveryScreen';
 import { SessionEndedScreen } from '../screens/auth/SessionEndedScreen';
 import { OnboardingGate } from '../screens/onboarding/OnboardingGate';
@@ -17,7 +18,8 @@ export function RootNavigator() {
   const status = useAppSelector(selectAuthStatus);
   const hasBeenActive = useAppSelector(selectHasBeenActive);
   const identifier = useAppSelector(selectSignInIdentifier);
-  const endReason = useAppSelector(selectEndReason);
+  const unsentNotice = useAppSelector(selectUnsentNotice);
+  const endReason = useAppSelector(selectEndReason) ?? unsentNotice?.reason;
   const membership = useAppSelector(selectMembership);
 
   if (hasBeenActive) {

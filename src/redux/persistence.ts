@@ -1,15 +1,17 @@
-import { persistReducer, type Storage } from 'redux-persist';
+import { createMigrate, persistReducer, type Storage } from 'redux-persist';
 import type { StorageService } from '../services/storage/storage-service';
+import { MIGRATIONS } from './migrations';
 import { rootReducer } from './root-reducer';
 import type { RootState } from './types';
 
-const PERSISTED_STATE_VERSION = 1;
+const PERSISTED_STATE_VERSION = 2;
 
 const PERSISTED_SLICES: (keyof RootState)[] = [
   'preferences',
   'profile',
   'clock',
   'pendingMessages',
+  'unsentNotice',
 ];
 
 export function createPersistedReducer(storageService: StorageService) {
@@ -22,6 +24,7 @@ export function createPersistedReducer(storageService: StorageService) {
     {
       key: 'root',
       version: PERSISTED_STATE_VERSION,
+      migrate: createMigrate(MIGRATIONS),
       storage,
       whitelist: PERSISTED_SLICES,
       timeout: 0,

@@ -9,6 +9,7 @@ import { notificationsSlice } from './slices/notifications-slice';
 import { pendingMessagesSlice } from './slices/pending-messages-slice';
 import { preferencesSlice } from './slices/preferences-slice';
 import { profileSlice } from './slices/profile-slice';
+import { unsentNoticeSlice } from './slices/unsent-notice-slice';
 
 export const rootReducer = combineSlices(
   api,
@@ -21,4 +22,5 @@ export const rootReducer = combineSlices(
   pendingMessagesSlice,
   preferencesSlice,
   profileSlice,
+  unsentNoticeSlice,
 );

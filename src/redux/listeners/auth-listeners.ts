@@ -73,7 +73,11 @@ function handleTermination({
 }: Record<string, unknown>): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
     const identifier = selectUserIdentifier(getState());
-    const removal = dispatch(clearSession(parseEndReason(reason)));
+    const removal = dispatch(
+      clearSession(parseEndReason(reason), {
+        hasOtherMembership: Boolean(hasOtherMembership),
+      }),
+    );
     if (hasOtherMembership && identifier) {
       dispatch(otherCenterOffered({ identifier }));
     }

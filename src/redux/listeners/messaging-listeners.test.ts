@@ -7,20 +7,20 @@ import {
   MESSAGES_ROUTE,
   THREAD_ID,
 } from '../../../test/messaging';
+import { createProfile } from '../../../test/profiles';
 import { saveToken } from '../../services/credentials/stored-session';
 import { messagingApi } from '../api/messaging-api';
-import {
-  messageSubmitted,
-  selectPendingMessages,
-} from '../slices/pending-messages-slice';
-import { createStore, openStore, type AppStore } from '../store';
+import { selectPendingMessages } from '../slices/pending-messages-slice';
+import { profileReceived } from '../slices/profile-slice';
+import { openStore, type AppStore } from '../store';
+import { submitMessage } from '../thunks/message-thunks';
 import { clearCenterData, clearSession } from '../thunks/session-thunks';
 
 const SLOW_RESPONSE_MS = 5000;
 
-async function submitMessage(store: AppStore, clientMessageId: string) {
+async function submitTestMessage(store: AppStore, clientMessageId: string) {
   store.dispatch(
-    messageSubmitted({
+    submitMessage({
       clientMessageId,
       threadId: THREAD_ID,
       channel: 'app',
@@ -28,6 +28,13 @@ async function submitMessage(store: AppStore, clientMessageId: string) {
     }),
   );
   await flushAsyncWork();
+}
+
+async function openGuardianStore(services = createFakeServices()) {
+  const store = await openStore(services);
+  await flushAsyncWork();
+  store.dispatch(profileReceived(createProfile('guardian')));
+  return store;
 }
 
 function mockSlowSend() {
@@ -43,7 +50,7 @@ it('keeps a message that was in flight as failed after a restart', async () => {
   mockSlowSend();
   const services = createFakeServices();
   await saveToken(services, 'test-token');
-  await submitMessage(await openStore(services), 'first');
+  await submitTestMessage(await openGuardianStore(services), 'first');
 
   const restartedStore = await openStore(services);
   await flushAsyncWork();
@@ -55,10 +62,10 @@ it('keeps a message that was in flight as failed after a restart', async () => {
 
 it('sends a message only after the previous one has an answer', async () => {
   const requests = mockSlowSend();
-  const store = createStore(createFakeServices());
+  const store = await openGuardianStore();
 
-  await submitMessage(store, 'first');
-  await submitMessage(store, 'second');
+  await submitTestMessage(store, 'first');
+  await submitTestMessage(store, 'second');
   const requestCountBeforeAnswer = requests.length;
   await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS);
 
@@ -66,13 +73,13 @@ it('sends a message only after the previous one has an answer', async () => {
 });
 
 it.each([
-  ['a sign-out', clearSession],
+  ['a forced sign-out', () => clearSession('expired')],
   ['a switch of center', clearCenterData],
 ])('does not send a waiting message after %s', async (_name, clearData) => {
   const requests = mockSlowSend();
-  const store = createStore(createFakeServices());
-  await submitMessage(store, 'first');
-  await submitMessage(store, 'second');
+  const store = await openGuardianStore();
+  await submitTestMessage(store, 'first');
+  await submitTestMessage(store, 'second');
 
   store.dispatch(clearData());
   await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS);
@@ -82,8 +89,8 @@ it.each([
 
 it('keeps an unsent message as failed after a switch of center', async () => {
   mockSlowSend();
-  const store = createStore(createFakeServices());
-  await submitMessage(store, 'first');
+  const store = await openGuardianStore();
+  await submitTestMessage(store, 'first');
 
   store.dispatch(clearCenterData());
 
@@ -92,23 +99,13 @@ it('keeps an unsent message as failed after a switch of center', async () => {
   ]);
 });
 
-it('removes an unsent message on sign-out', async () => {
-  mockSlowSend();
-  const store = createStore(createFakeServices());
-  await submitMessage(store, 'first');
-
-  await store.dispatch(clearSession());
-
-  expect(selectPendingMessages(store.getState())).toEqual([]);
-});
-
 it('drops a failed message that the server turns out to have', async () => {
   mockApi({
     'POST /messages': throwNetworkError,
     [MESSAGES_ROUTE]: createPage([createMessage({ clientMessageId: 'first' })]),
   });
-  const store = createStore(createFakeServices());
-  await submitMessage(store, 'first');
+  const store = await openGuardianStore();
+  await submitTestMessage(store, 'first');
 
   store.dispatch(messagingApi.endpoints.listMessagePages.initiate(THREAD_ID));
   await flushAsyncWork();

@@ -5,7 +5,7 @@ import {
   messageSubmitted,
   pendingMessagesRemoved,
   selectPendingMessage,
-  type PendingMessage,
+  type OutgoingMessage,
 } from '../slices/pending-messages-slice';
 import { createSocketAction } from '../socket-events';
 import type { AppThunk, StartListening } from '../types';
@@ -27,9 +27,9 @@ function sendPendingMessage({
   threadId,
   channel,
   body,
-}: Omit<PendingMessage, 'hasFailed'>): AppThunk<Promise<void>> {
+}: OutgoingMessage): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    // While a message waits for its turn, a sign-out removes it and a switch of center fails it.
+    // While a message waits for its turn, a sign-out or a switch of center removes or fails it.
     const pendingMessage = selectPendingMessage(getState(), clientMessageId);
     if (!pendingMessage || pendingMessage.hasFailed) {
       return;

@@ -95,6 +95,10 @@ export const authSlice = createSlice({
     endReasonChanged(state, action: PayloadAction<EndReason | null>) {
       state.endReason = action.payload;
     },
+    endNoticeDismissed(state) {
+      state.endReason = null;
+      state.identifier = null;
+    },
     otherCenterOffered(state, action: PayloadAction<{ identifier: string }>) {
       state.identifier = action.payload.identifier;
     },
@@ -131,6 +135,7 @@ export const {
   signedOut,
   appLocked,
   endReasonChanged,
+  endNoticeDismissed,
   otherCenterOffered,
   inviteLinkOpened,
   inviteLinkHandled,

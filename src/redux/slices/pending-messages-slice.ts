@@ -1,20 +1,33 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  isAnyOf,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import { appStarted, centerDataCleared } from '../actions';
 import type { MessageChannel } from '../api/generated-api';
-import { signedOut } from './auth-slice';
+import { selectUser } from './profile-slice';
 
-/** A message that the server has not confirmed. */
-export interface PendingMessage {
+export interface OutgoingMessage {
   clientMessageId: string;
   threadId: string;
   channel: MessageChannel;
   body: string;
+}
+
+/** A message that the server has not confirmed. */
+export interface PendingMessage extends OutgoingMessage {
+  userId: string;
+  membershipId: string;
   hasFailed: boolean;
 }
 
 const initialState: { items: PendingMessage[] } = { items: [] };
 
-/** An unsent message keeps its text and its id across a restart and a switch of center. */
+/**
+ * An unsent message keeps its text and its id across a restart and a switch of center. It can
+ * also outlast a forced sign-out, so items can hold the messages of several users.
+ */
 export const pendingMessagesSlice = createSlice({
   name: 'pendingMessages',
   initialState,
@@ -50,13 +63,11 @@ export const pendingMessagesSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(signedOut, () => initialState)
-      // Closing the app and switching center both abort the sends in progress.
+      // Closing the app, signing out and switching center all abort the sends in progress.
       .addMatcher(isAnyOf(appStarted, centerDataCleared), state => {
         state.items = state.items.map(item => ({ ...item, hasFailed: true }));
       }),
   selectors: {
-    selectPendingMessages: state => state.items,
     selectPendingMessage: (state, clientMessageId: string) =>
       state.items.find(item => item.clientMessageId === clientMessageId),
   },
@@ -64,5 +75,10 @@ export const pendingMessagesSlice = createSlice({
 
 export const { messageSubmitted, messageSendFailed, pendingMessagesRemoved } =
   pendingMessagesSlice.actions;
-export const { selectPendingMessages, selectPendingMessage } =
-  pendingMessagesSlice.selectors;
+export const { selectPendingMessage } = pendingMessagesSlice.selectors;
+
+/** Returns the pending messages of the signed-in user only. */
+export const selectPendingMessages = createSelector(
+  [pendingMessagesSlice.selectSlice, selectUser],
+  ({ items }, user) => items.filter(item => item.userId === user?.id),
+);

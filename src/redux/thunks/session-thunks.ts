@@ -16,6 +16,7 @@ import {
   signedOut,
   type EndReason,
 } from '../slices/auth-slice';
+import { selectPendingMessages } from '../slices/pending-messages-slice';
 import { onboardingStepChanged } from '../slices/preferences-slice';
 import {
   profileReceived,
@@ -23,10 +24,11 @@ import {
   selectUserIdentifier,
 } from '../slices/profile-slice';
 import type { AppThunk } from '../types';
+import { applyMessageRetention, deleteUnsentMessages } from './message-thunks';
 
 /** Enters the state that this device has stored: locked, locked out or signed out. */
 export function restoreSession(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, services) => {
+  return async (dispatch, getState, services) => {
     const token = await loadToken(services);
     const identifier = loadLockedOutIdentifier(services);
     if (token) {
@@ -36,7 +38,9 @@ export function restoreSession(): AppThunk<Promise<void>> {
     } else if (identifier) {
       dispatch(lockedOut({ identifier }));
     } else {
-      await dispatch(clearSession());
+      // A stored user with unsent messages and no token did not sign out: the token is unreadable.
+      const hasUnsentMessages = selectPendingMessages(getState()).length > 0;
+      await dispatch(clearSession(hasUnsentMessages ? 'expired' : null));
     }
   };
 }
@@ -51,8 +55,12 @@ export function clearCenterData(): AppThunk {
 /** Removes the user from this device without calling the server, and explains reason. */
 export function clearSession(
   reason: EndReason | null = null,
+  { hasOtherMembership = false }: { hasOtherMembership?: boolean } = {},
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
+    if (reason) {
+      dispatch(applyMessageRetention(reason, hasOtherMembership));
+    }
     dispatch(signedOut());
     dispatch(endReasonChanged(reason));
     dispatch(clearCenterData());
@@ -63,6 +71,8 @@ export function clearSession(
 /** Signs out of this device, also when the server does not answer. */
 export function signOut(): AppThunk<Promise<void>> {
   return async dispatch => {
+    // Precedes the request, whose 401 would count as a forced sign-out and keep the messages.
+    dispatch(deleteUnsentMessages());
     await dispatch(requestSignOut());
     await dispatch(clearSession());
   };

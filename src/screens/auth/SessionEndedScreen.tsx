@@ -12,12 +12,13 @@ import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import {
+  endNoticeDismissed,
   selectSignInIdentifier,
-  signedOut,
   type EndReason,
 } from '../../redux/slices/auth-slice';
 import { CodeRequestScreen } from './CodeRequestScreen';
 import { NoticeScreen } from './NoticeScreen';
+import { UnsentMessageBanners } from './UnsentMessageBanners';
 
 const ILLUSTRATION_BY_REASON = {
   invite_revoked: { icon: UserRoundX, tone: 'warning' },
@@ -42,15 +43,14 @@ export function SessionEndedScreen({ reason }: { reason: EndReason }) {
     label: t(
       reason === 'account_deleted' ? 'common.done' : 'auth.ended.backToSignIn',
     ),
-    onPress: () => dispatch(signedOut()),
+    onPress: () => dispatch(endNoticeDismissed()),
   };
 
   if (!identifier) {
     return (
-      <NoticeScreen
-        {...headingProps}
-        footer={<Button {...closeButtonProps} />}
-      />
+      <NoticeScreen {...headingProps} footer={<Button {...closeButtonProps} />}>
+        <UnsentMessageBanners />
+      </NoticeScreen>
     );
   }
 
@@ -63,6 +63,7 @@ export function SessionEndedScreen({ reason }: { reason: EndReason }) {
         <Button isCompact variant="text" {...closeButtonProps} />
       }
     >
+      <UnsentMessageBanners />
       <ListGroup>
         <ListRow
           leading={<IconCircle icon={School} />}

@@ -3,7 +3,7 @@ import { mockApi, throwNetworkError } from '../../../test/fake-api';
 import { createMessage } from '../../../test/messaging';
 import { createProfile } from '../../../test/profiles';
 import { renderScreen } from '../../../test/render';
-import { messageSubmitted } from '../../redux/slices/pending-messages-slice';
+import { submitMessage } from '../../redux/thunks/message-thunks';
 import { SignOutSheet } from './SignOutSheet';
 
 it('warns that signing out deletes an unsent message', async () => {
@@ -13,7 +13,7 @@ it('warns that signing out deletes an unsent message', async () => {
     { profile: createProfile('guardian') },
   );
 
-  await act(async () => store.dispatch(messageSubmitted(createMessage())));
+  await act(async () => store.dispatch(submitMessage(createMessage())));
 
   expect(screen.getByText(/Signing out deletes it/)).toBeOnTheScreen();
 });

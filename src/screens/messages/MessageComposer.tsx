@@ -7,7 +7,7 @@ import { IconButton } from '../../components/buttons/IconButton';
 import { Caption } from '../../components/text/Caption';
 import type { MessageChannel } from '../../redux/api/generated-api';
 import { useAppDispatch } from '../../redux/hooks';
-import { messageSubmitted } from '../../redux/slices/pending-messages-slice';
+import { submitMessage } from '../../redux/thunks/message-thunks';
 import { useTheme } from '../../themes/ThemeProvider';
 import { DiscardGuard } from '../common/DiscardGuard';
 import { MessageInput } from './MessageInput';
@@ -36,7 +36,7 @@ export function MessageComposer({
   function submitDraft() {
     if (channel) {
       const clientMessageId = generateUuid();
-      dispatch(messageSubmitted({ clientMessageId, threadId, channel, body }));
+      dispatch(submitMessage({ clientMessageId, threadId, channel, body }));
       setDraft('');
     }
   }
