@@ -8,6 +8,7 @@ from deskbell.imports.cells.contacts import find_phones, has_phone
 from deskbell.imports.cells.text import has_letter
 from deskbell.imports.files.file_reader import read_sheets
 from deskbell.imports.files.grid import ImportFileError, Sheet, validate_table_count
+from deskbell.imports.garbled_names import validate_name_characters
 from deskbell.imports.layout.columns import (
     DAY_FIELDS,
     GUARDIAN_NAME_FIELDS,
@@ -68,6 +69,7 @@ def parse_file(
         ]
     exclude_staff(records, tables)
     records.sort(key=lambda record: tuple(map(int, record.key.split("-"))))
+    validate_name_characters(records)
     return ParsedFile(tables, records, assumptions)
 
 

@@ -1,0 +1,33 @@
+"""Refuses a file whose names have lost their accents to a wrong character set."""
+
+import re
+
+from deskbell.imports.files.grid import ImportFileError
+from deskbell.imports.records.record import Record
+
+GARBLED_LETTER_PATTERN = re.compile(
+    r"""
+    \ufffd
+    | Ã[¡-¿] | [a-z]Ã | â€               # UTF-8 read as Windows-1252
+    | [a-z][ŽŸŠ] | \b[A-Z][ŽŸŠ][a-z]     # Mac Roman read as Windows-1252
+    | [A-Za-z][‡ˆ‰‹™•–—][a-z]
+    """,
+    re.VERBOSE,
+)
+
+
+def validate_name_characters(records: list[Record]) -> None:
+    """One name refuses the file, because a garbled í is an apostrophe, which real names have."""
+    for record in records:
+        names = [record.student_name, *(guardian.name for guardian in record.guardians)]
+        garbled_name = next(filter(is_garbled, names), None)
+        if garbled_name and not record.skip_reason:
+            raise ImportFileError(
+                "import_garbled_name",
+                f"row {record.row_number} has a name in a wrong character set",
+                {"rowNumber": record.row_number, "name": garbled_name},
+            )
+
+
+def is_garbled(name: str) -> bool:
+    return not name.isascii() and GARBLED_LETTER_PATTERN.search(name) is not None
