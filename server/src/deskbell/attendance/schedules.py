@@ -14,7 +14,6 @@ from sqlalchemy import (
     Uuid,
     and_,
     bindparam,
-    exists,
     extract,
     func,
     or_,
@@ -32,6 +31,16 @@ from deskbell.models.scheduling import Closure, Enrollment, ReportedAbsence, Slo
 STUDENT_IDS = bindparam("student_ids", type_=Uuid, expanding=True)
 DATES = func.unnest(bindparam("dates", type_=ARRAY(Date))).table_valued("date").render_derived()
 
+# Runs once per date. PostgreSQL would run NOT EXISTS once per student.
+CLOSURE_ID = (
+    select(Closure.id)
+    .where(
+        Closure.center_id == bindparam("center_id"),
+        DATES.c.date.between(Closure.starts_on, Closure.ends_on),
+    )
+    .limit(1)
+    .scalar_subquery()
+)
 CENTER_SCHEDULE_QUERY = (
     select(
         Enrollment.student_id,
@@ -57,10 +66,7 @@ CENTER_SCHEDULE_QUERY = (
         Student.deleted_at.is_(None),
         Enrollment.starts_on <= DATES.c.date,
         or_(Enrollment.ends_on.is_(None), Enrollment.ends_on >= DATES.c.date),
-        ~exists().where(
-            Closure.center_id == Slot.center_id,
-            DATES.c.date.between(Closure.starts_on, Closure.ends_on),
-        ),
+        CLOSURE_ID.is_(None),
     )
 )
 STUDENT_SCHEDULE_QUERY = CENTER_SCHEDULE_QUERY.where(Enrollment.student_id.in_(STUDENT_IDS))

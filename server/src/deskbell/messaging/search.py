@@ -41,7 +41,9 @@ def match_search(center_id: UUID, search: str) -> ColumnElement[bool]:
 
 
 def match_name(model: type[Guardian | Student], substring: str) -> ColumnElement[bool]:
-    return func.strpos(model.search_name, build_search_name(substring)) > 0
+    # A subquery, so that substring is normalized once and not for each row.
+    normalized_substring = select(build_search_name(substring)).scalar_subquery()
+    return func.strpos(model.search_name, normalized_substring) > 0
 
 
 def match_word_prefixes(center_id: UUID, search: str) -> ColumnElement[bool]:

@@ -12,6 +12,7 @@ from deskbell.clock import get_current_time, get_local_date
 from deskbell.errors import ConflictError
 from deskbell.extensions import db
 from deskbell.models.memberships import Guardian, Membership, StaffMember
+from deskbell.models.roster import Student
 from deskbell.models.scheduling import (
     DeclineReason,
     Enrollment,
@@ -43,11 +44,16 @@ class PendingRequest:
 
 
 def select_visible_requests(membership: Membership) -> Select[ScheduleRequest]:
+    # With the center in two conditions, PostgreSQL expects one row and sorts the whole history.
+    is_student_visible = (
+        match_visible_students(membership)
+        if isinstance(membership, Guardian)
+        else Student.deleted_at.is_(None)
+    )
     return (
         select(ScheduleRequest)
         .join(ScheduleRequest.student)
-        .where(ScheduleRequest.center_id == membership.center_id)
-        .where(match_visible_students(membership))
+        .where(ScheduleRequest.center_id == membership.center_id, is_student_visible)
         .options(
             contains_eager(ScheduleRequest.student),
             joinedload(ScheduleRequest.from_slot),
@@ -81,7 +87,8 @@ def list_pending_requests(membership: Membership) -> list[ScheduleRequest]:
 def list_pending_requests_with_seats(staff_member: StaffMember) -> list[PendingRequest]:
     today = get_local_date(staff_member.center.timezone)
     requests = list_pending_requests(staff_member)
-    deltas_by_slot_id = load_occupancy_deltas({request.to_slot_id for request in requests}, today)
+    slot_ids = {request.to_slot_id for request in requests}
+    deltas_by_slot_id = load_occupancy_deltas(staff_member.center_id, slot_ids, today)
 
     def count_available_seats(request: ScheduleRequest) -> int:
         deltas = deltas_by_slot_id[request.to_slot_id]

@@ -68,7 +68,7 @@ def lock_slot(center_id: UUID, slot_id: UUID) -> Slot:
 
 
 def load_occupancy_deltas(
-    slot_ids: Collection[UUID], from_date: date
+    center_id: UUID, slot_ids: Collection[UUID], from_date: date
 ) -> defaultdict[UUID, Counter[date]]:
     """Return, per slot, by how much its number of occupied seats changes on each date."""
     first_date = func.greatest(Enrollment.starts_on, from_date).label("first_date")
@@ -79,6 +79,8 @@ def load_occupancy_deltas(
             Enrollment.slot_id.in_(slot_ids),
             match_unexpired_enrollments(from_date),
             match_active_students(),
+            # Lets PostgreSQL read the students in one scan, instead of one lookup per enrollment.
+            Student.center_id == center_id,
         )
         .group_by(Enrollment.slot_id, "first_date", Enrollment.ends_on)
     )
@@ -97,18 +99,20 @@ def compute_peak_occupancy(deltas: Counter[date], from_date: date) -> int:
     return max(accumulate(later_deltas, initial=initial_count))
 
 
-def count_occupied_seats(slot_ids: Collection[UUID], from_date: date) -> Counter[UUID]:
+def count_occupied_seats(
+    center_id: UUID, slot_ids: Collection[UUID], from_date: date
+) -> Counter[UUID]:
     """Return each slot's peak occupancy from from_date on, so that future moves count."""
     return Counter(
         {
             slot_id: compute_peak_occupancy(deltas, from_date)
-            for slot_id, deltas in load_occupancy_deltas(slot_ids, from_date).items()
+            for slot_id, deltas in load_occupancy_deltas(center_id, slot_ids, from_date).items()
         }
     )
 
 
 def count_slot_occupancy(slot: Slot, from_date: date) -> int:
-    return count_occupied_seats([slot.id], from_date)[slot.id]
+    return count_occupied_seats(slot.center_id, [slot.id], from_date)[slot.id]
 
 
 def validate_free_seat(slot: Slot, from_date: date) -> None:

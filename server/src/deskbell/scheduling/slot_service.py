@@ -41,7 +41,7 @@ def list_slot_occupancy(center_id: UUID, from_date: date) -> dict[Slot, int]:
         .filter_by(center_id=center_id, deleted_at=None)
         .order_by(*WEEKLY_ORDER, Slot.subject, Slot.id)
     ).all()
-    occupied_counts = count_occupied_seats([slot.id for slot in slots], from_date)
+    occupied_counts = count_occupied_seats(center_id, [slot.id for slot in slots], from_date)
     return {slot: occupied_counts[slot.id] for slot in slots}
 
 
