@@ -85,7 +85,7 @@ test('thread opened from Today', async ({ openDevice }) => {
   const page = await openDevice(demo.accounts['Tomas Rivera']);
   await getStudentRow(page, 'Amara Diallo').click();
   await pressButton(page, 'Message');
-  await page.getByLabel('Write a reply').fill('Amara forgot her workbook.');
+  await page.getByLabel('Write a message').fill('Amara forgot her workbook.');
   await pressButton(page, 'Send');
   await getVisibleText(page, /^App · Tomas/).waitFor();
   await captureScreen(page, 'messaging/thread-from-today');

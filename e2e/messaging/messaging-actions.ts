@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { openTab, pressButton } from '../support/actions';
+import { getVisibleText, openTab, pressButton } from '../support/actions';
+import { API_URL } from '../support/addresses';
 import { callApi, type DemoAccount, type DemoCenter } from '../support/api';
+
+const COMPOSER_LABEL = /^Write a (reply|message)$/;
 
 export function postMessage(account: DemoAccount, body: string, fields = {}) {
   return callApi('POST /messages', {
@@ -20,7 +23,7 @@ export async function getGuardianEmail(demo: DemoCenter, name: string) {
 export async function openThread(page: Page, guardianName: string) {
   await openTab(page, 'Inbox');
   await pressButton(page, new RegExp(guardianName));
-  await page.getByLabel('Write a reply').waitFor();
+  await page.getByLabel(COMPOSER_LABEL).waitFor();
 }
 
 export async function startThread(page: Page, guardianName: string) {
@@ -28,10 +31,19 @@ export async function startThread(page: Page, guardianName: string) {
   await pressButton(page, 'New message');
   await page.getByLabel('Search parents or students').fill(guardianName);
   await pressButton(page, new RegExp(guardianName));
-  await page.getByLabel('Write a reply').waitFor();
+  await page.getByLabel(COMPOSER_LABEL).waitFor();
 }
 
 export async function sendMessage(page: Page, body: string) {
   await page.getByRole('textbox').fill(body);
   await pressButton(page, 'Send');
+}
+
+/** Leaves body unsent in a parent's thread, with the socket still connected. */
+export async function createUnsentMessage(page: Page, body: string) {
+  await openTab(page, 'Messages');
+  await page.route(`${API_URL}/messages`, route => route.abort());
+  await sendMessage(page, body);
+  await getVisibleText(page, 'Not sent').waitFor();
+  await page.unroute(`${API_URL}/messages`);
 }

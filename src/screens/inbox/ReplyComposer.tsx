@@ -9,6 +9,7 @@ import type {
   MessageChannel,
   ThreadSchema,
 } from '../../redux/api/generated-api';
+import { useListMessagePagesInfiniteQuery } from '../../redux/api/messaging-api';
 import { useTheme } from '../../themes/ThemeProvider';
 import { getFirstName } from '../../utils/names';
 import { MessageComposer } from '../messages/MessageComposer';
@@ -18,6 +19,9 @@ export function ReplyComposer({ thread }: { thread: ThreadSchema }) {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const isReadOnly = useIsReadOnly();
+  const messagesQuery = useListMessagePagesInfiniteQuery(thread.id);
+  const isThreadEmpty = messagesQuery.currentData?.pages[0]?.items.length === 0;
+  const messageKind = isThreadEmpty ? 'firstMessage' : 'reply';
   const [chosenChannel, setChosenChannel] = useState<MessageChannel>();
   const replyChannel =
     thread.channels.find(
@@ -41,7 +45,7 @@ export function ReplyComposer({ thread }: { thread: ThreadSchema }) {
     <>
       <Divider />
       <View style={tw`flex-row flex-wrap items-center gap-x-2 gap-y-1 py-0.5`}>
-        <Caption>{t('messaging.thread.replyBy')}</Caption>
+        <Caption>{t(`messaging.thread.${messageKind}.channelLabel`)}</Caption>
         <View style={tw`max-w-full`}>
           <ChipSelect
             isWrapping
@@ -62,7 +66,7 @@ export function ReplyComposer({ thread }: { thread: ThreadSchema }) {
       <MessageComposer
         threadId={thread.id}
         channel={isReadOnly ? null : replyChannel}
-        label={t('messaging.thread.composerLabel')}
+        label={t(`messaging.thread.${messageKind}.composerLabel`)}
       />
     </>
   );

@@ -35,6 +35,21 @@ it('preselects the thread’s default channel', async () => {
   expect(screen.getByRole('radio', { name: 'Email' })).toBeChecked();
 });
 
+it('asks for a message, not a reply, in an empty thread', async () => {
+  mockApi({
+    [`GET /threads/${THREAD_ID}`]: createThread(),
+    [MESSAGES_ROUTE]: createPage([]),
+  });
+
+  await renderScreen(ThreadScreen, {
+    profile: createProfile('desk'),
+    params: { guardianId: THREAD_ID },
+  });
+
+  expect(await screen.findByLabelText('Write a message')).toBeOnTheScreen();
+  expect(screen.getByText('Send by')).toBeOnTheScreen();
+});
+
 it('replies on the chosen channel', async () => {
   const requests = await renderThreadScreen();
 
