@@ -1,10 +1,19 @@
+import { createGuardianInvite } from '../auth/invites';
 import { getVisibleText, openTab, pressButton } from '../support/actions';
 import { API_URL } from '../support/addresses';
-import { createDemoCenter } from '../support/api';
+import { callApi, createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 import { holdRequests } from '../support/held-requests';
-import { sendMessage } from './messaging-actions';
+import {
+  enterPin,
+  enterSentCode,
+  resetPinOnOtherDevice,
+  submitIdentifier,
+} from '../support/sign-in';
+import { createUnsentMessage, sendMessage } from './messaging-actions';
+
+const NEW_PIN = '905172';
 
 test('conversation and unsent messages', async ({ openDevice }) => {
   const { accounts } = await createDemoCenter('full');
@@ -29,6 +38,58 @@ test('conversation and unsent messages', async ({ openDevice }) => {
   await pressButton(page, 'Sign out');
   await getVisibleText(page, '1 message hasn’t been sent.').waitFor();
   await captureScreen(page, 'messaging/messages-sign-out');
+});
+
+test('unsent message that a forced sign-out keeps', async ({ openDevice }) => {
+  const dana = (await createDemoCenter()).accounts['Dana Okafor'];
+  const page = await openDevice(dana);
+  await createUnsentMessage(page, 'Ruth is picking up today.');
+  await resetPinOnOtherDevice(dana.identifier, NEW_PIN);
+  await getVisibleText(page, '1 message wasn’t sent.').waitFor();
+  await captureScreen(page, 'messaging/signed-out-kept');
+
+  await page.reload();
+  await pressButton(page, 'Back to sign-in');
+  await submitIdentifier(page, dana.identifier);
+  await enterSentCode(page, dana.identifier);
+  await enterPin(page, NEW_PIN);
+  await pressButton(page, 'Not now');
+  await openTab(page, 'Messages');
+  await getVisibleText(page, 'Not sent').waitFor();
+  await getVisibleText(page, 'Show earlier messages').waitFor({
+    state: 'hidden',
+  });
+  await captureScreen(page, 'messaging/messages-restored');
+
+  await pressButton(page, 'Retry');
+  await getVisibleText(page, /^\d+:\d\d\s[AP]M$/).waitFor();
+});
+
+test('unsent message that a revocation deletes', async ({ openDevice }) => {
+  const { admin, accounts } = await createDemoCenter();
+  const dana = accounts['Dana Okafor'];
+  const page = await openDevice(dana);
+  await createUnsentMessage(page, 'Ruth is picking up today.');
+  await callApi(`DELETE /guardians/${dana.id}/invite`, { account: admin });
+  await getVisibleText(page, '1 message wasn’t sent.').waitFor();
+  await captureScreen(page, 'messaging/signed-out-deleted');
+});
+
+test('unsent messages at two centers, of which one revokes', async ({
+  openDevice,
+}) => {
+  const dana = (await createDemoCenter()).accounts['Dana Okafor'];
+  const { revokeInvite } = await createGuardianInvite(dana.identifier);
+  const page = await openDevice(dana);
+  await pressButton(page, 'Later');
+  await createUnsentMessage(page, 'Ruth is picking up today.');
+  await pressButton(page, /switch center/);
+  await pressButton(page, /Accept invite/);
+  await pressButton(page, 'Turn on texts');
+  await createUnsentMessage(page, 'Isla is home sick.');
+  await revokeInvite();
+  await getVisibleText(page, '1 message at your other center').waitFor();
+  await captureScreen(page, 'messaging/signed-out-two-centers');
 });
 
 test('loading, error, empty and sending', async ({ openDevice }) => {

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { pressButton } from './actions';
-import { DEMO_PIN, fetchSentCode, type DemoAccount } from './api';
+import { DEMO_PIN, callApi, fetchSentCode, type DemoAccount } from './api';
 
 /** Opens url on a device that already holds account's token, which shows the lock screen. */
 async function openLocked(page: Page, url: string, account: DemoAccount) {
@@ -50,4 +50,13 @@ export async function enterSentCode(page: Page, identifier: string) {
   const codeInput = page.getByRole('textbox', { name: '6-digit code' });
   await expect(codeInput).toBeAttached();
   await codeInput.fill(await fetchSentCode(identifier));
+}
+
+/** Sets pin from a new auth session of phone, which ends the user's other auth sessions. */
+export async function resetPinOnOtherDevice(phone: string, pin: string) {
+  await callApi('POST /auth/code', { body: { phone } });
+  const account = await callApi('POST /auth/verify', {
+    body: { phone, code: await fetchSentCode(phone) },
+  });
+  await callApi('POST /auth/pin', { account, body: { pin } });
 }
