@@ -60,7 +60,9 @@ export const DeskRow = memo(function DeskRowContent({
     >
       {!isNarrow && <Avatar name={student.name} size={48} />}
       <View style={tw`-mr-1.5 flex-1`}>
-        <AppText variant="heading">{student.name}</AppText>
+        <AppText variant={isNarrow ? 'body' : 'heading'} weight="semibold">
+          {student.name}
+        </AppText>
         {student.hasNamesake && <DetailLine text={describeIdentity(student)} />}
         <StatusLine
           text={describeForDesk(entry)}

@@ -11,6 +11,7 @@ import { Badge, type BadgeProps } from '../../components/feedback/Badge';
 import { Avatar } from '../../components/images/Avatar';
 import { AppText } from '../../components/text/AppText';
 import { useTheme } from '../../themes/ThemeProvider';
+import { useWindowSize } from '../../themes/useWindowSize';
 import { MINUTE_MS } from '../../utils/dates';
 import { CallButton } from '../desk/CallButton';
 import { DetailLine } from '../desk/DetailLine';
@@ -91,6 +92,7 @@ export const BoardRow = memo(function BoardRowContent({
 }: BoardRowProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const { isNarrow } = useWindowSize();
   const { describeForBoard, describeIdentity } = useEntryTexts();
   const badge = useBoardBadge(entry, now);
   const { student, status, isPending } = entry;
@@ -108,7 +110,7 @@ export const BoardRow = memo(function BoardRowContent({
         onPress={() => onPress(entry)}
         style={tw`flex-1 flex-row items-center gap-3 py-2.5`}
       >
-        <Avatar name={student.name} size={40} />
+        {!isNarrow && <Avatar name={student.name} size={40} />}
         {/* The badge wraps by the width of the row, which on a tablet is a third of the window. */}
         <View
           style={tw`flex-1 flex-row flex-wrap items-center justify-between gap-1`}
