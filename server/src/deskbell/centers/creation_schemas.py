@@ -1,9 +1,9 @@
 from deskbell.api.fields import Name, PhoneInput
 from deskbell.api.region_fields import CountryCode, TimezoneName
-from deskbell.api.schemas import Schema
+from deskbell.idempotency.schemas import IdempotentBody
 
 
-class CenterCreationBody(Schema):
+class CenterCreationBody(IdempotentBody):
     name: Name
     timezone: TimezoneName
     country_code: CountryCode

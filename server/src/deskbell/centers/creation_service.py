@@ -1,12 +1,15 @@
-from deskbell.auth.memberships import open_membership
+from uuid import UUID
+
+from deskbell.auth.memberships import list_memberships, open_membership
 from deskbell.auth.sessions import lock_user
 from deskbell.billing.trial import compute_trial_end
 from deskbell.clock import get_current_time
-from deskbell.errors import ForbiddenError
+from deskbell.errors import ForbiddenError, NotFoundError
 from deskbell.extensions import db
 from deskbell.models.auth_sessions import AuthSession
 from deskbell.models.centers import Center
 from deskbell.models.memberships import Role, StaffMember
+from deskbell.models.users import User
 from deskbell.phones import parse_phone_field
 
 
@@ -40,3 +43,11 @@ def create_center(
     db.session.flush()
     open_membership(auth_session, admin)
     return center
+
+
+def get_own_center(user: User, center_id: UUID) -> Center:
+    """Raises NotFoundError unless user has access to the center."""
+    for membership in list_memberships(user):
+        if membership.center_id == center_id and membership.has_access:
+            return membership.center
+    raise NotFoundError("center", center_id)

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from deskbell.api.fields import Email, Name, PhoneInput
 from deskbell.api.schemas import ResponseSchema, Schema
+from deskbell.idempotency.schemas import IdempotentBody
 from deskbell.localization import Locale
 from deskbell.models.memberships import InviteStatus
 from deskbell.models.outbox import DeliveryStatus, OutboxChannel
@@ -18,6 +19,10 @@ class GuardianBody(Schema):
     phone: PhoneInput
     email: Email | None = None
     invite_locale: Locale | None = None
+
+
+class AddGuardianBody(GuardianBody, IdempotentBody):
+    pass
 
 
 class InviteDeliverySchema(ResponseSchema):

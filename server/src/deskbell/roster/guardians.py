@@ -27,7 +27,7 @@ def find_guardian_by_phone(center_id: UUID, phone: str) -> Guardian | None:
     return db.session.scalar(select(Guardian).filter_by(center_id=center_id, phone=phone))
 
 
-def link_guardian(student: Student, details: GuardianBody, phone_field_path: str) -> None:
+def link_guardian(student: Student, details: GuardianBody, phone_field_path: str) -> Guardian:
     """Link student to the center's guardian with details.phone, who is created if missing.
 
     A sibling's guardian keeps their details.
@@ -42,12 +42,14 @@ def link_guardian(student: Student, details: GuardianBody, phone_field_path: str
         set_guardian_details(guardian, details)
     if guardian not in student.guardians:
         student.guardians.append(guardian)
+    return guardian
 
 
-def add_guardian(staff_member: StaffMember, student_id: UUID, details: GuardianBody) -> None:
+def add_guardian(staff_member: StaffMember, student_id: UUID, details: GuardianBody) -> Guardian:
     student = lock_visible_student(staff_member, student_id)
-    link_guardian(student, details, "phone")
+    guardian = link_guardian(student, details, "phone")
     emit_roster_change(student.center_id, student.guardians)
+    return guardian
 
 
 def unlink_guardian(staff_member: StaffMember, student_id: UUID, guardian_id: UUID) -> None:

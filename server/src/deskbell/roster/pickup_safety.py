@@ -19,12 +19,13 @@ def set_pickup_restriction(staff_member: StaffMember, student_id: UUID, restrict
 
 def add_pickup_contact(
     staff_member: StaffMember, student_id: UUID, details: PickupContactBody
-) -> None:
+) -> PickupContact:
     student = lock_visible_student(staff_member, student_id)
     contact = PickupContact()
     set_contact_details(student, contact, details)
     student.pickup_contacts.append(contact)
     emit_roster_change(student.center_id)
+    return contact
 
 
 def update_pickup_contact(

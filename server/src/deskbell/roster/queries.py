@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, func, select
 
 from deskbell.auth.student_scope import match_visible_students
 from deskbell.clock import get_local_date
+from deskbell.errors import NotFoundError
 from deskbell.extensions import db
 from deskbell.models.memberships import ADMIN_AND_DESK_ROLES, Guardian, Membership, Role
 from deskbell.models.outbox import OutboxMessage
@@ -73,7 +74,10 @@ def fetch_students(membership: Membership, student_id: UUID | None = None) -> li
 
 
 def fetch_student(membership: Membership, student_id: UUID) -> StudentSchema:
-    return fetch_students(membership, student_id)[0]
+    students = fetch_students(membership, student_id)
+    if not students:
+        raise NotFoundError("student", student_id)
+    return students[0]
 
 
 def fetch_guardian(guardian_id: UUID) -> GuardianSchema:

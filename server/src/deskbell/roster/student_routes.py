@@ -9,10 +9,18 @@ from deskbell.auth.caller import (
     get_current_membership,
     get_current_staff_member,
 )
+from deskbell.errors import NotFoundError
+from deskbell.idempotency.creation import create_record_once
 from deskbell.roster import guardians, pickup_safety, students
-from deskbell.roster.guardian_schemas import GuardianBody, GuardianSchema, StudentGuardianPath
+from deskbell.roster.guardian_schemas import (
+    AddGuardianBody,
+    GuardianBody,
+    GuardianSchema,
+    StudentGuardianPath,
+)
 from deskbell.roster.queries import fetch_guardian, fetch_student, fetch_students
 from deskbell.roster.student_schemas import (
+    AddPickupContactBody,
     CreateStudentBody,
     PickupContactBody,
     PickupContactPath,
@@ -48,9 +56,13 @@ def delete_student(path: IdPath) -> None:
 
 
 @router.post("/students/<id>/guardians", access=ADMIN, status=HTTPStatus.CREATED)
-def add_guardian(path: IdPath, body: GuardianBody) -> StudentSchema:
-    guardians.add_guardian(get_current_staff_member(), path.id, body)
-    return fetch_student(get_current_membership(), path.id)
+def add_guardian(path: IdPath, body: AddGuardianBody) -> StudentSchema:
+    admin = get_current_staff_member()
+    guardian_id = create_record_once(body, lambda: guardians.add_guardian(admin, path.id, body))
+    student = fetch_student(admin, path.id)
+    if guardian_id not in {guardian.id for guardian in student.guardians}:
+        raise NotFoundError("guardian", guardian_id)
+    return student
 
 
 @router.put("/guardians/<id>", access=ADMIN)
@@ -74,9 +86,15 @@ def set_pickup_restriction(path: IdPath, body: PickupRestrictionBody) -> Student
 
 
 @router.post("/students/<id>/pickup-contacts", access=ADMIN, status=HTTPStatus.CREATED)
-def add_pickup_contact(path: IdPath, body: PickupContactBody) -> StudentSchema:
-    pickup_safety.add_pickup_contact(get_current_staff_member(), path.id, body)
-    return fetch_student(get_current_membership(), path.id)
+def add_pickup_contact(path: IdPath, body: AddPickupContactBody) -> StudentSchema:
+    admin = get_current_staff_member()
+    contact_id = create_record_once(
+        body, lambda: pickup_safety.add_pickup_contact(admin, path.id, body)
+    )
+    student = fetch_student(admin, path.id)
+    if contact_id not in {contact.id for contact in student.pickup_contacts}:
+        raise NotFoundError("pickup contact", contact_id)
+    return student
 
 
 @router.put("/students/<id>/pickup-contacts/<contactId>", access=ADMIN)

@@ -5,6 +5,7 @@ from pydantic import Field
 
 from deskbell.api.fields import Name, PhoneInput, Text
 from deskbell.api.schemas import ResponseSchema, Schema
+from deskbell.idempotency.schemas import IdempotentBody
 from deskbell.roster.guardian_schemas import GuardianBody, GuardianSchema
 from deskbell.scheduling.slot_schemas import SlotSchema
 
@@ -51,6 +52,10 @@ class PickupContactBody(Schema):
     name: Name
     relation: Annotated[Text, Field(max_length=50)] | None = None
     phone: PhoneInput | None = None
+
+
+class AddPickupContactBody(PickupContactBody, IdempotentBody):
+    pass
 
 
 class PickupContactSchema(ResponseSchema):

@@ -5,8 +5,14 @@ from deskbell.api.cache_tags import CLOSURES_TAG
 from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.auth.caller import get_current_center
+from deskbell.idempotency.creation import create_record_once
 from deskbell.scheduling import closure_service
-from deskbell.scheduling.closure_schemas import ClosureBody, ClosureListSchema, ClosureSchema
+from deskbell.scheduling.closure_schemas import (
+    ClosureBody,
+    ClosureListSchema,
+    ClosureSchema,
+    CreateClosureBody,
+)
 
 router = Router(CLOSURES_TAG)
 
@@ -18,10 +24,13 @@ def list_closures() -> ClosureListSchema:
 
 
 @router.post("/closures", access=ADMIN, status=HTTPStatus.CREATED)
-def create_closure(body: ClosureBody) -> ClosureSchema:
+def create_closure(body: CreateClosureBody) -> ClosureSchema:
     center = get_current_center()
-    closure = closure_service.create_closure(center, body.starts_on, body.ends_on, body.reason)
-    return ClosureSchema.model_validate(closure)
+    closure_id = create_record_once(
+        body,
+        lambda: closure_service.create_closure(center, body.starts_on, body.ends_on, body.reason),
+    )
+    return ClosureSchema.model_validate(closure_service.get_closure(center.id, closure_id))
 
 
 @router.put("/closures/<id>", access=ADMIN)

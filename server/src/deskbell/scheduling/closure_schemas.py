@@ -6,6 +6,7 @@ from pydantic import Field
 
 from deskbell.api.fields import LocalDate, Text
 from deskbell.api.schemas import ResponseSchema, Schema
+from deskbell.idempotency.schemas import IdempotentBody
 
 MAX_CLOSURE_REASON_LENGTH = 80
 
@@ -14,6 +15,10 @@ class ClosureBody(Schema):
     starts_on: LocalDate
     ends_on: LocalDate
     reason: Annotated[Text, Field(max_length=MAX_CLOSURE_REASON_LENGTH)] | None = None
+
+
+class CreateClosureBody(ClosureBody, IdempotentBody):
+    pass
 
 
 class ClosureSchema(ResponseSchema):

@@ -29,6 +29,11 @@ def list_closures(center: Center) -> list[Closure]:
     )
 
 
+def get_closure(center_id: UUID, closure_id: UUID) -> Closure:
+    statement = select(Closure).filter_by(id=closure_id, center_id=center_id)
+    return fetch_or_404(statement, "closure", closure_id)
+
+
 def create_closure(center: Center, starts_on: date, ends_on: date, reason: str | None) -> Closure:
     validate_date_order(starts_on, ends_on)
     validate_not_past(starts_on, center.timezone)

@@ -10,6 +10,7 @@ from deskbell.auth.caller import (
     get_current_staff_member,
 )
 from deskbell.auth.student_scope import get_visible_student
+from deskbell.idempotency.creation import create_record_once
 from deskbell.scheduling import request_service, switch_options
 from deskbell.scheduling.request_schemas import (
     CreateScheduleRequestBody,
@@ -46,8 +47,9 @@ def list_pending_schedule_requests() -> PendingScheduleRequestListSchema:
 
 @router.post("/schedule-requests", access=GUARDIAN, status=HTTPStatus.CREATED)
 def create_schedule_request(body: CreateScheduleRequestBody) -> ScheduleRequestSchema:
-    request = request_service.create_request(get_current_guardian(), body)
-    return ScheduleRequestSchema.model_validate(request)
+    guardian = get_current_guardian()
+    request_id = create_record_once(body, lambda: request_service.create_request(guardian, body))
+    return ScheduleRequestSchema.model_validate(request_service.get_request(guardian, request_id))
 
 
 @router.post("/schedule-requests/<id>/approve", access=ADMIN_OR_DESK)

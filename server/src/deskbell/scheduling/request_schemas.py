@@ -4,6 +4,7 @@ from uuid import UUID
 from deskbell.api.fields import LocalDate
 from deskbell.api.pagination import PageQuery
 from deskbell.api.schemas import ResponseSchema, Schema
+from deskbell.idempotency.schemas import IdempotentBody
 from deskbell.models.scheduling import DeclineReason, ScheduleRequestStatus
 from deskbell.scheduling.fields import Reason
 from deskbell.scheduling.slot_schemas import SlotSchema, SlotStudentSchema
@@ -14,7 +15,7 @@ class SwitchOptionsQuery(Schema):
     starts_on: LocalDate | None = None
 
 
-class CreateScheduleRequestBody(Schema):
+class CreateScheduleRequestBody(IdempotentBody):
     student_id: UUID
     from_slot_id: UUID
     to_slot_id: UUID

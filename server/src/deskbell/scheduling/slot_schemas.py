@@ -6,6 +6,7 @@ from pydantic import Field, ValidationInfo, field_validator
 
 from deskbell.api.fields import LocalTime, Name, Weekday
 from deskbell.api.schemas import ResponseSchema, Schema
+from deskbell.idempotency.schemas import IdempotentBody
 from deskbell.models.scheduling import Slot
 
 MAX_CAPACITY = 10_000
@@ -26,15 +27,16 @@ class SlotFields(Schema):
         return end_time
 
 
-class CreateSlotBody(SlotFields):
+class CreateSlotBody(SlotFields, IdempotentBody):
     weekday: Weekday
 
 
-class CreateSlotBatchBody(SlotFields):
+class CreateSlotBatchBody(SlotFields, IdempotentBody):
     weekdays: Annotated[list[Weekday], Field(min_length=1, max_length=7)]
 
 
-class UpdateSlotBody(CreateSlotBody):
+class UpdateSlotBody(SlotFields):
+    weekday: Weekday
     allow_overfill: bool = False
 
 

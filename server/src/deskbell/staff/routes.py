@@ -6,6 +6,7 @@ from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.auth.caller import get_current_center, get_current_staff_member
 from deskbell.extensions import limiter
+from deskbell.idempotency.creation import create_record_once
 from deskbell.locks import lock_staff_member
 from deskbell.models.memberships import Role, StaffMember
 from deskbell.staff import invites, service
@@ -32,10 +33,11 @@ def list_staff_members() -> StaffMemberListSchema:
 @router.post("/staff-members", access=ADMIN, status=HTTPStatus.CREATED)
 @limit_invite_emails
 def create_staff_member(body: CreateStaffMemberBody) -> StaffMemberSchema:
-    staff_member = service.invite_staff_member(
-        get_current_staff_member(), body.name, body.email, Role(body.role)
+    admin = get_current_staff_member()
+    staff_member_id = create_record_once(
+        body, lambda: service.invite_staff_member(admin, body.name, body.email, Role(body.role))
     )
-    return serialize_staff_member(staff_member)
+    return serialize_staff_member(lock_staff_member(admin.center_id, staff_member_id))
 
 
 @router.patch("/staff-members/<id>", access=ADMIN)

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from deskbell.api.fields import Email, Name
 from deskbell.api.schemas import ResponseSchema, Schema
+from deskbell.idempotency.schemas import IdempotentBody
 from deskbell.models.outbox import DeliveryStatus
 
 
@@ -13,7 +14,7 @@ class StaffRole(StrEnum):
     TUTOR = "tutor"
 
 
-class CreateStaffMemberBody(Schema):
+class CreateStaffMemberBody(IdempotentBody):
     name: Name
     email: Email
     role: StaffRole

@@ -5,6 +5,7 @@ from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.auth.caller import get_current_center, get_current_staff_member
 from deskbell.clock import get_local_date
+from deskbell.idempotency.creation import create_record_once
 from deskbell.models.team import Certification
 from deskbell.team import certification_service
 from deskbell.team.certification_schemas import (
@@ -29,9 +30,14 @@ def list_certifications() -> CertificationListSchema:
 def create_certification(form: CreateCertificationForm) -> CertificationSchema:
     caller = get_current_staff_member()
     photo = form.photo.read() if form.photo else None
-    certification = certification_service.create_certification(
-        caller, form.staff_id or caller.id, form.name, form.expires_on, photo
+    certification_id = create_record_once(
+        form,
+        lambda: certification_service.create_certification(
+            caller, form.staff_id or caller.id, form.name, form.expires_on, photo
+        ),
+        file_content=photo,
     )
+    certification = certification_service.get_certification(caller, certification_id)
     return serialize_certification(certification)
 
 

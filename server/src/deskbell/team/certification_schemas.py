@@ -3,10 +3,12 @@ from enum import StrEnum
 from uuid import UUID
 
 from flask_openapi import FileStorage
+from pydantic import Field
 from pydantic.json_schema import SkipJsonSchema
 
 from deskbell.api.fields import LocalDate, Name
 from deskbell.api.schemas import ResponseSchema, Schema
+from deskbell.idempotency.schemas import IdempotentBody
 
 
 class CertificationStatus(StrEnum):
@@ -18,10 +20,11 @@ class CertificationStatus(StrEnum):
 class CertificationForm(Schema):
     name: Name
     expires_on: LocalDate
-    photo: FileStorage | SkipJsonSchema[None] = None
+    # Excluded from model_dump_json, which cannot serialize a file.
+    photo: FileStorage | SkipJsonSchema[None] = Field(default=None, exclude=True)
 
 
-class CreateCertificationForm(CertificationForm):
+class CreateCertificationForm(CertificationForm, IdempotentBody):
     """staffId defaults to the caller. Only an admin can name another staff member."""
 
     staff_id: UUID | SkipJsonSchema[None] = None

@@ -44,6 +44,11 @@ def list_certifications(caller: StaffMember) -> list[Certification]:
     return list(db.session.scalars(statement.order_by(Certification.expires_on, Certification.id)))
 
 
+def get_certification(caller: StaffMember, certification_id: UUID) -> Certification:
+    statement = select_visible_certifications(caller).where(Certification.id == certification_id)
+    return fetch_or_404(statement, "certification", certification_id)
+
+
 def create_certification(
     caller: StaffMember, staff_id: UUID, name: str, expires_on: date, photo: bytes | None
 ) -> Certification:

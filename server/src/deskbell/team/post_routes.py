@@ -3,6 +3,7 @@ from deskbell.api.pagination import PageQuery
 from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.auth.caller import get_current_center, get_current_staff_member
+from deskbell.idempotency.creation import create_record_once
 from deskbell.team import post_service
 from deskbell.team.invalidation import TEAM_POSTS_TAG
 from deskbell.team.post_schemas import CreateTeamPostBody, TeamPostPageSchema, TeamPostSchema
@@ -18,8 +19,9 @@ def list_team_posts(query: PageQuery) -> TeamPostPageSchema:
 
 @router.post("/team-posts", access=ANY_STAFF, status=201)
 def create_team_post(body: CreateTeamPostBody) -> TeamPostSchema:
-    post = post_service.create_post(get_current_staff_member(), body.body)
-    return TeamPostSchema.model_validate(post)
+    author = get_current_staff_member()
+    post_id = create_record_once(body, lambda: post_service.create_post(author, body.body))
+    return TeamPostSchema.model_validate(post_service.get_post(author.center_id, post_id))
 
 
 @router.delete("/team-posts/<id>", access=ANY_STAFF)

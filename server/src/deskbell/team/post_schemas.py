@@ -5,11 +5,12 @@ from uuid import UUID
 from pydantic import Field
 
 from deskbell.api.fields import Text
-from deskbell.api.schemas import ResponseSchema, Schema
+from deskbell.api.schemas import ResponseSchema
+from deskbell.idempotency.schemas import IdempotentBody
 from deskbell.models.team import MAX_POST_LENGTH
 
 
-class CreateTeamPostBody(Schema):
+class CreateTeamPostBody(IdempotentBody):
     body: Annotated[Text, Field(min_length=1, max_length=MAX_POST_LENGTH)]
 
 

@@ -10,12 +10,18 @@ from deskbell.errors import NotFoundError
 from deskbell.extensions import db
 from deskbell.models.memberships import Role, StaffMember
 from deskbell.models.team import TeamPost
+from deskbell.rows import fetch_or_404
 from deskbell.team.invalidation import TEAM_POSTS_TAG, invalidate_staff_caches
 
 
 def list_posts(center_id: UUID, query: PageQuery) -> Page[TeamPost]:
     statement = select(TeamPost).filter_by(center_id=center_id).options(joinedload(TeamPost.author))
     return fetch_page(statement, TeamPost.created_at, query)
+
+
+def get_post(center_id: UUID, post_id: UUID) -> TeamPost:
+    statement = select(TeamPost).filter_by(id=post_id, center_id=center_id)
+    return fetch_or_404(statement, "team post", post_id)
 
 
 def create_post(author: StaffMember, body: str) -> TeamPost:

@@ -2,6 +2,7 @@ from deskbell.api.access import ADMIN, ANY_STAFF
 from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.auth.caller import get_current_center, get_current_staff_member
+from deskbell.idempotency.creation import create_records_once
 from deskbell.team import shift_queries, shift_service
 from deskbell.team.conflict_preview import preview_conflicts
 from deskbell.team.intervals import build_shift_interval
@@ -40,8 +41,11 @@ def list_shift_conflicts(query: ShiftConflictQuery) -> ShiftConflictListSchema:
 def create_shift(body: CreateShiftBody) -> ShiftSchema:
     admin = get_current_staff_member()
     interval = build_shift_interval(body.start, body.end)
-    shifts = shift_service.create_shifts(admin, body.staff_id, interval, body.repeat_until)
-    return shift_queries.serialize_shift(admin.center, shifts[0].id)
+    shift_ids = create_records_once(
+        body, lambda: shift_service.create_shifts(admin, body.staff_id, interval, body.repeat_until)
+    )
+    first_shift = shift_queries.get_shift(admin.center_id, shift_ids[0])
+    return shift_queries.serialize_shift(admin.center, first_shift.id)
 
 
 @router.put("/shifts/<id>", access=ADMIN)

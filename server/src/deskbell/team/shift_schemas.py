@@ -3,6 +3,7 @@ from uuid import UUID
 
 from deskbell.api.fields import Instant, LocalDate
 from deskbell.api.schemas import ResponseSchema, Schema
+from deskbell.idempotency.schemas import IdempotentBody
 from deskbell.models.team import ShiftStatus
 from deskbell.team.conflicts import ShiftConflict
 
@@ -13,7 +14,7 @@ class ShiftListQuery(Schema):
     starts_on: LocalDate | None = None
 
 
-class CreateShiftBody(Schema):
+class CreateShiftBody(IdempotentBody):
     """A null staffId creates an unassigned shift, which any staff member can take."""
 
     staff_id: UUID | None

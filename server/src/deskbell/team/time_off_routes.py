@@ -2,6 +2,7 @@ from deskbell.api.access import ADMIN, ANY_STAFF
 from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.auth.caller import get_current_center, get_current_staff_member
+from deskbell.idempotency.creation import create_record_once
 from deskbell.models.team import TimeOff
 from deskbell.team import time_off_service
 from deskbell.team.invalidation import TIME_OFF_TAG
@@ -25,8 +26,11 @@ def list_time_off() -> TimeOffListSchema:
 @router.post("/time-off", access=ANY_STAFF, status=201)
 def create_time_off(body: CreateTimeOffBody) -> TimeOffSchema:
     caller = get_current_staff_member()
-    time_off = time_off_service.create_time_off(caller, body.starts_on, body.ends_on, body.reason)
-    return serialize_time_off(time_off)
+    time_off_id = create_record_once(
+        body,
+        lambda: time_off_service.create_time_off(caller, body.starts_on, body.ends_on, body.reason),
+    )
+    return serialize_time_off(time_off_service.get_time_off(caller, time_off_id))
 
 
 @router.delete("/time-off/<id>", access=ANY_STAFF)

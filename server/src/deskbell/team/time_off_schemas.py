@@ -6,12 +6,13 @@ from pydantic import Field
 
 from deskbell.api.fields import LocalDate
 from deskbell.api.schemas import ResponseSchema, Schema
+from deskbell.idempotency.schemas import IdempotentBody
 from deskbell.models.team import TimeOffStatus
 from deskbell.scheduling.fields import Reason
 from deskbell.team.shift_schemas import ShiftSummarySchema
 
 
-class CreateTimeOffBody(Schema):
+class CreateTimeOffBody(IdempotentBody):
     starts_on: Annotated[LocalDate, Field(alias="from")]
     ends_on: Annotated[LocalDate, Field(alias="to")]
     reason: Reason | None = None

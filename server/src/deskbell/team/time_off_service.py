@@ -30,6 +30,11 @@ def select_visible_time_off(caller: StaffMember) -> Select[TimeOff]:
     return select(TimeOff).join(TimeOff.staff_member).where(match_visible_staff(caller))
 
 
+def get_time_off(caller: StaffMember, time_off_id: UUID) -> TimeOff:
+    statement = select_visible_time_off(caller).where(TimeOff.id == time_off_id)
+    return fetch_or_404(statement, "time off", time_off_id)
+
+
 def list_time_off(caller: StaffMember) -> list[TimeOff]:
     """Return the recent and upcoming time off that caller may see, earliest first."""
     statement = (
