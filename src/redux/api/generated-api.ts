@@ -750,7 +750,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/students/${queryArg.id}/guardians`,
           method: "POST",
-          body: queryArg.guardianBody,
+          body: queryArg.addGuardianBody,
         }),
         invalidatesTags: ["students"],
       }),
@@ -793,7 +793,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/students/${queryArg.id}/pickup-contacts`,
           method: "POST",
-          body: queryArg.pickupContactBody,
+          body: queryArg.addPickupContactBody,
         }),
         invalidatesTags: ["students"],
       }),
@@ -850,7 +850,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/closures`,
           method: "POST",
-          body: queryArg.closureBody,
+          body: queryArg.createClosureBody,
         }),
         invalidatesTags: ["closures"],
       }),
@@ -1666,7 +1666,7 @@ export type UpdateStudentApiArg = {
 export type AddGuardianApiResponse = /** status 201 Created */ StudentSchema;
 export type AddGuardianApiArg = {
   id: string;
-  guardianBody: GuardianBody;
+  addGuardianBody: AddGuardianBody;
 };
 export type UpdateGuardianApiResponse = /** status 200 OK */ GuardianSchema;
 export type UpdateGuardianApiArg = {
@@ -1688,7 +1688,7 @@ export type AddPickupContactApiResponse =
   /** status 201 Created */ StudentSchema;
 export type AddPickupContactApiArg = {
   id: string;
-  pickupContactBody: PickupContactBody;
+  addPickupContactBody: AddPickupContactBody;
 };
 export type UpdatePickupContactApiResponse = /** status 200 OK */ StudentSchema;
 export type UpdatePickupContactApiArg = {
@@ -1715,7 +1715,7 @@ export type ListClosuresApiResponse = /** status 200 OK */ ClosureListSchema;
 export type ListClosuresApiArg = void;
 export type CreateClosureApiResponse = /** status 201 Created */ ClosureSchema;
 export type CreateClosureApiArg = {
-  closureBody: ClosureBody;
+  createClosureBody: CreateClosureBody;
 };
 export type UpdateClosureApiResponse = /** status 200 OK */ ClosureSchema;
 export type UpdateClosureApiArg = {
@@ -2313,6 +2313,8 @@ export type SubscriptionSchema = {
   supportEmail: string;
 };
 export type CenterCreationBody = {
+  /** A repeated key returns the record that it first created, or 409 idempotency_key_reused if the request differs. */
+  idempotencyKey?: string;
   name: string;
   timezone: string;
   countryCode: string;
@@ -2750,8 +2752,23 @@ export type UpdateStudentBody = {
   healthNote?: string | null;
   mayLeaveAlone?: boolean | null;
 };
+export type AddGuardianBody = {
+  /** A repeated key returns the record that it first created, or 409 idempotency_key_reused if the request differs. */
+  idempotencyKey?: string;
+  name: string;
+  phone: string;
+  email?: string | null;
+  inviteLocale?: Locale | null;
+};
 export type PickupRestrictionBody = {
   pickupRestriction: string;
+};
+export type AddPickupContactBody = {
+  /** A repeated key returns the record that it first created, or 409 idempotency_key_reused if the request differs. */
+  idempotencyKey?: string;
+  name: string;
+  relation?: string | null;
+  phone?: string | null;
 };
 export type PickupContactBody = {
   name: string;
@@ -2779,6 +2796,13 @@ export type ClosureSchema = {
 };
 export type ClosureListSchema = {
   items: ClosureSchema[];
+};
+export type CreateClosureBody = {
+  /** A repeated key returns the record that it first created, or 409 idempotency_key_reused if the request differs. */
+  idempotencyKey?: string;
+  startsOn: string;
+  endsOn: string;
+  reason?: string | null;
 };
 export type ClosureBody = {
   startsOn: string;
@@ -2851,6 +2875,8 @@ export type ScheduleRequestPageSchema = {
   nextCursor: string | null;
 };
 export type CreateScheduleRequestBody = {
+  /** A repeated key returns the record that it first created, or 409 idempotency_key_reused if the request differs. */
+  idempotencyKey?: string;
   studentId: string;
   fromSlotId: string;
   toSlotId: string;
@@ -2868,6 +2894,8 @@ export type DeclineScheduleRequestBody = {
   note?: string | null;
 };
 export type CreateSlotBody = {
+  /** A repeated key returns the record that it first created, or 409 idempotency_key_reused if the request differs. */
+  idempotencyKey?: string;
   startTime: string;
   endTime: string;
   capacity: number;
@@ -2893,6 +2921,8 @@ export type UpdateSlotBody = {
   allowOverfill?: boolean;
 };
 export type CreateSlotBatchBody = {
+  /** A repeated key returns the record that it first created, or 409 idempotency_key_reused if the request differs. */
+  idempotencyKey?: string;
   startTime: string;
   endTime: string;
   capacity: number;
@@ -2917,6 +2947,8 @@ export type StaffMemberListSchema = {
   items: StaffMemberSchema[];
 };
 export type CreateStaffMemberBody = {
+  /** A repeated key returns the record that it first created, or 409 idempotency_key_reused if the request differs. */
+  idempotencyKey?: string;
   name: string;
   email: string;
   role: StaffRole;
@@ -2957,6 +2989,8 @@ export type CertificationListSchema = {
   items: CertificationSchema[];
 };
 export type CreateCertificationForm = {
+  /** A repeated key returns the record that it first created, or 409 idempotency_key_reused if the request differs. */
+  idempotencyKey?: string;
   name: string;
   expiresOn: string;
   photo?: Blob;
@@ -3008,6 +3042,8 @@ export type TeamPostPageSchema = {
   nextCursor: string | null;
 };
 export type CreateTeamPostBody = {
+  /** A repeated key returns the record that it first created, or 409 idempotency_key_reused if the request differs. */
+  idempotencyKey?: string;
   body: string;
 };
 export type ShiftSchema = {
@@ -3025,6 +3061,8 @@ export type ShiftListSchema = {
   items: ShiftSchema[];
 };
 export type CreateShiftBody = {
+  /** A repeated key returns the record that it first created, or 409 idempotency_key_reused if the request differs. */
+  idempotencyKey?: string;
   staffId: string | null;
   start: string;
   end: string;
@@ -3059,6 +3097,8 @@ export type TimeOffListSchema = {
   items: TimeOffSchema[];
 };
 export type CreateTimeOffBody = {
+  /** A repeated key returns the record that it first created, or 409 idempotency_key_reused if the request differs. */
+  idempotencyKey?: string;
   from: string;
   to: string;
   reason?: string | null;

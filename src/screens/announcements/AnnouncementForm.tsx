@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
 import { showToast } from '../../components/feedback/toast';
 import { SectionHeader } from '../../components/headers/SectionHeader';
 import { TextField } from '../../components/inputs/TextField';
 import { Caption } from '../../components/text/Caption';
 import { useForm } from '../../hooks/useForm';
+import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import {
   useCreateAnnouncementMutation,
@@ -40,8 +40,7 @@ export function AnnouncementForm({
   const bodyRef = useRef<TextInput>(null);
   const [createAnnouncement] = useCreateAnnouncementMutation();
   const [updateAnnouncement] = useUpdateAnnouncementMutation();
-  // Keeps a retry after a lost response from notifying every family twice.
-  const [clientAnnouncementId] = useState(() => generateUuid());
+  const clientAnnouncementId = useIdempotencyKey();
   const mode = announcementId ? 'edit' : 'new';
 
   const form = useForm({

@@ -6,6 +6,7 @@ import { DateField } from '../../components/inputs/DateField';
 import { TextField } from '../../components/inputs/TextField';
 import { FormSheet } from '../../components/modals/FormSheet';
 import { useForm } from '../../hooks/useForm';
+import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useToday } from '../../hooks/useToday';
 import {
   useCreateClosureMutation,
@@ -41,6 +42,7 @@ export function ClosureSheet({
 }: ClosureSheetProps) {
   const { t } = useTranslation();
   const today = useToday();
+  const idempotencyKey = useIdempotencyKey();
   const [createClosure] = useCreateClosureMutation();
   const [updateClosure] = useUpdateClosureMutation();
   const hasPastStart = closure !== undefined && closure.startsOn < today;
@@ -59,7 +61,9 @@ export function ClosureSheet({
       const closureBody = { ...values, endsOn: resolveEndDate(values) };
       const request = closure
         ? updateClosure({ id: closure.id, closureBody })
-        : createClosure({ closureBody });
+        : createClosure({
+            createClosureBody: { ...closureBody, idempotencyKey },
+          });
       const { id, startsOn, endsOn } = await request.unwrap();
       if (startsOn !== closure?.startsOn || endsOn !== closure.endsOn) {
         onDatesChanged(id);

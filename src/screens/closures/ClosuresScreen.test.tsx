@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/actions';
 import { mockApi } from '../../../test/fake-api';
 import { createProfile } from '../../../test/profiles';
 import { renderScreen } from '../../../test/render';
@@ -50,4 +51,20 @@ it('offers an announcement after the dates change', async () => {
   await saveClosure();
 
   expect(screen.getByText('Tell the families?')).toBeOnTheScreen();
+});
+
+it('sends an idempotency key with a new closure', async () => {
+  const postClosure = jest.fn().mockReturnValue(CURRENT_CLOSURE);
+  mockApi({
+    'GET /closures': { items: [CURRENT_CLOSURE] },
+    'POST /closures': postClosure,
+  });
+  await renderScreen(ClosuresScreen, { profile: createProfile('admin') });
+  await pressButton('Add a closure');
+  fireEvent.press(screen.getByLabelText(/^First day closed/));
+  fireEvent.press(screen.getByText('20'));
+
+  await pressButton('Save');
+
+  expect(postClosure.mock.lastCall[0]).toHaveProperty('idempotencyKey');
 });

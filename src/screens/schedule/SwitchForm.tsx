@@ -13,6 +13,7 @@ import { TextField } from '../../components/inputs/TextField';
 import { MAX_REASON_LENGTH } from '../../constants/scheduling';
 import { useForm } from '../../hooks/useForm';
 import { useFormats } from '../../hooks/useFormats';
+import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useToday } from '../../hooks/useToday';
 import {
   useCreateScheduleRequestMutation,
@@ -51,6 +52,7 @@ export function SwitchForm({ student, enrollment }: SwitchFormProps) {
     { id: student.id, fromSlotId, startsOn },
     { refetchOnMountOrArgChange: true },
   );
+  const idempotencyKey = useIdempotencyKey();
   const [createRequest] = useCreateScheduleRequestMutation();
 
   const form = useForm({
@@ -63,6 +65,7 @@ export function SwitchForm({ student, enrollment }: SwitchFormProps) {
           fromSlotId,
           startsOn,
           ...values,
+          idempotencyKey,
         },
       }).unwrap();
       showToast(t('schedule.switch.sent'));

@@ -148,6 +148,7 @@ describe('Request switch', () => {
 
     await screen.findByText('Request sent');
     expect(createRequest).toHaveBeenCalledWith({
+      idempotencyKey: expect.any(String),
       studentId: STUDENT.id,
       fromSlotId: 'monday',
       toSlotId: 'thursday',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/feedback/toast';
 import { useForm } from '../../hooks/useForm';
+import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useCreateSlotBatchMutation } from '../../redux/api/generated-api';
 import { FormScreen } from '../common/FormScreen';
@@ -20,12 +21,15 @@ export function AddSlotScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isReadOnly = useIsReadOnly();
+  const idempotencyKey = useIdempotencyKey();
   const [createSlotBatch] = useCreateSlotBatchMutation();
   const form = useForm({
     initialValues: INITIAL_VALUES,
     schema: createSlotFormSchema(t),
-    async onSubmit(createSlotBatchBody) {
-      const { items } = await createSlotBatch({ createSlotBatchBody }).unwrap();
+    async onSubmit(values) {
+      const { items } = await createSlotBatch({
+        createSlotBatchBody: { ...values, idempotencyKey },
+      }).unwrap();
       showToast(t('schedule.slotForm.created', { count: items.length }));
       navigation.goBack();
     },

@@ -7,6 +7,7 @@ import { FieldFrame } from '../../components/inputs/FieldFrame';
 import { NameField } from '../../components/inputs/NameField';
 import { TextField } from '../../components/inputs/TextField';
 import { useForm } from '../../hooks/useForm';
+import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import {
   useCreateStaffMemberMutation,
@@ -28,13 +29,14 @@ export function InviteStaffMemberScreen() {
   const navigation = useNavigation();
   const isReadOnly = useIsReadOnly();
   const emailInputRef = useRef<TextInput>(null);
+  const idempotencyKey = useIdempotencyKey();
   const [createStaffMember] = useCreateStaffMemberMutation();
   const form = useForm({
     initialValues: INITIAL_VALUES,
     schema: buildStaffMemberSchema(t),
-    async onSubmit(createStaffMemberBody) {
+    async onSubmit(values) {
       const { name } = await createStaffMember({
-        createStaffMemberBody,
+        createStaffMemberBody: { ...values, idempotencyKey },
       }).unwrap();
       showToast(t('staff.invite.created', { name: getFirstName(name) }));
       navigation.goBack();

@@ -107,6 +107,7 @@ describe('InviteStaffMemberScreen', () => {
     await submitInvite('lena@example.com');
 
     expect(createStaffMember).toHaveBeenCalledWith({
+      idempotencyKey: expect.any(String),
       name: 'Lena Ortiz',
       email: 'lena@example.com',
       role: 'tutor',

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/feedback/toast';
 import { useForm } from '../../../hooks/useForm';
+import { useIdempotencyKey } from '../../../hooks/useIdempotencyKey';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { useMembership } from '../../../hooks/useMembership';
 import {
@@ -25,20 +27,26 @@ function AddGuardianForm({ student }: { student: StudentSchema }) {
   const navigation = useNavigation();
   const { center } = useMembership();
   const isReadOnly = useIsReadOnly();
+  const idempotencyKey = useIdempotencyKey();
   const [addGuardian] = useAddGuardianMutation();
   const { linkConfirmation, confirmLinks } = useLinkConfirmation();
+  // After a lost response, student.guardians includes the guardian that this form added.
+  const [initialGuardians] = useState(student.guardians);
   const form = useForm({
     initialValues: buildGuardianValues(center.countryCode),
     schema: createGuardianSchema(t),
     async onSubmit(guardianBody): Promise<void> {
-      if (student.guardians.some(({ phone }) => phone === guardianBody.phone)) {
+      if (initialGuardians.some(({ phone }) => phone === guardianBody.phone)) {
         form.setFieldError('phone', t('roster.duplicatePhone'));
         return;
       }
       if (!(await confirmLinks([guardianBody.phone]))) {
         return;
       }
-      await addGuardian({ id: student.id, guardianBody })
+      await addGuardian({
+        id: student.id,
+        addGuardianBody: { ...guardianBody, idempotencyKey },
+      })
         .unwrap()
         .catch(createFieldErrorHandler(form.setFieldError));
       navigation.goBack();

@@ -1,9 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
 import { showToast } from '../../../components/feedback/toast';
 import { useForm } from '../../../hooks/useForm';
+import { useIdempotencyKey } from '../../../hooks/useIdempotencyKey';
 import { useMembership } from '../../../hooks/useMembership';
 import type { SlotSeatsSchema } from '../../../redux/api/generated-api';
 import { useCreateStudentMutation } from '../../../redux/api/roster-api';
@@ -30,7 +29,7 @@ export function useAddStudentForm(params: RosterParams['AddStudent']) {
   const navigation = useNavigation();
   const students = useStudents();
   const emptyGuardian = buildGuardianValues(useMembership().center.countryCode);
-  const [clientStudentId] = useState(() => generateUuid());
+  const clientStudentId = useIdempotencyKey();
   const [createStudent] = useCreateStudentMutation();
   const { linkConfirmation, confirmLinks } = useLinkConfirmation();
 

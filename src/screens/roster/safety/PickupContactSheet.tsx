@@ -13,6 +13,7 @@ import {
 import { TextField } from '../../../components/inputs/TextField';
 import { FormSheet } from '../../../components/modals/FormSheet';
 import { useForm } from '../../../hooks/useForm';
+import { useIdempotencyKey } from '../../../hooks/useIdempotencyKey';
 import { useMembership } from '../../../hooks/useMembership';
 import {
   useAddPickupContactMutation,
@@ -48,6 +49,7 @@ export function PickupContactSheet({
   const { center } = useMembership();
   const relationRef = useRef<TextInput>(null);
   const phoneRef = useRef<TextInput>(null);
+  const idempotencyKey = useIdempotencyKey();
   const [addContact] = useAddPickupContactMutation();
   const [updateContact] = useUpdatePickupContactMutation();
   const form = useForm({
@@ -64,7 +66,10 @@ export function PickupContactSheet({
             contactId: contact.id,
             pickupContactBody,
           })
-        : addContact({ id: studentId, pickupContactBody });
+        : addContact({
+            id: studentId,
+            addPickupContactBody: { ...pickupContactBody, idempotencyKey },
+          });
       await request.unwrap().catch(createFieldErrorHandler(form.setFieldError));
       onClose();
       showToast(t('roster.saved'));

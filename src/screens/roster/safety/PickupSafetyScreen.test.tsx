@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { flushAsyncWork } from '../../../../test/actions';
+import { flushAsyncWork, pressButton } from '../../../../test/actions';
 import { mockApi } from '../../../../test/fake-api';
 import { createProfile } from '../../../../test/profiles';
 import { renderScreen } from '../../../../test/render';
@@ -73,4 +73,19 @@ it('shows the desk the restriction without an edit button', async () => {
   expect(
     screen.queryByRole('button', { name: /Pickup restriction/ }),
   ).not.toBeOnTheScreen();
+});
+
+it('sends an idempotency key with a new pickup contact', async () => {
+  const postContact = jest.fn().mockReturnValue(STUDENT);
+  await renderPickupSafety();
+  mockApi({
+    'GET /students': { items: [STUDENT] },
+    'POST /students/student-1/pickup-contacts': postContact,
+  });
+  await pressButton('Add pickup contact');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Morag McKay');
+
+  await pressButton('Save');
+
+  expect(postContact.mock.lastCall[0]).toHaveProperty('idempotencyKey');
 });

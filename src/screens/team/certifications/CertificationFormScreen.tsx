@@ -9,6 +9,7 @@ import { SelectField } from '../../../components/inputs/SelectField';
 import { TextField } from '../../../components/inputs/TextField';
 import { useForm } from '../../../hooks/useForm';
 import { useFormats } from '../../../hooks/useFormats';
+import { useIdempotencyKey } from '../../../hooks/useIdempotencyKey';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { useMembership } from '../../../hooks/useMembership';
 import { useToday } from '../../../hooks/useToday';
@@ -38,6 +39,7 @@ export function CertificationFormScreen({
   const isReadOnly = useIsReadOnly();
   const { formatDate } = useFormats();
   const staffMembers = useActiveStaff();
+  const idempotencyKey = useIdempotencyKey();
   const [saveCertification] = useSaveCertificationMutation();
   const form = useForm({
     initialValues: {
@@ -55,7 +57,11 @@ export function CertificationFormScreen({
     async onSubmit({ photo, ...fields }) {
       await saveCertification({
         id: certification?.id,
-        fields: { ...fields, removesPhoto: photo.kind === 'none' },
+        fields: {
+          ...fields,
+          removesPhoto: photo.kind === 'none',
+          ...(!certification && { idempotencyKey }),
+        },
         photo: photo.kind === 'picked' ? photo.file : undefined,
       }).unwrap();
       showToast(t('team.certifications.saved'));

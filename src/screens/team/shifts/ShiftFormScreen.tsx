@@ -11,6 +11,7 @@ import { ListGroup } from '../../../components/lists/ListGroup';
 import { SwitchRow } from '../../../components/lists/SwitchRow';
 import { useForm } from '../../../hooks/useForm';
 import { useFormats } from '../../../hooks/useFormats';
+import { useIdempotencyKey } from '../../../hooks/useIdempotencyKey';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { useMembership } from '../../../hooks/useMembership';
 import { useToday } from '../../../hooks/useToday';
@@ -43,6 +44,7 @@ export function ShiftFormScreen({ route }: RootScreenProps<'ShiftForm'>) {
   const isReadOnly = useIsReadOnly();
   const { timezone } = useMembership().center;
   const { formatWeekday } = useFormats();
+  const idempotencyKey = useIdempotencyKey();
   const [createShift] = useCreateShiftMutation();
   const [updateShift] = useUpdateShiftMutation();
   const [isSaved, setIsSaved] = useState(false);
@@ -60,7 +62,9 @@ export function ShiftFormScreen({ route }: RootScreenProps<'ShiftForm'>) {
           updateShiftBody: { ...body, keepsAssignee },
         }).unwrap();
       } else {
-        await createShift({ createShiftBody: body }).unwrap();
+        await createShift({
+          createShiftBody: { ...body, idempotencyKey },
+        }).unwrap();
       }
       setIsSaved(true);
       showToast(t('team.shiftForm.saved'));

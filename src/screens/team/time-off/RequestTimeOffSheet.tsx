@@ -6,6 +6,7 @@ import { DateField } from '../../../components/inputs/DateField';
 import { TextField } from '../../../components/inputs/TextField';
 import { FormSheet } from '../../../components/modals/FormSheet';
 import { useForm } from '../../../hooks/useForm';
+import { useIdempotencyKey } from '../../../hooks/useIdempotencyKey';
 import { useToday } from '../../../hooks/useToday';
 import {
   useCreateTimeOffMutation,
@@ -22,6 +23,7 @@ function resolveLastDate({ from, to }: CreateTimeOffBody): string {
 export function RequestTimeOffSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const today = useToday();
+  const idempotencyKey = useIdempotencyKey();
   const [createTimeOff] = useCreateTimeOffMutation();
   const form = useForm({
     initialValues: { from: '', to: '', reason: '' },
@@ -31,7 +33,11 @@ export function RequestTimeOffSheet({ onClose }: { onClose: () => void }) {
       reason: z.string().trim(),
     }),
     async onSubmit(values) {
-      const createTimeOffBody = { ...values, to: resolveLastDate(values) };
+      const createTimeOffBody = {
+        ...values,
+        to: resolveLastDate(values),
+        idempotencyKey,
+      };
       await createTimeOff({ createTimeOffBody }).unwrap();
       showToast(t('team.timeOff.requested'));
       onClose();

@@ -40,6 +40,7 @@ describe('TimeOffScreen', () => {
     await pressLabel('Send request');
 
     expect(requestTimeOff).toHaveBeenCalledWith({
+      idempotencyKey: expect.any(String),
       from: '2027-01-20',
       to: '2027-01-20',
       reason: '',
