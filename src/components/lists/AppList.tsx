@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { useTheme } from '../../themes/ThemeProvider';
 import { useRefreshControl } from '../layout/useRefreshControl';
 import { Divider } from './Divider';
+import { ListCell } from './ListCell';
 
 export interface AppListProps<Item> extends Omit<
   FlashListProps<Item>,
@@ -38,6 +39,7 @@ export function AppList<Item>({
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={useRefreshControl(onRefresh)}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={SEPARATORS[separator]}
       ListEmptyComponentStyle={tw`grow`}
       contentContainerStyle={tw`grow px-5 pb-11`}
