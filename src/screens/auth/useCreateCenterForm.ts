@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useForm } from '../../hooks/useForm';
+import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useServices } from '../../hooks/useServices';
 import { useCreateCenterMutation } from '../../redux/api/generated-api';
 import { useAppDispatch } from '../../redux/hooks';
@@ -12,6 +13,7 @@ export function useCreateCenterForm() {
   const { t } = useTranslation();
   const { device } = useServices();
   const dispatch = useAppDispatch();
+  const idempotencyKey = useIdempotencyKey();
   const [createCenter] = useCreateCenterMutation();
   const deviceCountryCode: string = resolveCountryCode(device.getCountryCode());
 
@@ -35,8 +37,10 @@ export function useCreateCenterForm() {
       phone: createOptionalPhoneSchema(t('auth.phone.invalid')),
       smsEnabled: z.boolean(),
     }),
-    async onSubmit(centerCreationBody) {
-      const center = await createCenter({ centerCreationBody }).unwrap();
+    async onSubmit(values) {
+      const center = await createCenter({
+        centerCreationBody: { ...values, idempotencyKey },
+      }).unwrap();
       await dispatch(switchCenter(center.id));
     },
   });
