@@ -138,7 +138,7 @@ def test_outdated_pickup_alert_keeps_its_note(desk_client, student, clock, messa
     assert message.body.endswith("Great reading")
 
 
-def test_pickup_that_an_outdated_alert_reported_is_corrected(
+def test_undo_of_a_pickup_that_an_outdated_alert_reported_asks_for_the_pickup(
     desk_client, student, clock, message_gateway
 ):
     pick_up = build_event("pick_up", student)
@@ -148,7 +148,55 @@ def test_pickup_that_an_outdated_alert_reported_is_corrected(
 
     run_fallbacks_after(clock)
 
-    assert "picked up by mistake" in message_gateway.list_messages()[0].body
+    assert {message.body.split(".")[0] for message in message_gateway.list_messages()[:2]} == {
+        "Correction: Maya Okafor was marked as picked up by mistake",
+        "Maya Okafor is ready for pickup",
+    }
+
+
+def test_pickup_with_an_alert_of_its_own_is_reported_once(
+    desk_client, student, clock, message_gateway
+):
+    sync_events(desk_client, build_event("check_out", student))
+    clock.shift(timedelta(seconds=1))
+    sync_events(desk_client, build_event("pick_up", student, collector={"type": "alone"}))
+
+    run_fallbacks_after(clock)
+
+    [message] = message_gateway.list_messages()
+    assert message.body.startswith("Maya Okafor left the center")
+
+
+def test_superseded_alert_is_sent_if_the_pickup_is_undone_in_time(
+    desk_client, student, clock, message_gateway
+):
+    sync_events(desk_client, build_event("check_out", student))
+    clock.shift(timedelta(seconds=4))
+    pick_up = build_event("pick_up", student, collector={"type": "alone"})
+    sync_events(desk_client, pick_up)
+    run_fallbacks_after(clock, seconds=1)
+    sync_events(desk_client, build_undo(pick_up))
+
+    run_fallbacks_after(clock)
+
+    [message] = message_gateway.list_messages()
+    assert message.body.startswith("Maya Okafor is ready for pickup")
+
+
+def test_correction_that_became_outdated_is_sent_in_the_past_tense(
+    desk_client, student, clock, message_gateway
+):
+    check_out = build_event("check_out", student)
+    sync_events(desk_client, build_event("check_in", student, "15:00"), check_out)
+    run_fallbacks_after(clock)
+    sync_events(desk_client, build_undo(check_out))
+    clock.shift(timedelta(minutes=10))
+    sync_events(desk_client, build_event("check_out", student))
+
+    run_fallbacks_after(clock)
+
+    _, correction, _ = message_gateway.list_messages()
+    assert correction.body.startswith("Correction: an earlier pickup alert")
 
 
 @pytest.mark.parametrize(("sms_enabled", "sms_opt_in"), [(False, True), (True, False)])

@@ -4,7 +4,7 @@ from functools import partial
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import insert, update
+from sqlalchemy import insert, or_, select, update
 
 from deskbell.attendance.recipients import RecipientsByStudentId
 from deskbell.attendance.texts import render_alert_body, render_alert_title
@@ -39,12 +39,16 @@ class Alert(NamedTuple):
 def send_alerts(center: Center, alerts: list[Alert], recipients: RecipientsByStudentId) -> None:
     notifications: list[Notification] = []
     rows: list[dict[str, object]] = []
+    reopened_ids = {each.attendance_id for each in alerts if each.kind is AlertKind.PICKUP_UNDONE}
     for alert in alerts:
         if alert.kind in RETRACTED_KINDS_BY_CORRECTION:
             cancel_retracted_fallbacks(alert)
         content = build_content(center, alert)
+        is_repeat = alert.kind is AlertKind.READY and alert.attendance_id in reopened_ids
+        alerted_ids = list_alerted_guardian_ids(alert) if is_repeat else []
         for recipient in recipients[alert.student.id]:
-            if not recipient.is_category_enabled(content.category):
+            is_enabled = recipient.is_category_enabled(content.category)
+            if not is_enabled or recipient.guardian.id in alerted_ids:
                 continue
             notification = build_notification(
                 recipient.user_id, center.id, recipient.locale, content
@@ -62,6 +66,27 @@ def send_alerts(center: Center, alerts: list[Alert], recipients: RecipientsByStu
     if notifications:
         store_notifications(notifications)
         db.session.connection().execute(INSERT_STATEMENT, rows)
+
+
+def list_alerted_guardian_ids(alert: Alert) -> list[UUID]:
+    """Return the guardians whose READY alert for the check-out is delivered or pending."""
+    guardian_ids = db.session.scalars(
+        select(AttendanceAlert.guardian_id)
+        .join(AttendanceAlert.notification)
+        .where(
+            AttendanceAlert.attendance_id == alert.attendance_id,
+            AttendanceAlert.kind == AlertKind.READY,
+            Notification.created_at >= alert.visit.check_out_at,
+            or_(
+                AttendanceAlert.fallback_due_at.is_not(None),
+                Notification.acknowledged_at.is_not(None),
+                AttendanceAlert.outbox_message_id.is_not(None),
+            ),
+        )
+        # Waits for a fallback that is putting one of them in the past tense.
+        .with_for_update(of=AttendanceAlert)
+    )
+    return list(guardian_ids)
 
 
 def cancel_retracted_fallbacks(correction: Alert) -> None:

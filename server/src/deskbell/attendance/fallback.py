@@ -4,7 +4,7 @@ from sqlalchemy import exists, or_, select
 from sqlalchemy.orm import joinedload
 
 from deskbell.api.cache_tags import ATTENDANCE_TAG
-from deskbell.attendance.outdated_alerts import rewrite_outdated_alert
+from deskbell.attendance.outdated_alerts import is_alert_superseded, rewrite_outdated_alert
 from deskbell.attendance.texts import EMAIL_FOOTER
 from deskbell.auth.student_scope import match_visible_students
 from deskbell.clock import get_current_time
@@ -61,7 +61,9 @@ def is_fallback_needed(alert: AttendanceAlert) -> bool:
     )
     if not alert.guardian.has_access or not db.session.scalar(select(is_student_visible)):
         return False
-    return alert.kind not in RETRACTED_KINDS_BY_CORRECTION or was_retracted_alert_sent(alert)
+    if alert.kind in RETRACTED_KINDS_BY_CORRECTION:
+        return was_retracted_alert_sent(alert)
+    return not is_alert_superseded(alert)
 
 
 def was_retracted_alert_sent(correction: AttendanceAlert) -> bool:

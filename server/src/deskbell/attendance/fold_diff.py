@@ -5,7 +5,12 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from deskbell.attendance.visits import DEPARTURE_TYPES, Event, Visit
-from deskbell.models.attendance import AlertKind, AttendanceEventType, CollectorType
+from deskbell.models.attendance import (
+    AlertKind,
+    AttendanceEventType,
+    AttendanceStatus,
+    CollectorType,
+)
 
 
 @dataclass(frozen=True)
@@ -63,12 +68,12 @@ class FoldDiff:
         return old_index_by_new_index
 
     def build_change(self, old: Visit | None, new: Visit | None) -> VisitChange:
-        return VisitChange(
-            old,
-            new,
-            correction=self.choose_correction(old, new) if old and not old.is_absence else None,
-            announcement=self.choose_announcement(old, new) if new and not new.is_absence else None,
-        )
+        correction = self.choose_correction(old, new) if old and not old.is_absence else None
+        announcement = self.choose_announcement(old, new) if new and not new.is_absence else None
+        # For the guardians whose first READY alert the pickup had outdated. send_alerts finds them.
+        if correction is AlertKind.PICKUP_UNDONE and new and new.status is AttendanceStatus.READY:
+            announcement = AlertKind.READY
+        return VisitChange(old, new, correction, announcement)
 
     def choose_correction(self, old: Visit, new: Visit | None) -> AlertKind | None:
         if self.are_events_undone(old.events):

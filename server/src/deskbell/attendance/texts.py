@@ -35,9 +35,15 @@ TITLES = {
         es="Corrección: la recogida de {name} se registró por error",
     ),
 }
-WAS_CHECKED_IN_TITLE = LocalizedText(
-    en="{name} was checked in earlier", es="Se registró la entrada de {name}"
-)
+PAST_TENSE_TITLES = {
+    AlertKind.CHECKED_IN: LocalizedText(
+        en="{name} was checked in earlier", es="Se registró la entrada de {name}"
+    ),
+    AlertKind.CHECK_OUT_UNDONE: LocalizedText(
+        en="Correction: an earlier pickup alert for {name} was a mistake",
+        es="Corrección: un aviso anterior para recoger a {name} fue un error",
+    ),
+}
 PICKED_UP_TITLE = LocalizedText(en="{name} was picked up", es="Ya recogieron a {name}")
 LEFT_TITLE = LocalizedText(en="{name} left the center", es="{name} salió del centro")
 
