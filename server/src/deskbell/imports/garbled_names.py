@@ -8,16 +8,19 @@ from deskbell.imports.records.record import Record
 GARBLED_LETTER_PATTERN = re.compile(
     r"""
     \ufffd
-    | Ã[¡-¿] | [a-z]Ã | â€               # UTF-8 read as Windows-1252
-    | [a-z][ŽŸŠ] | \b[A-Z][ŽŸŠ][a-z]     # Mac Roman read as Windows-1252
-    | [A-Za-z][‡ˆ‰‹™•–—][a-z]
+    # UTF-8 read as Windows-1252
+    | [ÃÄÅ][¡-¿€‚„…†‡ˆ‰‹‘“•–—˜™›] | [a-z]Ã | â€
+    # Mac Roman read as Windows-1252
+    | [a-z][ŽŸŠ] | \b[A-Z][ŽŸŠ][a-z] | [A-Za-z][‡ˆ‰‹™•][a-z]
+    # Its ñ and ó are dashes, so these match only where a real name has none.
+    | [aeu]–[aeo] | \b[A-Z]—[a-z] | [a-z]—n\b
     """,
     re.VERBOSE,
 )
 
 
 def validate_name_characters(records: list[Record]) -> None:
-    """One name refuses the file, because a garbled í is an apostrophe, which real names have."""
+    """One garbled name refuses the whole file, whose other names can be garbled undetectably."""
     for record in records:
         names = [record.student_name, *(guardian.name for guardian in record.guardians)]
         garbled_name = next(filter(is_garbled, names), None)

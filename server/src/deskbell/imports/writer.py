@@ -24,7 +24,7 @@ from deskbell.scheduling.request_decisions import decline_pending_requests
 
 
 def lock_center_records(center: Center) -> None:
-    """Lock the roster and the slots. Students stay unlocked, so that desks can check them in."""
+    """Lock the roster and the slots. Desks wait only for students whose rows get updated."""
     lock_center(center.id)
     db.session.execute(
         select(Slot.id)
