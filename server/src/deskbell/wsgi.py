@@ -1,5 +1,6 @@
 """The production entry point of gunicorn and the flask command."""
 
+import atexit
 import sys
 
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -17,7 +18,8 @@ proxy_count = app.extensions["settings"].trusted_proxy_count
 app.wsgi_app = ProxyFix(  # type: ignore[method-assign]  # Flask's documented way to add middleware.
     app.wsgi_app, x_for=proxy_count, x_proto=proxy_count
 )
-register_request_forwarding(
-    app, SubprocessPool(SUBPROCESS_COMMAND, size=2, queue_timeout_seconds=60)
-)
+subprocess_pool = SubprocessPool(SUBPROCESS_COMMAND, size=2, queue_timeout_seconds=60)
+register_request_forwarding(app, subprocess_pool)
+# A busy subprocess would otherwise outlive its instance, and could commit during an upgrade.
+atexit.register(subprocess_pool.kill_subprocesses)
 socketio.start_background_task(run_socket_reconciliation, app)

@@ -23,8 +23,8 @@ def pool(request_timeout_seconds):
     command = [sys.executable, SCRIPT_PATH, str(request_timeout_seconds)]
     pool = SubprocessPool(command, size=2, queue_timeout_seconds=0)
     yield pool
+    pool.kill_subprocesses()
     for process in list_processes(pool):
-        process.kill()
         process.wait()
 
 

@@ -2,8 +2,10 @@
 
 import json
 from concurrent.futures import ThreadPoolExecutor
+from io import BytesIO
 
 import pytest
+from PIL import Image
 
 from dev.stack.processes import wait_until
 from tests.imports.factories import ANA_ROW, BEN_ROW, HEADER, build_csv
@@ -82,6 +84,29 @@ def test_forbidden_request_is_not_forwarded(instance, family):
 
     assert response.status_code == 403
     assert list_logged_events(instance, response) == ["request_finished"]
+
+
+def test_email_without_the_secret_is_not_forwarded(instance):
+    response = http_client.post(f"{instance.url}/webhooks/email", content=b"Hello")
+
+    assert response.status_code == 401
+    assert list_logged_events(instance, response) == ["request_finished"]
+
+
+def test_photo_that_a_subprocess_stored_is_served(instance, family):
+    photo = BytesIO()
+    Image.new("RGB", (30, 20)).save(photo, "PNG")
+    form = {
+        "data": {"name": "CPR", "expiresOn": "2040-01-01"},
+        "files": {"photo": photo.getvalue()},
+    }
+
+    file_url = send_request(instance, family.admin, "POST /certifications", **form).json()[
+        "fileUrl"
+    ]
+
+    response = send_request(instance, family.admin, f"GET {file_url}")
+    assert Image.open(BytesIO(response.content)).size == (30, 20)
 
 
 def test_error_of_a_subprocess_keeps_its_status_and_code(instance, family):

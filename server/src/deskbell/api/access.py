@@ -9,6 +9,7 @@ from deskbell.models.memberships import ADMIN_AND_DESK_ROLES, STAFF_ROLES, Role
 
 class AccessLevel(Enum):
     PUBLIC = auto()
+    MAIL_SERVER = auto()
     PRE_PIN = auto()
     USER = auto()
     MEMBER = auto()
@@ -30,6 +31,8 @@ def allow_roles(*roles: Role) -> AccessPolicy:
 
 
 PUBLIC = AccessPolicy(AccessLevel.PUBLIC)
+# The token is INBOUND_MAIL_SECRET.
+MAIL_SERVER = AccessPolicy(AccessLevel.MAIL_SERVER)
 # A token from a verified code, before or after its PIN.
 PRE_PIN = AccessPolicy(AccessLevel.PRE_PIN)
 # An active token, with or without a membership.

@@ -77,6 +77,11 @@ class SubprocessPool:
     def start_first_subprocess(self) -> None:
         self.subprocesses[-1].ensure_running()
 
+    def kill_subprocesses(self) -> None:
+        for request_subprocess in self.subprocesses:
+            if request_subprocess.process:
+                request_subprocess.process.kill()
+
     def send_request(self, request: SerializedRequest) -> SerializedResponse:
         """Raises ServiceUnavailableError if no subprocess becomes idle, or if it exits."""
         try:

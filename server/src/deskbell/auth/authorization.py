@@ -8,10 +8,12 @@ from sqlalchemy import update
 from deskbell.api.access import AccessLevel, AccessPolicy
 from deskbell.api.router import get_request_policy
 from deskbell.auth.sessions import load_auth_session
+from deskbell.auth.webhook_secrets import verify_secret
 from deskbell.clock import get_current_time
 from deskbell.errors import ConflictError, ForbiddenError, UnauthorizedError
 from deskbell.extensions import db
 from deskbell.models.auth_sessions import AuthSession, AuthSessionState
+from deskbell.settings import get_settings
 from deskbell.transaction import begin_transaction
 
 LAST_USED_RESOLUTION = timedelta(minutes=15)
@@ -27,6 +29,9 @@ def authorize_request() -> None:
     if policy.level is AccessLevel.PUBLIC:
         return
     token = request.authorization.token if request.authorization else None
+    if policy.level is AccessLevel.MAIL_SERVER:
+        verify_secret(token or "", get_settings().inbound_mail_secret)
+        return
     auth_session = load_auth_session(token or "")
     enforce_policy(policy, auth_session)
     if policy.level is AccessLevel.MEMBER:

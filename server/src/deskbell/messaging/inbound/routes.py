@@ -1,23 +1,19 @@
 """Callbacks of the operator's mail server and Kannel. Each carries a shared secret."""
 
-import hmac
-
 from flask import Response, request
-from pydantic import SecretStr
 
-from deskbell.api.access import PUBLIC
+from deskbell.api.access import MAIL_SERVER, PUBLIC
 from deskbell.api.router import Router
-from deskbell.errors import UnauthorizedError, UnprocessableError
+from deskbell.auth.webhook_secrets import verify_secret
+from deskbell.errors import UnprocessableError
 from deskbell.messaging.inbound import email_service, kannel, sms_service
 from deskbell.settings import get_settings
 
 router = Router("webhooks", is_documented=False)
 
 
-@router.post("/webhooks/email", access=PUBLIC, is_cpu_bound=True)
+@router.post("/webhooks/email", access=MAIL_SERVER, is_cpu_bound=True)
 def receive_email() -> None:
-    token = request.authorization.token if request.authorization else None
-    verify_secret(token or "", get_settings().inbound_mail_secret)
     try:
         email_service.receive_email(request.get_data())
     except RecursionError as error:
@@ -39,11 +35,6 @@ def receive_delivery_report(query: kannel.DeliveryReportQuery) -> Response:
     if status := kannel.DELIVERY_STATUS_BY_REPORT_STATUS.get(query.status):
         sms_service.record_delivery_report(query.message_id, status)
     return build_kannel_response()
-
-
-def verify_secret(secret: str, expected_secret: SecretStr) -> None:
-    if not hmac.compare_digest(secret.encode(), expected_secret.get_secret_value().encode()):
-        raise UnauthorizedError("unauthenticated", "webhook secret does not match")
 
 
 def build_kannel_response() -> Response:
