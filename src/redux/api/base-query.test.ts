@@ -36,3 +36,20 @@ it('returns the code and details of an API error', async () => {
     details: { retryAfterSeconds: 9 },
   });
 });
+
+it.each([
+  ['getHealth', true],
+  ['exportAttendanceReport', false],
+])('after a minute, %s is aborted: %s', async (endpointName, isAborted) => {
+  const fetchMock = jest
+    .spyOn(globalThis, 'fetch')
+    .mockReturnValue(new Promise(() => {}));
+  createStore(createFakeServices()).dispatch(
+    api.endpoints[endpointName].initiate({}),
+  );
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  const [request] = fetchMock.mock.lastCall;
+  expect(request.signal.aborted).toBe(isAborted);
+});

@@ -13,7 +13,15 @@ import { selectToken, type AuthState } from '../slices/auth-slice';
 import { serverReachabilityChanged } from '../slices/connection-slice';
 
 const REQUEST_TIMEOUT_MS = 20_000;
-const UPLOAD_TIMEOUT_MS = 120_000;
+const FILE_TIMEOUT_MS = 120_000;
+/** As for an upload, the server processes a whole file, and can be busy with other files. */
+const FILE_ENDPOINTS = [
+  'getImport',
+  'updateImport',
+  'updateImportRow',
+  'confirmImport',
+  'exportAttendanceReport',
+];
 const NO_CONTENT_STATUS = 204;
 const TOKEN_REJECTION_CODES = ['unauthenticated', 'pin_locked'];
 
@@ -43,10 +51,12 @@ export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (
   const getState = () => queryApi.getState() as CallerState;
   const token = selectToken(getState());
   const centerId = getState().profile.membership?.center.id;
+  const isFileRequest =
+    request.body instanceof FormData ||
+    FILE_ENDPOINTS.includes(queryApi.endpoint);
   const sendRequest = fetchBaseQuery({
     baseUrl: (queryApi.extra as Services).apiUrl,
-    timeout:
-      request.body instanceof FormData ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+    timeout: isFileRequest ? FILE_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
     headers: {
       'Accept-Language': i18n.language,
       ...(token && { Authorization: `Bearer ${token}` }),

@@ -7,9 +7,6 @@ import {
 } from './generated-api';
 import { CURSOR_PAGING } from './paging';
 
-/** The server reads or writes up to 50,000 rows within one of these requests. */
-const LONG_REQUEST_TIMEOUT_MS = 120_000;
-
 // A job can be several megabytes, so responses update its cache entry and only the list refetches.
 const LIST_TAG = { type: 'imports', id: 'list' } as const;
 
@@ -61,12 +58,6 @@ export const {
 } = api.enhanceEndpoints({
   endpoints: {
     updateImport: {
-      query: ({ id, updateImportBody }) => ({
-        url: `/imports/${id}`,
-        method: 'PATCH',
-        body: updateImportBody,
-        timeout: LONG_REQUEST_TIMEOUT_MS,
-      }),
       invalidatesTags: [LIST_TAG],
       async onQueryStarted(_arg, { dispatch, queryFulfilled }) {
         const result = await queryFulfilled.catch(() => null);
@@ -96,11 +87,6 @@ export const {
       },
     },
     confirmImport: {
-      query: ({ id }) => ({
-        url: `/imports/${id}/confirm`,
-        method: 'POST',
-        timeout: LONG_REQUEST_TIMEOUT_MS,
-      }),
       invalidatesTags: [
         'imports',
         'students',
