@@ -55,6 +55,21 @@ test('inbox without content', async ({ openDevice }) => {
   await captureScreen(page, 'messaging/new-message-empty');
 });
 
+test('inbox with a failed first message', async ({ openDevice }) => {
+  const page = await openDevice((await createDemoCenter('full')).admin);
+  await startThread(page, 'Awa Diallo');
+  await page.route(`${API_URL}/messages`, route => route.abort());
+  await sendMessage(page, 'Amara forgot her workbook.');
+  await getVisibleText(page, 'Retry').waitFor();
+  await page.unroute(`${API_URL}/messages`);
+  await pressButton(page, 'Back');
+  await getVisibleText(page, '1 message wasn’t sent.').waitFor();
+  await captureScreen(page, 'messaging/inbox-unsent');
+
+  await pressButton(page, 'Open');
+  await getVisibleText(page, 'Amara forgot her workbook.').waitFor();
+});
+
 test('thread with a failed email', async ({ openDevice }) => {
   const demo = await createDemoCenter('full');
   const page = await openDevice(demo.admin);

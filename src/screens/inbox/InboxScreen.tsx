@@ -18,6 +18,7 @@ import { useToday } from '../../hooks/useToday';
 import { useListThreadPagesInfiniteQuery } from '../../redux/api/messaging-api';
 import { useTheme } from '../../themes/ThemeProvider';
 import { TabScreen } from '../common/TabScreen';
+import { FailedMessagesBanner } from './FailedMessagesBanner';
 import { InboxEmptyState } from './InboxEmptyState';
 import { ScheduleRequestsBanner } from './ScheduleRequestsBanner';
 import { ThreadRow } from './ThreadRow';
@@ -90,6 +91,7 @@ export function InboxScreen() {
               label: t(`messaging.inbox.filters.${value}`),
             }))}
           />
+          {!isSearchOpen && <FailedMessagesBanner />}
           {!isSearchOpen && <ScheduleRequestsBanner />}
         </>
       }
