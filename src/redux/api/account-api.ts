@@ -1,43 +1,45 @@
-import { api } from './generated-api';
+import { api, type AccountSettingsSchema } from './generated-api';
 
-/** These two flip their switch at once, and flip it back if the request fails. */
+function updateCachedSettings(
+  update: (settings: AccountSettingsSchema) => void,
+) {
+  return api.util.updateQueryData('getAccountSettings', undefined, update);
+}
+
+/** These two cache the saved value, so that their switch keeps it until the refetch arrives. */
 export const { useSetNotificationPreferenceMutation, useSetSmsOptInMutation } =
   api.enhanceEndpoints({
     endpoints: {
       setNotificationPreference: {
-        onQueryStarted(
+        async onQueryStarted(
           { category, preferenceBody },
           { dispatch, queryFulfilled },
         ) {
-          const patch = dispatch(
-            api.util.updateQueryData(
-              'getAccountSettings',
-              undefined,
-              settings => {
+          const [{ status }] = await Promise.allSettled([queryFulfilled]);
+          if (status === 'fulfilled') {
+            dispatch(
+              updateCachedSettings(settings => {
                 const others = settings.disabledCategories.filter(
                   other => other !== category,
                 );
                 settings.disabledCategories = preferenceBody.enabled
                   ? others
                   : [...others, category];
-              },
-            ),
-          );
-          queryFulfilled.catch(patch.undo);
+              }),
+            );
+          }
         },
       },
       setSmsOptIn: {
-        onQueryStarted({ preferenceBody }, { dispatch, queryFulfilled }) {
-          const patch = dispatch(
-            api.util.updateQueryData(
-              'getAccountSettings',
-              undefined,
-              settings => {
+        async onQueryStarted({ preferenceBody }, { dispatch, queryFulfilled }) {
+          const [{ status }] = await Promise.allSettled([queryFulfilled]);
+          if (status === 'fulfilled') {
+            dispatch(
+              updateCachedSettings(settings => {
                 settings.smsOptIn = preferenceBody.enabled;
-              },
-            ),
-          );
-          queryFulfilled.catch(patch.undo);
+              }),
+            );
+          }
         },
       },
     },

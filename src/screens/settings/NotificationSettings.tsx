@@ -8,13 +8,10 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useTranslation } from 'react-i18next';
 import { ErrorState } from '../../components/feedback/ErrorState';
 import { ListSkeleton } from '../../components/feedback/ListSkeleton';
-import { showErrorToast } from '../../components/feedback/toast';
 import { SectionHeader } from '../../components/headers/SectionHeader';
 import { Icon } from '../../components/images/Icon';
 import { ListGroup } from '../../components/lists/ListGroup';
-import { SwitchRow } from '../../components/lists/SwitchRow';
 import { useMembership } from '../../hooks/useMembership';
-import { useSetNotificationPreferenceMutation } from '../../redux/api/account-api';
 import {
   useGetAccountSettingsQuery,
   type NotificationCategory,
@@ -22,6 +19,7 @@ import {
 } from '../../redux/api/generated-api';
 import { NotificationsOffBanner } from '../common/NotificationsOffBanner';
 import { ContactEmailRow } from './ContactEmailRow';
+import { NotificationCategoryRow } from './NotificationCategoryRow';
 import { SmsOptInRow } from './SmsOptInRow';
 
 const ICON_BY_CATEGORY = {
@@ -78,7 +76,6 @@ function CategorySwitches({ role }: { role: Role }) {
     isFetching,
     refetch,
   } = useGetAccountSettingsQuery();
-  const [setPreference] = useSetNotificationPreferenceMutation();
   const categories = CATEGORIES_BY_ROLE[role];
   const staffHints: Partial<Record<NotificationCategory, string>> = {
     message: t('settings.notifications.staffHints.message'),
@@ -95,17 +92,13 @@ function CategorySwitches({ role }: { role: Role }) {
   return (
     <ListGroup>
       {categories.map(category => (
-        <SwitchRow
+        <NotificationCategoryRow
           key={category}
+          category={category}
           leading={<Icon icon={ICON_BY_CATEGORY[category]} size={22} />}
           title={t(`notifications.categories.${category}`)}
           subtitle={role === 'guardian' ? undefined : staffHints[category]}
-          value={!settings.disabledCategories.includes(category)}
-          onChange={enabled =>
-            setPreference({ category, preferenceBody: { enabled } })
-              .unwrap()
-              .catch(showErrorToast)
-          }
+          savedValue={!settings.disabledCategories.includes(category)}
         />
       ))}
     </ListGroup>

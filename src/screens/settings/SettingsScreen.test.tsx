@@ -64,6 +64,47 @@ describe('SettingsScreen', () => {
     expect(screen.getByRole('switch', { name: 'Pickup' })).not.toBeChecked();
   });
 
+  it.each([
+    ['Pickup', 'notification-preferences/pickup', false],
+    [/Text messages/, 'sms-opt-in', true],
+  ])(
+    'keeps the pending value of %s when another switch refetches the settings',
+    async (name, path, checked) => {
+      mockApi({
+        ...ROUTES,
+        'PUT /account/notification-preferences/message': {},
+        [`PUT /account/${path}`]: () => new Promise(() => {}),
+      });
+      await renderScreen(SettingsScreen, { profile });
+
+      fireEvent.press(await screen.findByRole('switch', { name: 'Messages' }));
+      fireEvent.press(screen.getByRole('switch', { name }));
+      await flushAsyncWork();
+
+      expect(screen.getByRole('switch', { name, checked })).toBeOnTheScreen();
+    },
+  );
+
+  it.each([
+    ['Pickup', 'notification-preferences/pickup', false],
+    [/Text messages/, 'sms-opt-in', true],
+  ])(
+    'keeps the saved value of %s during a slow refetch',
+    async (name, path, checked) => {
+      mockApi(ROUTES);
+      await renderScreen(SettingsScreen, { profile });
+      mockApi({
+        'GET /account/settings': () => new Promise(() => {}),
+        [`PUT /account/${path}`]: {},
+      });
+
+      fireEvent.press(await screen.findByRole('switch', { name }));
+      await flushAsyncWork();
+
+      expect(screen.getByRole('switch', { name, checked })).toBeOnTheScreen();
+    },
+  );
+
   it('turns a category back on when the save fails', async () => {
     mockApi({
       ...ROUTES,

@@ -13,8 +13,9 @@ export function SmsOptInRow({
   const { t } = useTranslation();
   const { center } = useMembership();
   const { data: settings } = useGetAccountSettingsQuery();
-  const [setSmsOptIn] = useSetSmsOptInMutation();
-  const isOptedIn = settings?.smsOptIn ?? false;
+  const [setSmsOptIn, { isLoading, originalArgs }] = useSetSmsOptInMutation();
+  const pendingValue = isLoading ? originalArgs?.preferenceBody.enabled : null;
+  const isOptedIn = pendingValue ?? settings?.smsOptIn ?? false;
   return (
     <SwitchRow
       {...rowProps}
