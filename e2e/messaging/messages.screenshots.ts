@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { createGuardianInvite } from '../auth/invites';
 import { getVisibleText, openTab, pressButton } from '../support/actions';
 import { API_URL } from '../support/addresses';
@@ -14,6 +15,12 @@ import {
 import { createUnsentMessage, sendMessage } from './messaging-actions';
 
 const NEW_PIN = '905172';
+
+async function joinOtherCenter(page: Page) {
+  await pressButton(page, /switch center/);
+  await pressButton(page, /Accept invite/);
+  await pressButton(page, 'Turn on texts');
+}
 
 test('conversation and unsent messages', async ({ openDevice }) => {
   const { accounts } = await createDemoCenter('full');
@@ -83,13 +90,26 @@ test('unsent messages at two centers, of which one revokes', async ({
   const page = await openDevice(dana);
   await pressButton(page, 'Later');
   await createUnsentMessage(page, 'Ruth is picking up today.');
-  await pressButton(page, /switch center/);
-  await pressButton(page, /Accept invite/);
-  await pressButton(page, 'Turn on texts');
+  await joinOtherCenter(page);
   await createUnsentMessage(page, 'Isla is home sick.');
   await revokeInvite();
   await getVisibleText(page, '1 message at your other center').waitFor();
   await captureScreen(page, 'messaging/signed-out-two-centers');
+});
+
+test('unsent message at a center that revokes while it is not open', async ({
+  openDevice,
+}) => {
+  const { admin, accounts } = await createDemoCenter();
+  const dana = accounts['Dana Okafor'];
+  await createGuardianInvite(dana.identifier);
+  const page = await openDevice(dana);
+  await pressButton(page, 'Later');
+  await createUnsentMessage(page, 'Ruth is picking up today.');
+  await joinOtherCenter(page);
+  await callApi(`DELETE /guardians/${dana.id}/invite`, { account: admin });
+  await getVisibleText(page, '1 message at your former center').waitFor();
+  await captureScreen(page, 'messaging/former-center-deleted');
 });
 
 test('loading, error, empty and sending', async ({ openDevice }) => {

@@ -1,4 +1,4 @@
-import type { MessageSchema } from '../api/generated-api';
+import { api, type MessageSchema } from '../api/generated-api';
 import { messagingApi, storeMessage } from '../api/messaging-api';
 import {
   messageSendFailed,
@@ -8,6 +8,7 @@ import {
   type OutgoingMessage,
 } from '../slices/pending-messages-slice';
 import { createSocketAction } from '../socket-events';
+import { deleteOrphanedMessages } from '../thunks/message-thunks';
 import type { AppThunk, StartListening } from '../types';
 
 /** Removes the pending copies of messages, which the server has stored. */
@@ -79,6 +80,13 @@ export function registerMessagingListeners(
     matcher: messagingApi.endpoints.listMessagePages.matchFulfilled,
     effect({ payload }, { dispatch }) {
       dispatch(confirmMessages(payload.pages.flatMap(page => page.items)));
+    },
+  });
+
+  startListening({
+    matcher: api.endpoints.listMemberships.matchFulfilled,
+    effect({ payload }, { dispatch }) {
+      dispatch(deleteOrphanedMessages(payload.items.map(({ id }) => id)));
     },
   });
 

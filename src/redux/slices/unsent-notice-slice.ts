@@ -8,7 +8,16 @@ export interface UnsentNotice {
   deletedCount: number;
 }
 
-const initialState: { notice: UnsentNotice | null } = { notice: null };
+interface UnsentNoticeState {
+  notice: UnsentNotice | null;
+  /** Counts the messages that were deleted because their membership ended while it was not open. */
+  orphanedCountByUserId: Record<string, number>;
+}
+
+const initialState: UnsentNoticeState = {
+  notice: null,
+  orphanedCountByUserId: {},
+};
 
 /** Persisted until the user leaves the notice, because the app can close before it is seen. */
 export const unsentNoticeSlice = createSlice({
@@ -18,14 +27,33 @@ export const unsentNoticeSlice = createSlice({
     unsentNoticeCreated(state, action: PayloadAction<UnsentNotice>) {
       state.notice = action.payload;
     },
+    orphanedNoticeCreated(
+      state,
+      {
+        payload: { userId, count },
+      }: PayloadAction<{ userId: string; count: number }>,
+    ) {
+      const previousCount = state.orphanedCountByUserId[userId] ?? 0;
+      state.orphanedCountByUserId[userId] = previousCount + count;
+    },
+    orphanedNoticeDismissed(state, { payload: userId }: PayloadAction<string>) {
+      delete state.orphanedCountByUserId[userId];
+    },
   },
   extraReducers: builder =>
-    builder.addMatcher(
-      isAnyOf(endNoticeDismissed, codeVerified),
-      () => initialState,
-    ),
-  selectors: { selectUnsentNotice: state => state.notice },
+    builder.addMatcher(isAnyOf(endNoticeDismissed, codeVerified), state => {
+      state.notice = null;
+    }),
+  selectors: {
+    selectUnsentNotice: state => state.notice,
+    selectOrphanedCountByUserId: state => state.orphanedCountByUserId,
+  },
 });
 
-export const { unsentNoticeCreated } = unsentNoticeSlice.actions;
-export const { selectUnsentNotice } = unsentNoticeSlice.selectors;
+export const {
+  unsentNoticeCreated,
+  orphanedNoticeCreated,
+  orphanedNoticeDismissed,
+} = unsentNoticeSlice.actions;
+export const { selectUnsentNotice, selectOrphanedCountByUserId } =
+  unsentNoticeSlice.selectors;

@@ -8,10 +8,14 @@ import { createFakeServices } from '../../../test/fake-services';
 import { THREAD_ID } from '../../../test/messaging';
 import { createProfile } from '../../../test/profiles';
 import { saveToken } from '../../services/credentials/stored-session';
+import { api } from '../api/generated-api';
 import { codeVerified, sessionActivated } from '../slices/auth-slice';
 import { selectPendingMessages } from '../slices/pending-messages-slice';
 import { profileReceived } from '../slices/profile-slice';
-import { selectUnsentNotice } from '../slices/unsent-notice-slice';
+import {
+  selectOrphanedCountByUserId,
+  selectUnsentNotice,
+} from '../slices/unsent-notice-slice';
 import { createSocketAction } from '../socket-events';
 import { openStore } from '../store';
 import { submitMessage } from './message-thunks';
@@ -24,11 +28,11 @@ const MESSAGE = {
   body: 'Ruth is picking up today.',
 };
 const FAILED_MESSAGE = { ...MESSAGE, hasFailed: true };
-const AUTHOR = createProfile('desk');
-const OTHER_MEMBERSHIP = { ...AUTHOR.membership, id: 'membership-2' };
-const OTHER_USER = {
-  ...AUTHOR,
-  user: { ...AUTHOR.user, id: 'user-2' },
+const AUTHOR_PROFILE = createProfile('desk');
+const OTHER_MEMBERSHIP = { ...AUTHOR_PROFILE.membership, id: 'membership-2' };
+const OTHER_USER_PROFILE = {
+  ...AUTHOR_PROFILE,
+  user: { ...AUTHOR_PROFILE.user, id: 'user-2' },
   membership: OTHER_MEMBERSHIP,
 };
 
@@ -64,7 +68,7 @@ beforeEach(async () => {
   mockApi({ 'POST /messages': throwNetworkError });
   services = createFakeServices();
   await startApp();
-  await signIn(AUTHOR);
+  await signIn(AUTHOR_PROFILE);
   store.dispatch(submitMessage(MESSAGE));
   await flushAsyncWork();
 });
@@ -77,7 +81,7 @@ describe.each(['expired', 'pin_changed', 'signed_out_remotely'])(
     it('restores the message for its author, across a restart', async () => {
       await startApp();
 
-      await signIn(AUTHOR);
+      await signIn(AUTHOR_PROFILE);
 
       expect(selectPendingMessages(store.getState())).toMatchObject([
         FAILED_MESSAGE,
@@ -121,7 +125,7 @@ describe('a kept message', () => {
   beforeEach(() => endAuthSession('expired'));
 
   it('is hidden from another user', async () => {
-    await signIn(OTHER_USER);
+    await signIn(OTHER_USER_PROFILE);
 
     expect(selectPendingMessages(store.getState())).toEqual([]);
   });
@@ -130,10 +134,10 @@ describe('a kept message', () => {
     ['sign-out', signOut],
     ['deactivation', () => clearSession('staff_deactivated')],
   ])('survives another user’s %s', async (_name, endSession) => {
-    await signIn(OTHER_USER);
+    await signIn(OTHER_USER_PROFILE);
     await store.dispatch(endSession());
 
-    await signIn(AUTHOR);
+    await signIn(AUTHOR_PROFILE);
 
     expect(selectPendingMessages(store.getState())).toMatchObject([
       FAILED_MESSAGE,
@@ -144,22 +148,69 @@ describe('a kept message', () => {
     const sendMessage = jest.fn();
     mockApi({ 'POST /messages': sendMessage });
 
-    await signIn(AUTHOR);
+    await signIn(AUTHOR_PROFILE);
 
     expect(sendMessage).not.toHaveBeenCalled();
   });
 });
 
 it('keeps only the other center’s message when one membership ends', async () => {
-  store.dispatch(profileReceived({ ...AUTHOR, membership: OTHER_MEMBERSHIP }));
+  store.dispatch(
+    profileReceived({ ...AUTHOR_PROFILE, membership: OTHER_MEMBERSHIP }),
+  );
   store.dispatch(submitMessage({ ...MESSAGE, clientMessageId: 'second' }));
 
   await endAuthSession('staff_deactivated', true);
-  await signIn(AUTHOR);
+  await signIn(AUTHOR_PROFILE);
 
   expect(selectPendingMessages(store.getState())).toMatchObject([
     FAILED_MESSAGE,
   ]);
+});
+
+describe('a message of a membership that is not open', () => {
+  async function fetchMemberships(items) {
+    mockApi({ 'GET /memberships': { items } });
+    store.dispatch(api.endpoints.listMemberships.initiate());
+    await flushAsyncWork();
+  }
+
+  beforeEach(() => {
+    store.dispatch(
+      profileReceived({ ...AUTHOR_PROFILE, membership: OTHER_MEMBERSHIP }),
+    );
+  });
+
+  it('is kept while the membership is listed', async () => {
+    await fetchMemberships([AUTHOR_PROFILE.membership, OTHER_MEMBERSHIP]);
+
+    expect(readPersistedState()).toContain(MESSAGE.body);
+  });
+
+  it('is removed from storage once the membership is not listed', async () => {
+    await fetchMemberships([OTHER_MEMBERSHIP]);
+
+    expect(readPersistedState()).not.toContain(MESSAGE.body);
+  });
+
+  it('is counted as orphaned, across a restart', async () => {
+    await fetchMemberships([OTHER_MEMBERSHIP]);
+
+    await startApp();
+
+    expect(selectOrphanedCountByUserId(store.getState())).toEqual({
+      'user-1': 1,
+    });
+  });
+
+  it('is kept when another user’s memberships are listed', async () => {
+    await endAuthSession('expired');
+    await signIn(OTHER_USER_PROFILE);
+
+    await fetchMemberships([OTHER_MEMBERSHIP]);
+
+    expect(readPersistedState()).toContain(MESSAGE.body);
+  });
 });
 
 it('keeps the count when both the socket and the response report an account deletion', async () => {

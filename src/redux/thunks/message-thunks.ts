@@ -6,7 +6,10 @@ import {
   type OutgoingMessage,
 } from '../slices/pending-messages-slice';
 import { selectMembership, selectUser } from '../slices/profile-slice';
-import { unsentNoticeCreated } from '../slices/unsent-notice-slice';
+import {
+  orphanedNoticeCreated,
+  unsentNoticeCreated,
+} from '../slices/unsent-notice-slice';
 import type { AppThunk } from '../types';
 
 /** Whether the user can sign in to the same membership again. */
@@ -69,5 +72,24 @@ export function applyMessageRetention(
       }),
     );
     dispatch(pendingMessagesRemoved(deletedIds));
+  };
+}
+
+/** Deletes the user's unsent messages whose membership is not in membershipIds, and counts them. */
+export function deleteOrphanedMessages(membershipIds: string[]): AppThunk {
+  return (dispatch, getState) => {
+    const userId = selectUser(getState())?.id;
+    // The open membership ends with a forced sign-out, which reports its messages.
+    const keptMembershipIds = [
+      ...membershipIds,
+      selectMembership(getState())?.id,
+    ];
+    const deletedIds = selectPendingMessages(getState())
+      .filter(message => !keptMembershipIds.includes(message.membershipId))
+      .map(message => message.clientMessageId);
+    if (userId && deletedIds.length > 0) {
+      dispatch(orphanedNoticeCreated({ userId, count: deletedIds.length }));
+      dispatch(pendingMessagesRemoved(deletedIds));
+    }
   };
 }

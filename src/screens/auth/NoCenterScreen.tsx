@@ -17,6 +17,7 @@ import type { RootScreenProps } from '../../types/navigation/root-params';
 import { DeleteAccountSheet } from '../settings/DeleteAccountSheet';
 import { InviteCard } from './InviteCard';
 import { NoticeScreen } from './NoticeScreen';
+import { OrphanedMessagesBanner } from './OrphanedMessagesBanner';
 import { SignOutButton } from './SignOutButton';
 
 export function NoCenterScreen({ navigation }: RootScreenProps<'NoCenter'>) {
@@ -46,6 +47,7 @@ export function NoCenterScreen({ navigation }: RootScreenProps<'NoCenter'>) {
         </>
       }
     >
+      <OrphanedMessagesBanner />
       {isInvited ? (
         invites.map(invite => <InviteCard key={invite.id} invite={invite} />)
       ) : (

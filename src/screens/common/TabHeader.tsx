@@ -11,6 +11,7 @@ import { useListMembershipsQuery } from '../../redux/api/generated-api';
 import { useTheme } from '../../themes/ThemeProvider';
 import { CenterSwitcher } from '../auth/CenterSwitcher';
 import { NewInviteNotice } from '../auth/NewInviteNotice';
+import { OrphanedMessagesBanner } from '../auth/OrphanedMessagesBanner';
 
 export interface TabHeaderProps {
   title: string;
@@ -53,6 +54,7 @@ export function TabHeader({ title, overline, headerAction }: TabHeaderProps) {
           </AppPressable>
         )}
       </View>
+      <OrphanedMessagesBanner />
       <NewInviteNotice />
     </>
   );
