@@ -104,8 +104,10 @@ export function ShiftFormScreen({ route }: RootScreenProps<'ShiftForm'>) {
         hint={closesCover ? t('team.shiftForm.closesCover') : undefined}
         {...form.bindField('staffId')}
       />
-      {/* A saved draft would overlap its own shift while the screen slides away. */}
-      {!isSaved && <ShiftConflictWarnings draft={draft} shiftId={shift?.id} />}
+      {/* The draft overlaps its own shift once the server stores it, even before the response. */}
+      {!form.isSubmitting && !isSaved && (
+        <ShiftConflictWarnings draft={draft} shiftId={shift?.id} />
+      )}
       {!shift && (
         <ListGroup>
           <SwitchRow

@@ -39,6 +39,22 @@ describe('ShiftFormScreen', () => {
     ).toBeOnTheScreen();
   });
 
+  it('hides conflicts while the shift is being saved', async () => {
+    mockApi({
+      ...STAFF_ROUTES,
+      'GET /shift-conflicts': {
+        items: [{ date: '2027-01-14', conflict: 'shift_overlap' }],
+      },
+      'PUT /shifts/shift-1': () => new Promise(() => {}),
+    });
+    await renderShiftForm();
+    await screen.findByText('Overlaps another shift: Jan 14');
+
+    await pressLabel('Save shift');
+
+    expect(screen.queryByText(/Overlaps another shift/)).not.toBeOnTheScreen();
+  });
+
   it('reassigns a shift and the following weeks at the same times', async () => {
     const shift = createShift({ seriesId: 'series-1' });
     const updateShift = jest.fn(() => shift);
