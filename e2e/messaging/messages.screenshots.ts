@@ -97,6 +97,21 @@ test('unsent messages at two centers, of which one revokes', async ({
   await captureScreen(page, 'messaging/signed-out-two-centers');
 });
 
+test('unsent message only at the center that does not revoke', async ({
+  openDevice,
+}) => {
+  const dana = (await createDemoCenter()).accounts['Dana Okafor'];
+  const { revokeInvite } = await createGuardianInvite(dana.identifier);
+  const page = await openDevice(dana);
+  await pressButton(page, 'Later');
+  await createUnsentMessage(page, 'Ruth is picking up today.');
+  await joinOtherCenter(page);
+  await openTab(page, 'Messages');
+  await revokeInvite();
+  await getVisibleText(page, '1 message at your other center').waitFor();
+  await captureScreen(page, 'messaging/signed-out-other-center');
+});
+
 test('unsent message at a center that revokes while it is not open', async ({
   openDevice,
 }) => {

@@ -13,7 +13,7 @@ import {
 import type { AppThunk } from '../types';
 
 /** Whether the user can sign in to the same membership again. */
-const IS_ACCESS_KEPT_BY_REASON: Record<EndReason, boolean> = {
+export const IS_ACCESS_KEPT_BY_REASON: Record<EndReason, boolean> = {
   expired: true,
   pin_changed: true,
   signed_out_remotely: true,

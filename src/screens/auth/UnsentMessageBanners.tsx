@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/feedback/Banner';
 import { useAppSelector } from '../../redux/hooks';
 import { selectUnsentNotice } from '../../redux/slices/unsent-notice-slice';
+import { IS_ACCESS_KEPT_BY_REASON } from '../../redux/thunks/message-thunks';
 
 /** Says how many unsent messages a forced sign-out deleted, and how many it kept. */
 export function UnsentMessageBanners() {
@@ -11,8 +12,10 @@ export function UnsentMessageBanners() {
   if (!notice) {
     return null;
   }
-  const { deletedCount, keptCount } = notice;
-  const keptTitleKey = deletedCount > 0 ? 'otherCenterTitle' : 'title';
+  const { reason, deletedCount, keptCount } = notice;
+  const keptTitleKey = IS_ACCESS_KEPT_BY_REASON[reason]
+    ? 'title'
+    : 'otherCenterTitle';
   return (
     <>
       {deletedCount > 0 && (
