@@ -59,7 +59,12 @@ export const {
 /** Shows message in its cached thread at once, then refetches the thread and the inbox. */
 export function storeMessage(message: MessageSchema): AppThunk {
   return dispatch => {
-    const { updateQueryData, invalidateTags } = messagingApi.util;
+    const { getRunningQueryThunk, updateQueryData, invalidateTags } =
+      messagingApi.util;
+    // The response of a request in flight can predate message, and would remove it from the cache.
+    dispatch(
+      getRunningQueryThunk('listMessagePages', message.threadId),
+    )?.abort();
     dispatch(
       updateQueryData('listMessagePages', message.threadId, ({ pages }) => {
         const isCached = pages.some(page =>

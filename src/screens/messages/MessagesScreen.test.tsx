@@ -1,5 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { flushAsyncWork, pressButton } from '../../../test/actions';
+import {
+  advanceTime,
+  flushAsyncWork,
+  pressButton,
+} from '../../../test/actions';
 import { mockApi, throwNetworkError } from '../../../test/fake-api';
 import {
   createMessage,
@@ -111,4 +115,46 @@ it('leaves a message unread while the app is locked', async () => {
   expect(requests.map(({ route }) => route)).not.toContain(
     `PUT /threads/${THREAD_ID}/read`,
   );
+});
+
+describe('two messages sent during a slow refetch', () => {
+  const SLOW_RESPONSE_MS = 1500;
+
+  async function sendTwoMessages() {
+    const storedMessages = [];
+    mockApi({
+      [MESSAGES_ROUTE]: async () => {
+        const page = createPage([...storedMessages]);
+        await new Promise(resolve => setTimeout(resolve, SLOW_RESPONSE_MS));
+        return page;
+      },
+      'POST /messages': ({ clientMessageId, body }) => {
+        storedMessages.unshift(
+          createMessage({ id: body, clientMessageId, body }),
+        );
+        return storedMessages[0];
+      },
+    });
+    await renderMessagesScreen();
+    await advanceTime(SLOW_RESPONSE_MS);
+    await sendMessage('First');
+    storedMessages.unshift(createMessage({ body: 'From another device' }));
+    await sendMessage('Second');
+  }
+
+  it('keeps the second one when the stale response is due', async () => {
+    await sendTwoMessages();
+
+    await advanceTime(SLOW_RESPONSE_MS);
+
+    expect(screen.getByText('Second')).toBeOnTheScreen();
+  });
+
+  it('still refetches the thread', async () => {
+    await sendTwoMessages();
+
+    await advanceTime(2 * SLOW_RESPONSE_MS);
+
+    expect(screen.getByText('From another device')).toBeOnTheScreen();
+  });
 });
