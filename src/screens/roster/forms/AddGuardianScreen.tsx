@@ -29,7 +29,7 @@ function AddGuardianForm({ student }: { student: StudentSchema }) {
   const isReadOnly = useIsReadOnly();
   const idempotencyKey = useIdempotencyKey();
   const [addGuardian] = useAddGuardianMutation();
-  const { linkConfirmation, confirmLinks } = useLinkConfirmation();
+  const { linkConfirmation, confirmLinks } = useLinkConfirmation(student.id);
   // After a lost response, student.guardians includes the guardian that this form added.
   const [initialGuardians] = useState(student.guardians);
   const form = useForm({
