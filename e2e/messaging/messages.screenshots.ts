@@ -11,10 +11,12 @@ import {
   enterSentCode,
   resetPinOnOtherDevice,
   submitIdentifier,
+  unlockApp,
 } from '../support/sign-in';
 import { createUnsentMessage, sendMessage } from './messaging-actions';
 
 const NEW_PIN = '905172';
+const THREE_WEEKS_MS = 21 * 24 * 60 * 60 * 1000;
 
 async function joinOtherCenter(page: Page) {
   await pressButton(page, /switch center/);
@@ -70,6 +72,36 @@ test('unsent message that a forced sign-out keeps', async ({ openDevice }) => {
 
   await pressButton(page, 'Retry');
   await getVisibleText(page, /^\d+:\d\d\s[AP]M$/).waitFor();
+});
+
+test('unsent messages from earlier days', async ({ openDevice }) => {
+  const { accounts } = await createDemoCenter('full');
+  const page = await openDevice(accounts['Dana Okafor']);
+  await createUnsentMessage(page, 'Ruth is picking up today.');
+  await page.addInitScript(
+    writtenAt => {
+      const state = JSON.parse(sessionStorage['storage:persist:root']);
+      const [message] = JSON.parse(state.pendingMessages).items;
+      const items = [
+        {
+          ...message,
+          clientMessageId: 'migrated',
+          body: 'Leo is home sick.',
+          writtenAt: null,
+        },
+        { ...message, writtenAt },
+      ];
+      state.pendingMessages = JSON.stringify({ items });
+      sessionStorage['storage:persist:root'] = JSON.stringify(state);
+    },
+    new Date(Date.now() - THREE_WEEKS_MS).toISOString(),
+  );
+  await page.reload();
+  await unlockApp(page);
+  await openTab(page, 'Messages');
+  await getVisibleText(page, 'fractions test').waitFor();
+  await getVisibleText(page, 'Written earlier').waitFor();
+  await captureScreen(page, 'messaging/messages-unsent-earlier');
 });
 
 test('unsent message that a revocation deletes', async ({ openDevice }) => {

@@ -68,6 +68,7 @@ it.each([
         ...VERSION_1_MESSAGE,
         userId: 'user-1',
         membershipId: expectedMembershipId,
+        writtenAt: null,
       },
     ]);
   },

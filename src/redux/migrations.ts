@@ -10,7 +10,7 @@ interface StateVersion1 {
 }
 
 /** Version 1 deleted unsent messages on every sign-out, so all belong to its stored user. */
-function addMessageAuthors(
+function addMessageMetadata(
   state: (PersistedState & StateVersion1) | undefined,
 ): (PersistedState & StateVersion1) | undefined {
   const { user, membership } = state?.profile ?? {};
@@ -23,9 +23,10 @@ function addMessageAuthors(
     // A thread has its guardian's id. Version 1 did not record the center of a staff message.
     membershipId:
       membership.role === 'guardian' ? message.threadId : membership.id,
+    writtenAt: null,
   }));
   return { ...state, pendingMessages: { items } };
 }
 
 /** Each migration is keyed by the version of the persisted state that it produces. */
-export const MIGRATIONS: MigrationManifest = { 2: addMessageAuthors };
+export const MIGRATIONS: MigrationManifest = { 2: addMessageMetadata };

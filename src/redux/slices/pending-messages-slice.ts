@@ -19,6 +19,8 @@ export interface OutgoingMessage {
 export interface PendingMessage extends OutgoingMessage {
   userId: string;
   membershipId: string;
+  /** An ISO instant in server time. Null for a message migrated from state version 1. */
+  writtenAt: string | null;
   hasFailed: boolean;
 }
 

@@ -1,4 +1,5 @@
 import type { EndReason } from '../slices/auth-slice';
+import { selectServerOffsetMs } from '../slices/clock-slice';
 import {
   messageSubmitted,
   pendingMessagesRemoved,
@@ -29,7 +30,11 @@ export function submitMessage(message: OutgoingMessage): AppThunk {
     const userId = selectUser(getState())?.id;
     const membershipId = selectMembership(getState())?.id;
     if (userId && membershipId) {
-      dispatch(messageSubmitted({ ...message, userId, membershipId }));
+      const serverTimeMs = Date.now() + selectServerOffsetMs(getState());
+      const writtenAt = new Date(serverTimeMs).toISOString();
+      dispatch(
+        messageSubmitted({ ...message, userId, membershipId, writtenAt }),
+      );
     }
   };
 }

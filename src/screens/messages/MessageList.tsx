@@ -1,4 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 import { Caption } from '../../components/text/Caption';
 import { useFormats } from '../../hooks/useFormats';
@@ -37,6 +38,7 @@ export function MessageList({
   topContent,
   onTopReached,
 }: MessageListProps) {
+  const { t } = useTranslation();
   const { tw } = useTheme();
   const formats = useFormats();
   const today = useToday();
@@ -49,18 +51,22 @@ export function MessageList({
     }
   }, [newestPendingId]);
 
-  function getDate(item: ListItem): string {
-    return isPending(item) ? today : formats.getLocalDate(item.sentAt);
+  function getDate(item: ListItem): string | null {
+    const instant = isPending(item) ? item.writtenAt : item.sentAt;
+    return instant ? formats.getLocalDate(instant) : null;
   }
 
   function renderItem({ item, index }: ListRenderItemInfo<ListItem>) {
     const olderItem = items[index + 1];
-    const isFirstOfDay = !olderItem || getDate(olderItem) !== getDate(item);
+    const date = getDate(item);
+    const isFirstOfDay = !olderItem || getDate(olderItem) !== date;
     return (
       <View>
         {isFirstOfDay && (
           <Caption role="heading" isCentered style={tw`pt-3`}>
-            {formatDayLabel(formats, getDate(item), today, 'long')}
+            {date
+              ? formatDayLabel(formats, date, today, 'long')
+              : t('messaging.writtenEarlier')}
           </Caption>
         )}
         {isPending(item) ? (

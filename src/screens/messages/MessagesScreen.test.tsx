@@ -14,8 +14,11 @@ import {
 import { createProfile } from '../../../test/profiles';
 import { renderScreen } from '../../../test/render';
 import { appLocked } from '../../redux/slices/auth-slice';
+import { messageSubmitted } from '../../redux/slices/pending-messages-slice';
 import { createSocketAction } from '../../redux/socket-events';
 import { MessagesScreen } from './MessagesScreen';
+
+const CLOCK_POLL_INTERVAL_MS = 10_000;
 
 function renderMessagesScreen() {
   return renderScreen(MessagesScreen, { profile: createProfile('guardian') });
@@ -68,6 +71,45 @@ it('shows an unsent message even if the thread cannot load', async () => {
 
   expect(screen.getByText('Running late')).toBeOnTheScreen();
   expect(screen.getByText('Not sent')).toBeOnTheScreen();
+});
+
+it('keeps an unsent message under the day it was written', async () => {
+  mockApi({
+    [MESSAGES_ROUTE]: createPage([]),
+    'POST /messages': throwNetworkError,
+  });
+  await renderMessagesScreen();
+  await sendMessage('Ruth is picking up today.');
+
+  jest.setSystemTime(new Date('2027-01-14T21:00:00Z'));
+  await advanceTime(CLOCK_POLL_INTERVAL_MS);
+
+  expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+});
+
+it('shows no day for an unsent message without writtenAt', async () => {
+  mockApi({
+    [MESSAGES_ROUTE]: createPage([]),
+    'POST /messages': throwNetworkError,
+  });
+  const { store } = await renderMessagesScreen();
+
+  act(() => {
+    store.dispatch(
+      messageSubmitted({
+        clientMessageId: 'first',
+        threadId: THREAD_ID,
+        channel: 'app',
+        body: 'Ruth is picking up today.',
+        userId: 'user-1',
+        membershipId: THREAD_ID,
+        writtenAt: null,
+      }),
+    );
+  });
+  await flushAsyncWork();
+
+  expect(screen.getByText('Written earlier')).toBeOnTheScreen();
 });
 
 it('retries with the same clientMessageId', async () => {
