@@ -4,6 +4,7 @@ import { API_URL } from '../support/addresses';
 import { callApi, createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
+import { holdRequests } from '../support/held-requests';
 import { chooseFile, openImports } from './files';
 
 const SCHEDULE_LINES = [
@@ -126,12 +127,11 @@ test('loading, error and read-only', async ({ openDevice }) => {
   await openImports(page);
   await captureWithText(page, 'Not confirmed yet', 'read-only');
 
-  await page.route(`${API_URL}/imports/*`, route => route.abort());
+  const failRequests = await holdRequests(page, '/imports/*');
   await pressButton(page, /Spring schedule/);
-  await captureWithText(page, 'We can’t connect', 'error');
-
-  await page.route(`${API_URL}/imports/*`, () => {});
-  await pressButton(page, 'Try again');
   await page.getByRole('progressbar').waitFor();
   await captureScreen(page, 'imports/loading');
+
+  failRequests();
+  await captureWithText(page, 'We couldn’t load this', 'error');
 });
