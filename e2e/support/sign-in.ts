@@ -55,8 +55,8 @@ export async function enterSentCode(page: Page, identifier: string) {
 /** Sets pin from a new auth session of phone, which ends the user's other auth sessions. */
 export async function resetPinOnOtherDevice(phone: string, pin: string) {
   await callApi('POST /auth/code', { body: { phone } });
-  const account = await callApi('POST /auth/verify', {
+  const verification = await callApi('POST /auth/verify', {
     body: { phone, code: await fetchSentCode(phone) },
   });
-  await callApi('POST /auth/pin', { account, body: { pin } });
+  await callApi('POST /auth/pin', { account: verification, body: { pin } });
 }

@@ -1,12 +1,13 @@
 import { useFlashListContext } from '@shopify/flash-list';
-import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
+import type { ComponentProps } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 
 /** FlashList throws if a row's layout event arrives after the list has become shorter. */
 export function ListCell({
   index,
   onLayout,
   ...viewProps
-}: ViewProps & { index: number }) {
+}: ComponentProps<typeof View> & { index: number }) {
   const list = useFlashListContext();
 
   function handleLayout(event: LayoutChangeEvent) {
