@@ -5,9 +5,11 @@ import { API_URL } from '../support/addresses';
 import { callApi, cancelSubscription, createDemoCenter } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
+import { enterPin, enterSentCode, submitIdentifier } from '../support/sign-in';
 import {
   getGuardianEmail,
   openThread,
+  sendFailingMessage,
   sendMessage,
   startThread,
 } from './messaging-actions';
@@ -58,16 +60,34 @@ test('inbox without content', async ({ openDevice }) => {
 test('inbox with a failed first message', async ({ openDevice }) => {
   const page = await openDevice((await createDemoCenter('full')).admin);
   await startThread(page, 'Awa Diallo');
-  await page.route(`${API_URL}/messages`, route => route.abort());
-  await sendMessage(page, 'Amara forgot her workbook.');
-  await getVisibleText(page, 'Retry').waitFor();
-  await page.unroute(`${API_URL}/messages`);
+  await sendFailingMessage(page, 'Amara forgot her workbook.');
   await pressButton(page, 'Back');
   await getVisibleText(page, '1 message wasn’t sent.').waitFor();
   await captureScreen(page, 'messaging/inbox-unsent');
 
   await pressButton(page, 'Open');
   await getVisibleText(page, 'Amara forgot her workbook.').waitFor();
+});
+
+test('unsent message of staff who are deactivated while signed out', async ({
+  openDevice,
+}) => {
+  const { admin, accounts } = await createDemoCenter();
+  const tomas = accounts['Tomas Rivera'];
+  const page = await openDevice(tomas);
+  await startThread(page, 'Awa Diallo');
+  await sendFailingMessage(page, 'Amara forgot her workbook.');
+  await page.evaluate(() => sessionStorage.removeItem('credentials:token'));
+  await page.reload();
+  await callApi(`POST /staff-members/${tomas.id}/deactivate`, {
+    account: admin,
+  });
+  await pressButton(page, 'Back to sign-in');
+  await submitIdentifier(page, tomas.identifier);
+  await enterSentCode(page, tomas.identifier);
+  await enterPin(page);
+  await getVisibleText(page, '1 message at your former center').waitFor();
+  await captureScreen(page, 'messaging/no-center-deleted');
 });
 
 test('thread with a failed email', async ({ openDevice }) => {

@@ -39,11 +39,16 @@ export async function sendMessage(page: Page, body: string) {
   await pressButton(page, 'Send');
 }
 
-/** Leaves body unsent in a parent's thread, with the socket still connected. */
-export async function createUnsentMessage(page: Page, body: string) {
-  await openTab(page, 'Messages');
+/** Leaves body unsent in the open thread, with the socket still connected. */
+export async function sendFailingMessage(page: Page, body: string) {
   await page.route(`${API_URL}/messages`, route => route.abort());
   await sendMessage(page, body);
-  await getVisibleText(page, 'Not sent').waitFor();
+  await getVisibleText(page, 'Retry').waitFor();
   await page.unroute(`${API_URL}/messages`);
+}
+
+/** Leaves body unsent in a parent's thread. */
+export async function createUnsentMessage(page: Page, body: string) {
+  await openTab(page, 'Messages');
+  await sendFailingMessage(page, body);
 }
