@@ -29,7 +29,10 @@ from deskbell.models.scheduling import Closure, Enrollment, ReportedAbsence, Slo
 
 # PostgreSQL reuses the plan of an IN list, but plans an array parameter again on every run.
 STUDENT_IDS = bindparam("student_ids", type_=Uuid, expanding=True)
-DATES = func.unnest(bindparam("dates", type_=ARRAY(Date))).table_valued("date").render_derived()
+# Subqueries hide these values from the planner, which would otherwise plan again for each one.
+FIRST_DATE = select(bindparam("first_date", type_=Date)).scalar_subquery()
+DATE_ARRAY = select(bindparam("dates", type_=ARRAY(Date))).scalar_subquery()
+DATES = func.unnest(DATE_ARRAY).table_valued("date").render_derived()
 
 # Runs once per date. PostgreSQL would run NOT EXISTS once per student.
 CLOSURE_ID = (
@@ -89,7 +92,7 @@ def match_dates_from_first_date(column: SQLColumnExpression[date]) -> ColumnElem
 
     Without an upper bound, PostgreSQL expects a third of all history and does not reuse its plan.
     """
-    return column.between(bindparam("first_date"), date.max)
+    return column.between(FIRST_DATE, date.max)
 
 
 def load_schedules(
