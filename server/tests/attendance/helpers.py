@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 
 from pydantic.alias_generators import to_camel
 
+from deskbell.attendance.tasks import send_alert_fallbacks
 from deskbell.clock import build_instant, get_current_time
 from tests.support import factories
 from tests.support.clients import list_socket_payloads
@@ -89,3 +90,8 @@ def receive_notifications(socket):
 
 def receive_titles(socket):
     return [notification["title"] for notification in receive_notifications(socket)]
+
+
+def run_fallbacks_after(clock, seconds=5):
+    clock.shift(timedelta(seconds=seconds))
+    send_alert_fallbacks.delay()
