@@ -33,6 +33,12 @@ test('choosing a file', async ({ openDevice }) => {
   await chooseFile(page, 'Spring schedule.pdf', ['%PDF-1.7']);
   await captureWithText(page, 'Couldn’t be read', 'refused');
 
+  await chooseFile(page, 'Roster.csv', [
+    'Student,Phone',
+    'JosÃ© Ruiz,415-555-0101',
+  ]);
+  await captureWithText(page, 'An accent is garbled', 'garbled-name');
+
   await page.route(`${API_URL}/imports`, route => route.abort());
   await chooseFile(page, 'Spring schedule.csv', SCHEDULE_LINES);
   await captureWithText(page, 'Your file wasn’t sent', 'offline');

@@ -18,7 +18,9 @@ import { createUnsentMessage, sendMessage } from './messaging-actions';
 const NEW_PIN = '905172';
 const THREE_WEEKS_MS = 21 * 24 * 60 * 60 * 1000;
 
-async function joinOtherCenter(page: Page) {
+async function switchCenterWithUnsentMessage(page: Page) {
+  await pressButton(page, 'Later');
+  await createUnsentMessage(page, 'Ruth is picking up today.');
   await pressButton(page, /switch center/);
   await pressButton(page, /Accept invite/);
   await pressButton(page, 'Turn on texts');
@@ -120,9 +122,7 @@ test('unsent messages at two centers, of which one revokes', async ({
   const dana = (await createDemoCenter()).accounts['Dana Okafor'];
   const { revokeInvite } = await createGuardianInvite(dana.identifier);
   const page = await openDevice(dana);
-  await pressButton(page, 'Later');
-  await createUnsentMessage(page, 'Ruth is picking up today.');
-  await joinOtherCenter(page);
+  await switchCenterWithUnsentMessage(page);
   await createUnsentMessage(page, 'Isla is home sick.');
   await revokeInvite();
   await getVisibleText(page, '1 message at your other center').waitFor();
@@ -135,9 +135,7 @@ test('unsent message only at the center that does not revoke', async ({
   const dana = (await createDemoCenter()).accounts['Dana Okafor'];
   const { revokeInvite } = await createGuardianInvite(dana.identifier);
   const page = await openDevice(dana);
-  await pressButton(page, 'Later');
-  await createUnsentMessage(page, 'Ruth is picking up today.');
-  await joinOtherCenter(page);
+  await switchCenterWithUnsentMessage(page);
   await openTab(page, 'Messages');
   await revokeInvite();
   await getVisibleText(page, '1 message at your other center').waitFor();
@@ -151,9 +149,7 @@ test('unsent message at a center that revokes while it is not open', async ({
   const dana = accounts['Dana Okafor'];
   await createGuardianInvite(dana.identifier);
   const page = await openDevice(dana);
-  await pressButton(page, 'Later');
-  await createUnsentMessage(page, 'Ruth is picking up today.');
-  await joinOtherCenter(page);
+  await switchCenterWithUnsentMessage(page);
   await callApi(`DELETE /guardians/${dana.id}/invite`, { account: admin });
   await getVisibleText(page, '1 message at your former center').waitFor();
   await captureScreen(page, 'messaging/former-center-deleted');
