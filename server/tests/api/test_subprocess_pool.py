@@ -65,8 +65,13 @@ def test_request_uses_the_subprocess_that_was_started_early(pool):
     assert len(list_processes(pool)) == 1
 
 
-def test_subprocess_runs_at_low_priority(pool):
+def test_subprocess_starts_at_low_priority(pool):
     assert os.getpriority(os.PRIO_PROCESS, start_process(pool).pid) == SUBPROCESS_NICENESS
+
+
+@pytest.mark.skipif(sys.platform != "linux", reason="only Linux has SCHED_IDLE")
+def test_subprocess_serves_at_idle_priority(pool):
+    assert os.sched_getscheduler(start_process(pool).pid) == os.SCHED_IDLE
 
 
 def test_printed_text_does_not_corrupt_the_response(pool):

@@ -15,6 +15,7 @@ from wsgiref.types import WSGIApplication
 import structlog
 from werkzeug import Response
 
+from deskbell.cpu_priority import set_idle_priority
 from deskbell.errors import ServiceUnavailableError
 
 SUBPROCESS_NICENESS = 19
@@ -102,6 +103,8 @@ def serve_requests(app: WSGIApplication, timeout_seconds: int) -> None:
     # A supervisor signals the whole process group, and the parent then finishes its requests.
     signal.signal(signal.SIGINT, signal.SIG_IGN)
     signal.signal(signal.SIGTERM, signal.SIG_IGN)
+    # The startup has no timeout, so it runs with SUBPROCESS_NICENESS alone.
+    set_idle_priority()
     with suppress(*PIPE_ERRORS), sys.stdout.buffer as output, redirect_stdout(sys.stderr):
         while True:
             request = pickle.load(sys.stdin.buffer)

@@ -1,24 +1,19 @@
 """Argon2 hashing of PINs. One hash takes 64 MiB and over 100 ms of CPU."""
 
-import os
-import sys
-from collections.abc import Callable, Iterator
-from concurrent.futures import Executor, ThreadPoolExecutor
+from collections.abc import Iterator
 from contextlib import contextmanager
 from functools import cache
 from threading import BoundedSemaphore
-from typing import TypeVar
 
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
-from gevent import monkey, threadpool
 
+from deskbell.auth.idle_executor import IdleExecutor
 from deskbell.transaction import release_connection
 
 MAX_CONCURRENT_HASHES = 4
-HASH_THREAD_NICENESS = 15
-
-ResultT = TypeVar("ResultT")
+# Leaves time to hash again within the 5 s after which a desk unlocks offline.
+IDLE_HASH_TIMEOUT_SECONDS = 2
 
 # The default memory and time costs on one lane. Four lanes take every core from the event loops.
 password_hasher = PasswordHasher(parallelism=1)
@@ -34,11 +29,11 @@ def limit_pin_concurrency() -> Iterator[None]:
 
 
 def hash_pin(pin: str) -> str:
-    return run_in_hash_thread(lambda: password_hasher.hash(pin))
+    return get_hash_executor().run_computation(lambda: password_hasher.hash(pin))
 
 
 def is_matching_pin(pin_hash: str, pin: str) -> bool:
-    return run_in_hash_thread(lambda: compare_pin(pin_hash, pin))
+    return get_hash_executor().run_computation(lambda: compare_pin(pin_hash, pin))
 
 
 def compare_pin(pin_hash: str, pin: str) -> bool:
@@ -48,20 +43,6 @@ def compare_pin(pin_hash: str, pin: str) -> bool:
         return False
 
 
-def run_in_hash_thread(compute: Callable[[], ResultT]) -> ResultT:
-    def compute_at_low_priority() -> ResultT:
-        # Only Linux sets niceness per thread.
-        if sys.platform == "linux":
-            os.nice(max(HASH_THREAD_NICENESS - os.nice(0), 0))
-        return compute()
-
-    return get_hash_executor().submit(compute_at_low_priority).result()
-
-
 @cache
-def get_hash_executor() -> Executor:
-    # Under gevent the standard executor's threads are greenlets, which would block the event loop.
-    if monkey.is_module_patched("threading"):
-        executor: Executor = threadpool.ThreadPoolExecutor(MAX_CONCURRENT_HASHES)
-        return executor
-    return ThreadPoolExecutor(MAX_CONCURRENT_HASHES)
+def get_hash_executor() -> IdleExecutor:
+    return IdleExecutor(MAX_CONCURRENT_HASHES, IDLE_HASH_TIMEOUT_SECONDS)

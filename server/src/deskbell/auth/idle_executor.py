@@ -1,0 +1,51 @@
+"""Runs computations that release the GIL at idle priority, unless they starve there."""
+
+from collections.abc import Callable
+from concurrent.futures import Executor, Future, ThreadPoolExecutor
+from typing import Any, TypeVar
+
+import structlog
+from gevent import monkey, threadpool
+
+from deskbell.cpu_priority import set_idle_priority
+
+ResultT = TypeVar("ResultT")
+
+logger = structlog.get_logger()
+
+
+class IdleExecutor:
+    def __init__(self, thread_count: int, idle_timeout_seconds: float) -> None:
+        self.idle_timeout_seconds = idle_timeout_seconds
+        self.idle_pool = create_native_thread_pool(thread_count)
+        self.normal_pool = create_native_thread_pool(thread_count)
+        self.starved_futures: list[Future[Any]] = []
+
+    def run_computation(self, compute: Callable[[], ResultT]) -> ResultT:
+        """Return the result of compute, which must have no side effect.
+
+        After idle_timeout_seconds, compute runs again at normal priority. Later calls start at
+        normal priority until the starved run has ended.
+        """
+        self.starved_futures = [future for future in self.starved_futures if not future.done()]
+        if not self.starved_futures:
+            future = self.idle_pool.submit(compute_at_idle_priority, compute)
+            try:
+                return future.result(self.idle_timeout_seconds)
+            except TimeoutError:
+                self.starved_futures.append(future)
+                logger.warning("idle_thread_starved", timeout_seconds=self.idle_timeout_seconds)
+        return self.normal_pool.submit(compute).result()
+
+
+def compute_at_idle_priority(compute: Callable[[], ResultT]) -> ResultT:
+    set_idle_priority()
+    return compute()
+
+
+def create_native_thread_pool(thread_count: int) -> Executor:
+    # Under gevent the standard executor's threads are greenlets, which would block the event loop.
+    if monkey.is_module_patched("threading"):
+        executor: Executor = threadpool.ThreadPoolExecutor(thread_count)
+        return executor
+    return ThreadPoolExecutor(thread_count)
