@@ -11,7 +11,25 @@ def upload_file(client, content):
     return client.post("/imports", data=build_upload(content)).json
 
 
-@pytest.mark.parametrize("name", ["José Ruiz", "Ana Muñoz", "Ana López", "Ana Pérez", "Ana Suárez"])
+@pytest.mark.parametrize(
+    "name",
+    [
+        "José Ruiz",
+        "Ana Muñoz",
+        "Ana López",
+        "Ana Pérez",
+        "Ana Suárez",
+        "Ana García",
+        "María Ruiz",
+        "Sofía Ruiz",
+        "Matías Ruiz",
+        "Ana Díaz",
+        "Ana Ríos",
+        "Ana Rodríguez",
+        "Ana Martínez",
+        "Ana Ramírez",
+    ],
+)
 def test_mac_roman_file_with_an_accented_name_is_refused(admin_client, name):
     error = upload_file(admin_client, build_text("Ana Ruiz", name).encode("mac_roman"))
 
@@ -33,6 +51,10 @@ def test_refusal_names_the_garbled_name_and_its_row(admin_client, replaced_name,
         "Žana Šimić",
         "DUŠAN JOVIĆ",
         "Ka’iulani O’Brien",
+        "Ja’quez D’Souza",
+        "Mar’tez De’Andre",
+        "Mu’az Jum’a",
+        "Mar’ya Kuz’mina",
         "Kim Min–jun",
         "Ana Smith–van Dijk",
         "ÅSA MÄKELÄ",
