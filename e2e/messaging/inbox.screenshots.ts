@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { getStudentRow } from '../desk/desk-actions';
 import { buildEvent, syncEvents } from '../kids/attendance-events';
 import { getVisibleText, openTab, pressButton } from '../support/actions';
@@ -11,6 +12,7 @@ import {
   openThread,
   sendFailingMessage,
   sendMessage,
+  simulatePurgedThreads,
   startThread,
 } from './messaging-actions';
 
@@ -67,6 +69,38 @@ test('inbox with a failed first message', async ({ openDevice }) => {
 
   await pressButton(page, 'Open');
   await getVisibleText(page, 'Amara forgot her workbook.').waitFor();
+});
+
+test('unsent message in a deleted thread', async ({ openDevice }) => {
+  const page = await openDevice((await createDemoCenter('full')).admin);
+  await startThread(page, 'Awa Diallo');
+  await sendFailingMessage(page, 'Amara forgot her workbook.');
+  await simulatePurgedThreads(page);
+  await page.route(`${API_URL}/messages`, route => route.abort());
+  await sendMessage(page, 'It’s at the front desk.');
+  await getVisibleText(page, 'Your messages can’t be sent.').waitFor();
+  await captureScreen(page, 'messaging/thread-deleted-while-open');
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'messaging/thread-deleted-confirmation');
+  await pressButton(page, 'Delete message');
+  await pressButton(page, 'Back');
+  await getVisibleText(page, '1 message wasn’t sent.').waitFor();
+
+  await page.reload();
+  await enterPin(page);
+  await openTab(page, 'Inbox');
+  await pressButton(page, 'Open');
+  await getVisibleText(page, 'Amara forgot her workbook.').waitFor();
+  await captureScreen(page, 'messaging/thread-deleted-unsent');
+
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Delete message');
+  await getVisibleText(page, 'This conversation was deleted').waitFor();
+  await captureScreen(page, 'messaging/thread-deleted');
+
+  await pressButton(page, 'Go back');
+  await getVisibleText(page, 'Stuck on the bridge').waitFor();
+  await expect(getVisibleText(page, '1 message wasn’t sent.')).toBeHidden();
 });
 
 test('unsent message of staff who are deactivated while signed out', async ({

@@ -52,3 +52,10 @@ export async function createUnsentMessage(page: Page, body: string) {
   await openTab(page, 'Messages');
   await sendFailingMessage(page, body);
 }
+
+/** Replaces the id in each thread request with an unknown one, so that the server returns 404. */
+export async function simulatePurgedThreads(page: Page) {
+  await page.route(`${API_URL}/threads/*`, route =>
+    route.continue({ url: `${API_URL}/threads/${randomUUID()}` }),
+  );
+}

@@ -15,10 +15,16 @@ import { getFirstName } from '../../utils/names';
 import { MessageComposer } from '../messages/MessageComposer';
 import { CHANNEL_ICONS } from '../messages/channel-icons';
 
-export function ReplyComposer({ thread }: { thread: ThreadSchema }) {
+interface ReplyComposerProps {
+  thread: ThreadSchema;
+  /** Disables the composer, which stays mounted to keep its draft. */
+  isThreadDeleted: boolean;
+}
+
+export function ReplyComposer({ thread, isThreadDeleted }: ReplyComposerProps) {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const isReadOnly = useIsReadOnly();
+  const isDisabled = useIsReadOnly() || isThreadDeleted;
   const messagesQuery = useListMessagePagesInfiniteQuery(thread.id);
   const isThreadEmpty = messagesQuery.currentData?.pages[0]?.items.length === 0;
   const messageKind = isThreadEmpty ? 'firstMessage' : 'reply';
@@ -55,7 +61,7 @@ export function ReplyComposer({ thread }: { thread: ThreadSchema }) {
               value: channel,
               label: t(`messaging.channels.${channel}`),
               icon: CHANNEL_ICONS[channel],
-              isDisabled: isReadOnly || unavailableReason !== null,
+              isDisabled: isDisabled || unavailableReason !== null,
             }))}
           />
         </View>
@@ -65,7 +71,7 @@ export function ReplyComposer({ thread }: { thread: ThreadSchema }) {
       )}
       <MessageComposer
         threadId={thread.id}
-        channel={isReadOnly ? null : replyChannel}
+        channel={isDisabled ? null : replyChannel}
         label={t(`messaging.thread.${messageKind}.composerLabel`)}
       />
     </>

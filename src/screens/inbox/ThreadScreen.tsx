@@ -7,10 +7,12 @@ import { QueryBoundary } from '../../components/feedback/QueryBoundary';
 import { usePhoneCall } from '../../hooks/usePhoneCall';
 import { useGetThreadQuery } from '../../redux/api/messaging-api';
 import type { RootScreenProps } from '../../types/navigation/root-params';
+import { getErrorCode } from '../../utils/api-errors';
 import { getFirstName } from '../../utils/names';
 import { StackScreen } from '../common/StackScreen';
 import { Conversation } from '../messages/Conversation';
 import { ConversationSkeleton } from '../messages/ConversationSkeleton';
+import { DeletedThread } from './DeletedThread';
 import { ReplyComposer } from './ReplyComposer';
 import { formatGuardianRelation } from './guardian-labels';
 
@@ -19,10 +21,14 @@ export function ThreadScreen({ route }: RootScreenProps<'Thread'>) {
   const callPhone = usePhoneCall();
   const threadQuery = useGetThreadQuery({ id: route.params.guardianId });
   const thread = threadQuery.currentData;
+  const isDeleted = getErrorCode(threadQuery.error) === 'not_found';
+  const fallbackTitle = isDeleted
+    ? t('messaging.deletedThread.header')
+    : undefined;
 
   return (
     <StackScreen
-      title={thread?.guardianName}
+      title={thread?.guardianName ?? fallbackTitle}
       subtitle={thread && formatGuardianRelation(t, thread.studentNames)}
       isScrollable={false}
       headerAction={
@@ -35,32 +41,38 @@ export function ThreadScreen({ route }: RootScreenProps<'Thread'>) {
           />
         )
       }
-      footer={thread && <ReplyComposer thread={thread} />}
+      footer={
+        thread && <ReplyComposer thread={thread} isThreadDeleted={isDeleted} />
+      }
     >
-      <QueryBoundary
-        isPadded
-        query={threadQuery}
-        skeleton={<ConversationSkeleton />}
-      >
-        {({ id, guardianName, defaultChannel }) => (
-          <Conversation
-            threadId={id}
-            viewerType="staff"
-            emptyState={
-              <EmptyState
-                icon={MessageCircle}
-                title={t('messaging.noMessages')}
-                description={t(
-                  defaultChannel
-                    ? 'messaging.thread.emptyDescription'
-                    : 'messaging.thread.unreachableDescription',
-                  { name: getFirstName(guardianName) },
-                )}
-              />
-            }
-          />
-        )}
-      </QueryBoundary>
+      {isDeleted ? (
+        <DeletedThread threadId={route.params.guardianId} />
+      ) : (
+        <QueryBoundary
+          isPadded
+          query={threadQuery}
+          skeleton={<ConversationSkeleton />}
+        >
+          {({ id, guardianName, defaultChannel }) => (
+            <Conversation
+              threadId={id}
+              viewerType="staff"
+              emptyState={
+                <EmptyState
+                  icon={MessageCircle}
+                  title={t('messaging.noMessages')}
+                  description={t(
+                    defaultChannel
+                      ? 'messaging.thread.emptyDescription'
+                      : 'messaging.thread.unreachableDescription',
+                    { name: getFirstName(guardianName) },
+                  )}
+                />
+              }
+            />
+          )}
+        </QueryBoundary>
+      )}
     </StackScreen>
   );
 }

@@ -11,7 +11,8 @@ import { MessageFootnote } from './MessageFootnote';
 interface SendFailureProps {
   channel: MessageChannel;
   isRetrying?: boolean;
-  onRetry: () => void;
+  /** Undefined hides Retry. */
+  onRetry?: () => void;
   /** A further action, after Retry. */
   children?: ReactNode;
 }
@@ -37,13 +38,15 @@ export function SendFailure({
         weight="semibold"
         text={t(`messaging.sendFailure.${channel}`)}
       />
-      <InlineButton
-        isFootnote
-        label={t('common.retry')}
-        color="dangerText"
-        isDisabled={isReadOnly || isRetrying}
-        onPress={onRetry}
-      />
+      {onRetry && (
+        <InlineButton
+          isFootnote
+          label={t('common.retry')}
+          color="dangerText"
+          isDisabled={isReadOnly || isRetrying}
+          onPress={onRetry}
+        />
+      )}
       {children}
     </View>
   );

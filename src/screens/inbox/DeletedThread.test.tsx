@@ -1,0 +1,83 @@
+import { act, screen } from '@testing-library/react-native';
+import { flushAsyncWork, pressButton } from '../../../test/actions';
+import { createErrorResponse, mockApi } from '../../../test/fake-api';
+import {
+  createMessage,
+  createThread,
+  THREAD_ID,
+} from '../../../test/messaging';
+import { createProfile } from '../../../test/profiles';
+import { renderScreen } from '../../../test/render';
+import { selectPendingMessages } from '../../redux/slices/pending-messages-slice';
+import { submitMessage } from '../../redux/thunks/message-thunks';
+import { ThreadScreen } from './ThreadScreen';
+
+const createNotFoundResponse = () => createErrorResponse(404, 'not_found');
+
+async function renderWithUnsentMessage({
+  message = createMessage(),
+  getThread = createNotFoundResponse,
+} = {}) {
+  mockApi({
+    [`GET /threads/${THREAD_ID}`]: getThread,
+    'POST /messages': createNotFoundResponse,
+  });
+  const view = await renderScreen(ThreadScreen, {
+    profile: createProfile('desk'),
+    params: { guardianId: THREAD_ID },
+  });
+  act(() => view.store.dispatch(submitMessage(message)));
+  await flushAsyncWork();
+  return view;
+}
+
+it('shows the unsent text with an explanation', async () => {
+  await renderWithUnsentMessage();
+
+  expect(await screen.findByText('See you at five.')).toBeOnTheScreen();
+  expect(screen.getByText(/Your message can’t be sent/)).toBeOnTheScreen();
+});
+
+it('offers no retry', async () => {
+  await renderWithUnsentMessage();
+  await screen.findByText('Not sent');
+
+  expect(screen.queryByText('Retry')).not.toBeOnTheScreen();
+});
+
+it('deletes the unsent message after a confirmation', async () => {
+  const { store } = await renderWithUnsentMessage();
+
+  await pressButton('Delete');
+  await pressButton('Delete message');
+
+  expect(selectPendingMessages(store.getState())).toEqual([]);
+});
+
+it('omits the unsent messages of other threads', async () => {
+  await renderWithUnsentMessage({
+    message: createMessage({ threadId: 'guardian-2' }),
+  });
+  await screen.findByText('This conversation was deleted');
+
+  expect(screen.queryByText('See you at five.')).not.toBeOnTheScreen();
+});
+
+it('disables the composer when a cached thread returns 404', async () => {
+  await renderWithUnsentMessage({
+    getThread: jest
+      .fn(createNotFoundResponse)
+      .mockReturnValueOnce(Response.json(createThread())),
+  });
+  await screen.findByText(/Your message can’t be sent/);
+
+  expect(screen.getByLabelText('Write a reply')).toHaveProp('readOnly', true);
+});
+
+it('does not report a deletion after a server error', async () => {
+  await renderWithUnsentMessage({
+    getThread: () => createErrorResponse(500, 'internal_error'),
+  });
+
+  expect(await screen.findByText('We couldn’t load this')).toBeOnTheScreen();
+});
