@@ -11,14 +11,10 @@ import { ListGroup } from '../../../components/lists/ListGroup';
 import { SwitchRow } from '../../../components/lists/SwitchRow';
 import { useForm } from '../../../hooks/useForm';
 import { useFormats } from '../../../hooks/useFormats';
-import { useIdempotencyKey } from '../../../hooks/useIdempotencyKey';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { useMembership } from '../../../hooks/useMembership';
 import { useToday } from '../../../hooks/useToday';
-import {
-  useCreateShiftMutation,
-  useUpdateShiftMutation,
-} from '../../../redux/api/generated-api';
+import { useUpdateShiftMutation } from '../../../redux/api/generated-api';
 import type { RootScreenProps } from '../../../types/navigation/root-params';
 import { addDays, getWeekday } from '../../../utils/dates';
 import { FormScreen } from '../../common/FormScreen';
@@ -33,6 +29,7 @@ import {
   MAX_SERIES_DAY_COUNT,
 } from './shift-form';
 import { WEEK_DAY_COUNT } from './shift-weeks';
+import { useCreateShift } from './useCreateShift';
 
 const DEFAULT_SERIES_DAY_COUNT = 12 * WEEK_DAY_COUNT;
 
@@ -44,8 +41,7 @@ export function ShiftFormScreen({ route }: RootScreenProps<'ShiftForm'>) {
   const isReadOnly = useIsReadOnly();
   const { timezone } = useMembership().center;
   const { formatWeekday } = useFormats();
-  const idempotencyKey = useIdempotencyKey();
-  const [createShift] = useCreateShiftMutation();
+  const { createShift, isPossiblyCreated } = useCreateShift();
   const [updateShift] = useUpdateShiftMutation();
   const [isSaved, setIsSaved] = useState(false);
   const form = useForm({
@@ -62,9 +58,7 @@ export function ShiftFormScreen({ route }: RootScreenProps<'ShiftForm'>) {
           updateShiftBody: { ...body, keepsAssignee },
         }).unwrap();
       } else {
-        await createShift({
-          createShiftBody: { ...body, idempotencyKey },
-        }).unwrap();
+        await createShift(body);
       }
       setIsSaved(true);
       showToast(t('team.shiftForm.saved'));
@@ -106,7 +100,11 @@ export function ShiftFormScreen({ route }: RootScreenProps<'ShiftForm'>) {
       />
       {/* The draft overlaps its own shift once the server stores it, even before the response. */}
       {!form.isSubmitting && !isSaved && (
-        <ShiftConflictWarnings draft={draft} shiftId={shift?.id} />
+        <ShiftConflictWarnings
+          draft={draft}
+          shiftId={shift?.id}
+          isPossiblyCreated={isPossiblyCreated(draft)}
+        />
       )}
       {!shift && (
         <ListGroup>
