@@ -1,26 +1,13 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { getVisibleText, pressButton } from '../support/actions';
 import { callApi, createDemoCenter, type DemoAccount } from '../support/api';
 import { test } from '../support/fixtures';
-import { dropNextResponse } from '../support/lost-responses';
 import { openTeamItem, pickDateNextMonth } from './helpers';
-
-async function submitWithLostResponse(
-  page: Page,
-  path: string,
-  buttonName: string,
-) {
-  await dropNextResponse(page, path);
-  await pressButton(page, buttonName);
-  await getVisibleText(page, /Check your connection and try again/).waitFor();
-}
-
-async function postWithLostResponse(page: Page) {
-  await openTeamItem(page, 'Team board');
-  await pressButton(page, 'Write a post');
-  await page.getByRole('textbox', { name: 'Message' }).fill('Fire drill at 4');
-  await submitWithLostResponse(page, '/team-posts', 'Post');
-}
+import {
+  postWithLostResponse,
+  saveShiftWithLostResponse,
+  submitWithLostResponse,
+} from './lost-response-actions';
 
 async function listItems(account: DemoAccount, path: string) {
   const { items } = await callApi(`GET ${path}`, { account });
@@ -53,11 +40,7 @@ test('a post edited before the retry says that the edit was not saved', async ({
 test('a retried shift is saved once', async ({ openDevice }) => {
   const { admin } = await createDemoCenter('admin_only');
   const page = await openDevice(admin);
-  await openTeamItem(page, /^Team schedule/);
-  await pressButton(page, 'Add a shift');
-  await pressButton(page, /^Staff member/);
-  await page.getByRole('radio', { name: admin.name }).last().click();
-  await submitWithLostResponse(page, '/shifts', 'Save shift');
+  await saveShiftWithLostResponse(page, admin.name);
 
   await pressButton(page, 'Save shift');
 
