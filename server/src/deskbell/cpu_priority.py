@@ -3,14 +3,20 @@
 import os
 import sys
 from contextlib import suppress
+from enum import StrEnum
+
+
+class CpuPriority(StrEnum):
+    NORMAL = "normal"
+    # Can starve, so it is only for work that holds no lock which another feature waits for.
+    IDLE = "idle"
 
 
 def set_idle_priority() -> None:
-    """On Linux, limit the calling thread to CPU time that no other thread needs.
+    """On Linux, limit the calling thread to CPU time that its cgroup or autogroup does not need.
 
-    Niceness is not enough: a nice thread finishes its time slice, which delays each database round
-    trip of a check-in. A SCHED_IDLE thread is preempted at once, but starves while every core is
-    busy, so its work needs a timeout. An unprivileged thread cannot leave SCHED_IDLE.
+    A positive nice value is not enough: such a thread finishes its time slice, which delays each
+    database round trip of a check-in. An unprivileged thread cannot leave SCHED_IDLE.
     """
     if sys.platform == "linux":
         # A container sandbox can refuse the call, and the work must run there too.

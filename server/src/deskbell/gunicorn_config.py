@@ -18,4 +18,5 @@ logconfig_dict = build_logging_config("INFO")
 
 def post_worker_init(worker: Any) -> None:  # noqa: ANN401  # gunicorn has no types.
     """Spare the first import the seconds that a subprocess takes to start."""
-    worker.wsgi.extensions["subprocess_pool"].start_first_subprocess()
+    for pool in worker.wsgi.extensions["subprocess_pools"].values():
+        pool.start_first_subprocess()

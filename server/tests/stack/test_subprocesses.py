@@ -1,8 +1,13 @@
 """CPU-bound routes, which an instance serves in its subprocesses."""
 
 import json
+import os
+import signal
+import sys
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager, suppress
 from io import BytesIO
+from pathlib import Path
 
 import pytest
 from PIL import Image
@@ -29,6 +34,28 @@ def list_logged_events(instance, response):
     return [entry["event"] for entry in entries if entry.get("request_id") == request_id]
 
 
+def list_idle_priority_pids(process_group_id):
+    pids = []
+    for pid in (int(path.name) for path in Path("/proc").glob("[0-9]*")):
+        with suppress(ProcessLookupError):
+            if os.getpgid(pid) == process_group_id and os.sched_getscheduler(pid) == os.SCHED_IDLE:
+                pids.append(pid)
+    return pids
+
+
+@contextmanager
+def suspend_idle_priority_subprocesses(instance):
+    pids = list_idle_priority_pids(instance.process.pid)
+    assert pids, "instance has no SCHED_IDLE subprocess"
+    for pid in pids:
+        os.kill(pid, signal.SIGSTOP)
+    try:
+        yield
+    finally:
+        for pid in pids:
+            os.kill(pid, signal.SIGCONT)
+
+
 @pytest.fixture
 def instance(stack):
     return stack.instances[0]
@@ -36,6 +63,16 @@ def instance(stack):
 
 def test_import_creates_its_students(instance, family):
     assert import_roster(instance, family.admin).json()["newStudentCount"] == 2
+
+
+@pytest.mark.skipif(sys.platform != "linux", reason="only Linux has SCHED_IDLE")
+def test_import_is_confirmed_while_idle_priority_starves(instance, family):
+    job = upload_file(instance, family.admin, build_csv(HEADER, ANA_ROW)).json()
+
+    with suspend_idle_priority_subprocesses(instance):
+        response = send_request(instance, family.admin, f"POST /imports/{job['id']}/confirm")
+
+    assert response.json()["newStudentCount"] == 1
 
 
 def test_import_works_without_redis(stack, family):

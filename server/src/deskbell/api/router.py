@@ -12,6 +12,7 @@ from pydantic.alias_generators import to_camel
 from deskbell.api.access import AccessLevel, AccessPolicy
 from deskbell.api.error_handlers import render_api_error
 from deskbell.api.schemas import ErrorSchema, Schema
+from deskbell.cpu_priority import CpuPriority
 from deskbell.errors import ApiError
 from deskbell.transaction import begin_transaction
 
@@ -20,7 +21,7 @@ ViewResult = Schema | ApiError | Response | None
 View = Callable[..., ViewResult]
 
 policy_by_endpoint: dict[str, AccessPolicy] = {}
-cpu_bound_endpoints: set[str] = set()
+subprocess_priority_by_endpoint: dict[str, CpuPriority] = {}
 
 
 class Router:
@@ -48,19 +49,19 @@ class Router:
         access: AccessPolicy,
         status: int = HTTPStatus.OK,
         media_type: str | None = None,
-        is_cpu_bound: bool = False,
+        subprocess_priority: CpuPriority | None = None,
     ) -> Callable[[View], View]:
         """Return a view decorator.
 
-        media_type describes a view that returns a flask.Response. is_cpu_bound marks a view that
-        reads or writes a whole file, which production serves in a subprocess.
+        media_type describes a view that returns a flask.Response. subprocess_priority marks a view
+        that reads or writes a whole file, which production serves in a subprocess.
         """
 
         def register_view(view: View) -> View:
             endpoint = f"{self.blueprint.name}.{view.__name__}"
             policy_by_endpoint[endpoint] = access
-            if is_cpu_bound:
-                cpu_bound_endpoints.add(endpoint)
+            if subprocess_priority:
+                subprocess_priority_by_endpoint[endpoint] = subprocess_priority
             getattr(self.blueprint, method)(
                 rule,
                 operation_id=to_camel(view.__name__),

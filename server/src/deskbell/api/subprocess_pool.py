@@ -1,7 +1,6 @@
 """Child processes that serve one WSGI request at a time, through their stdin and stdout."""
 
 import io
-import os
 import pickle
 import signal
 import subprocess
@@ -15,10 +14,8 @@ from wsgiref.types import WSGIApplication
 import structlog
 from werkzeug import Response
 
-from deskbell.cpu_priority import set_idle_priority
 from deskbell.errors import ServiceUnavailableError
 
-SUBPROCESS_NICENESS = 19
 PIPE_ERRORS = (BrokenPipeError, EOFError, pickle.UnpicklingError)
 
 logger = structlog.get_logger()
@@ -47,7 +44,6 @@ class RequestSubprocess:
             self.process = subprocess.Popen(
                 self.command, stdin=subprocess.PIPE, stdout=subprocess.PIPE
             )
-            os.setpriority(os.PRIO_PROCESS, self.process.pid, SUBPROCESS_NICENESS)
         return self.process
 
     def send_request(self, request: SerializedRequest) -> SerializedResponse:
@@ -71,9 +67,9 @@ class SubprocessPool:
         self.queue_timeout_seconds = queue_timeout_seconds
         self.subprocesses = [RequestSubprocess(command) for _ in range(size)]
         # Last in, first out, so that a second subprocess starts only when two requests overlap.
-        self.idle_subprocesses: LifoQueue[RequestSubprocess] = LifoQueue()
+        self.available_subprocesses: LifoQueue[RequestSubprocess] = LifoQueue()
         for request_subprocess in self.subprocesses:
-            self.idle_subprocesses.put(request_subprocess)
+            self.available_subprocesses.put(request_subprocess)
 
     def start_first_subprocess(self) -> None:
         self.subprocesses[-1].ensure_running()
@@ -84,9 +80,9 @@ class SubprocessPool:
                 request_subprocess.process.kill()
 
     def send_request(self, request: SerializedRequest) -> SerializedResponse:
-        """Raises ServiceUnavailableError if no subprocess becomes idle, or if it exits."""
+        """Raises ServiceUnavailableError if no subprocess becomes available, or if it exits."""
         try:
-            request_subprocess = self.idle_subprocesses.get(timeout=self.queue_timeout_seconds)
+            request_subprocess = self.available_subprocesses.get(timeout=self.queue_timeout_seconds)
         except Empty as error:
             logger.error("subprocess_pool_exhausted")
             raise ServiceUnavailableError("every subprocess is busy") from error
@@ -95,7 +91,7 @@ class SubprocessPool:
         except PIPE_ERRORS as error:
             raise ServiceUnavailableError("subprocess exited during the request") from error
         finally:
-            self.idle_subprocesses.put(request_subprocess)
+            self.available_subprocesses.put(request_subprocess)
 
 
 def serve_requests(app: WSGIApplication, timeout_seconds: int) -> None:
@@ -103,8 +99,6 @@ def serve_requests(app: WSGIApplication, timeout_seconds: int) -> None:
     # A supervisor signals the whole process group, and the parent then finishes its requests.
     signal.signal(signal.SIGINT, signal.SIG_IGN)
     signal.signal(signal.SIGTERM, signal.SIG_IGN)
-    # The startup has no timeout, so it runs with SUBPROCESS_NICENESS alone.
-    set_idle_priority()
     with suppress(*PIPE_ERRORS), sys.stdout.buffer as output, redirect_stdout(sys.stderr):
         while True:
             request = pickle.load(sys.stdin.buffer)

@@ -8,12 +8,12 @@ from threading import BoundedSemaphore
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
 
-from deskbell.auth.idle_executor import IdleExecutor
+from deskbell.auth.idle_priority_executor import IdlePriorityExecutor
 from deskbell.transaction import release_connection
 
 MAX_CONCURRENT_HASHES = 4
-# Leaves time to hash again within the 5 s after which a desk unlocks offline.
-IDLE_HASH_TIMEOUT_SECONDS = 2
+# Leaves one unlock the time to hash again within the 5 s after which a desk unlocks offline.
+STARVATION_TIMEOUT_SECONDS = 2
 
 # The default memory and time costs on one lane. Four lanes take every core from the event loops.
 password_hasher = PasswordHasher(parallelism=1)
@@ -44,5 +44,5 @@ def compare_pin(pin_hash: str, pin: str) -> bool:
 
 
 @cache
-def get_hash_executor() -> IdleExecutor:
-    return IdleExecutor(MAX_CONCURRENT_HASHES, IDLE_HASH_TIMEOUT_SECONDS)
+def get_hash_executor() -> IdlePriorityExecutor:
+    return IdlePriorityExecutor(MAX_CONCURRENT_HASHES, STARVATION_TIMEOUT_SECONDS)

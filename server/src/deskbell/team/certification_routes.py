@@ -5,6 +5,7 @@ from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.auth.caller import get_current_center, get_current_staff_member
 from deskbell.clock import get_local_date
+from deskbell.cpu_priority import CpuPriority
 from deskbell.idempotency.creation import create_record_once
 from deskbell.models.team import Certification
 from deskbell.team import certification_service
@@ -26,7 +27,9 @@ def list_certifications() -> CertificationListSchema:
     return CertificationListSchema(items=[serialize_certification(item) for item in certifications])
 
 
-@router.post("/certifications", access=ANY_STAFF, status=201, is_cpu_bound=True)
+@router.post(
+    "/certifications", access=ANY_STAFF, status=201, subprocess_priority=CpuPriority.NORMAL
+)
 def create_certification(form: CreateCertificationForm) -> CertificationSchema:
     caller = get_current_staff_member()
     photo = form.photo.read() if form.photo else None
@@ -41,7 +44,7 @@ def create_certification(form: CreateCertificationForm) -> CertificationSchema:
     return serialize_certification(certification)
 
 
-@router.put("/certifications/<id>", access=ANY_STAFF, is_cpu_bound=True)
+@router.put("/certifications/<id>", access=ANY_STAFF, subprocess_priority=CpuPriority.NORMAL)
 def update_certification(path: IdPath, form: UpdateCertificationForm) -> CertificationSchema:
     photo = form.photo.read() if form.photo else None
     certification = certification_service.update_certification(

@@ -5,6 +5,7 @@ from flask import Response, request
 from deskbell.api.access import MAIL_SERVER, PUBLIC
 from deskbell.api.router import Router
 from deskbell.auth.webhook_secrets import verify_secret
+from deskbell.cpu_priority import CpuPriority
 from deskbell.errors import UnprocessableError
 from deskbell.messaging.inbound import email_service, kannel, sms_service
 from deskbell.settings import get_settings
@@ -12,7 +13,7 @@ from deskbell.settings import get_settings
 router = Router("webhooks", is_documented=False)
 
 
-@router.post("/webhooks/email", access=MAIL_SERVER, is_cpu_bound=True)
+@router.post("/webhooks/email", access=MAIL_SERVER, subprocess_priority=CpuPriority.NORMAL)
 def receive_email() -> None:
     try:
         email_service.receive_email(request.get_data())

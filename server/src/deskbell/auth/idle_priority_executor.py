@@ -14,9 +14,11 @@ ResultT = TypeVar("ResultT")
 logger = structlog.get_logger()
 
 
-class IdleExecutor:
-    def __init__(self, thread_count: int, idle_timeout_seconds: float) -> None:
-        self.idle_timeout_seconds = idle_timeout_seconds
+class IdlePriorityExecutor:
+    """Takes at most thread_count concurrent calls: a full gevent pool blocks without a timeout."""
+
+    def __init__(self, thread_count: int, starvation_timeout_seconds: float) -> None:
+        self.starvation_timeout_seconds = starvation_timeout_seconds
         self.idle_pool = create_native_thread_pool(thread_count)
         self.normal_pool = create_native_thread_pool(thread_count)
         self.starved_futures: list[Future[Any]] = []
@@ -24,17 +26,19 @@ class IdleExecutor:
     def run_computation(self, compute: Callable[[], ResultT]) -> ResultT:
         """Return the result of compute, which must have no side effect.
 
-        After idle_timeout_seconds, compute runs again at normal priority. Later calls start at
-        normal priority until the starved run has ended.
+        After starvation_timeout_seconds, compute runs again at normal priority. Later calls start
+        at normal priority until the starved run has ended.
         """
         self.starved_futures = [future for future in self.starved_futures if not future.done()]
         if not self.starved_futures:
             future = self.idle_pool.submit(compute_at_idle_priority, compute)
             try:
-                return future.result(self.idle_timeout_seconds)
+                return future.result(self.starvation_timeout_seconds)
             except TimeoutError:
                 self.starved_futures.append(future)
-                logger.warning("idle_thread_starved", timeout_seconds=self.idle_timeout_seconds)
+                logger.warning(
+                    "idle_thread_starved", timeout_seconds=self.starvation_timeout_seconds
+                )
         return self.normal_pool.submit(compute).result()
 
 

@@ -1,19 +1,21 @@
 import os
+import subprocess
 import sys
 from concurrent.futures import wait
+from pathlib import Path
 from threading import Event
 from unittest.mock import Mock, patch
 
 import pytest
 
-from deskbell.auth.idle_executor import IdleExecutor
+from deskbell.auth.idle_priority_executor import IdlePriorityExecutor
 
 pytestmark = pytest.mark.skipif(sys.platform != "linux", reason="only Linux has SCHED_IDLE")
 
 
 @pytest.fixture
 def executor():
-    return IdleExecutor(thread_count=2, idle_timeout_seconds=60)
+    return IdlePriorityExecutor(thread_count=2, starvation_timeout_seconds=60)
 
 
 @pytest.fixture
@@ -33,7 +35,7 @@ def run_starved_computation(executor, starvation_ended):
             starvation_ended.wait()
         return get_scheduling_policy()
 
-    with patch.object(executor, "idle_timeout_seconds", 0):
+    with patch.object(executor, "starvation_timeout_seconds", 0):
         return executor.run_computation(block_at_idle_priority)
 
 
@@ -77,6 +79,12 @@ def test_idle_priority_resumes_after_starvation(executor, starvation_ended):
     wait(executor.starved_futures)
 
     assert executor.run_computation(get_scheduling_policy) == os.SCHED_IDLE
+
+
+def test_starved_gevent_pool_blocks_no_computation():
+    command = [sys.executable, Path(__file__).with_name("gevent_starvation_main.py")]
+
+    assert subprocess.check_output(command, text=True, timeout=60) == "normal\n"
 
 
 def test_computation_runs_where_idle_priority_is_refused(executor):
