@@ -14,8 +14,9 @@ GARBLED_LETTER_PATTERN = re.compile(
     | [a-z][ŽŸŠ] | \b[A-Z][ŽŸŠ][a-z] | [A-Za-z][‡ˆ‰‹™•][a-z]
     # Its ñ and ó are dashes, so these match only where a real name has none.
     | [aeu]–[aeo] | \b[A-Z]—[a-z] | [a-z]—n\b
-    # Its í is an apostrophe, which these match only before the endings of common Spanish names.
-    | (?:[a-z][cfj]|\bMar)’a\b | [DRlmnrt]’(?:guez|nez|rez|[ao]s|az)\b
+    # Its í is an apostrophe, which many real names have, so these match only whole common names.
+    | (?<![\w’])
+      (?:Garc’a|Mar’a|Sof’a|Luc’a|Mej’a|Mat’as|El’as|D’az|R’os|Rodr’guez|Mart’nez|Ram’rez)\b
     """,
     re.VERBOSE,
 )
