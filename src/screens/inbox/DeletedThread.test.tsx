@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { flushAsyncWork, pressButton } from '../../../test/actions';
 import { createErrorResponse, mockApi } from '../../../test/fake-api';
 import {
@@ -14,9 +14,16 @@ import { ThreadScreen } from './ThreadScreen';
 
 const createNotFoundResponse = () => createErrorResponse(404, 'not_found');
 
+function mockDeletionAfterFirstLoad() {
+  return jest
+    .fn(createNotFoundResponse)
+    .mockReturnValueOnce(Response.json(createThread()));
+}
+
 async function renderWithUnsentMessage({
   message = createMessage(),
   getThread = createNotFoundResponse,
+  draft = '',
 } = {}) {
   mockApi({
     [`GET /threads/${THREAD_ID}`]: getThread,
@@ -26,6 +33,9 @@ async function renderWithUnsentMessage({
     profile: createProfile('desk'),
     params: { guardianId: THREAD_ID },
   });
+  if (draft) {
+    fireEvent.changeText(await screen.findByLabelText('Write a reply'), draft);
+  }
   act(() => view.store.dispatch(submitMessage(message)));
   await flushAsyncWork();
   return view;
@@ -64,17 +74,26 @@ it('omits the unsent messages of other threads', async () => {
 });
 
 it('disables the composer when a cached thread returns 404', async () => {
-  await renderWithUnsentMessage({
-    getThread: jest
-      .fn(createNotFoundResponse)
-      .mockReturnValueOnce(Response.json(createThread())),
-  });
+  await renderWithUnsentMessage({ getThread: mockDeletionAfterFirstLoad() });
   await screen.findByText(/Your message can’t be sent/);
 
   expect(screen.getByLabelText('Write a reply')).toHaveProp('readOnly', true);
 });
 
-it('does not report a deletion after a server error', async () => {
+it('keeps a draft selectable when a cached thread returns 404', async () => {
+  await renderWithUnsentMessage({
+    getThread: mockDeletionAfterFirstLoad(),
+    draft: 'Her workbook is here',
+  });
+  await screen.findByText(/Your message can’t be sent/);
+
+  expect(screen.getByDisplayValue('Her workbook is here')).toHaveProp(
+    'readOnly',
+    false,
+  );
+});
+
+it('shows the load error after a 500 response', async () => {
   await renderWithUnsentMessage({
     getThread: () => createErrorResponse(500, 'internal_error'),
   });

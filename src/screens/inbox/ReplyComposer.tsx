@@ -17,7 +17,7 @@ import { CHANNEL_ICONS } from '../messages/channel-icons';
 
 interface ReplyComposerProps {
   thread: ThreadSchema;
-  /** Disables the composer, which stays mounted to keep its draft. */
+  /** Disables sending. The composer stays mounted to keep its draft. */
   isThreadDeleted: boolean;
 }
 

@@ -17,7 +17,7 @@ const COUNTER_MIN_LENGTH = 1800;
 
 interface MessageComposerProps {
   threadId: string;
-  /** Null disables the composer. */
+  /** Null disables sending. */
   channel: MessageChannel | null;
   label: string;
 }
@@ -56,7 +56,8 @@ export function MessageComposer({
           label={label}
           value={draft}
           maxLength={MAX_MESSAGE_LENGTH}
-          isDisabled={!channel}
+          // Android does not allow copying from a disabled input.
+          isDisabled={!channel && draft === ''}
           onChange={setDraft}
         />
         <View style={tw`pb-0.5`}>
