@@ -26,9 +26,3 @@ export function isApiError(error: unknown): error is ApiError {
 export function getErrorCode(error: unknown): string | undefined {
   return isApiError(error) ? error.code : undefined;
 }
-
-/** Whether the server refused the request with a 4xx status. */
-export function isClientError(error: unknown): boolean {
-  const status = isApiError(error) ? error.status : null;
-  return status !== null && status >= 400 && status < 500;
-}

@@ -1259,6 +1259,7 @@ const injectedRtkApi = api
             start: queryArg.start,
             end: queryArg.end,
             repeatUntil: queryArg.repeatUntil,
+            idempotencyKey: queryArg.idempotencyKey,
             shiftId: queryArg.shiftId,
             includesFollowing: queryArg.includesFollowing,
           },
@@ -1915,6 +1916,7 @@ export type ListShiftConflictsApiArg = {
   start: string;
   end: string;
   repeatUntil?: string | null;
+  idempotencyKey?: string | null;
   shiftId?: string | null;
   includesFollowing?: boolean;
 };

@@ -50,6 +50,12 @@ def create_records_once(
     return stored_key.record_ids
 
 
+def list_created_record_ids(key: UUID | None) -> list[UUID]:
+    """Return the ids of the records that the caller has created with key."""
+    stored_key = db.session.get(IdempotencyKey, (get_current_user().id, key)) if key else None
+    return stored_key.record_ids if stored_key else []
+
+
 def lock_key(key: UUID, request_hash: str) -> IdempotencyKey:
     """Insert the caller's key, or return the existing row once its transaction has committed."""
     statement = (

@@ -1,5 +1,7 @@
 """The conflicts that a shift would have once saved."""
 
+from uuid import UUID
+
 from sqlalchemy import select
 
 from deskbell.clock import get_local_date
@@ -15,8 +17,9 @@ from deskbell.team.shift_schemas import DatedShiftConflictSchema, ShiftConflictQ
 
 
 def preview_conflicts(
-    admin: StaffMember, draft: ShiftConflictQuery
+    admin: StaffMember, draft: ShiftConflictQuery, created_shift_ids: list[UUID]
 ) -> list[DatedShiftConflictSchema]:
+    """created_shift_ids are the stored copies of draft, from a save whose response was lost."""
     timezone = admin.center.timezone
     assignee = get_visible_staff_member(admin, draft.staff_id)
     first_interval = build_shift_interval(draft.start, draft.end)
@@ -31,9 +34,9 @@ def preview_conflicts(
         intervals = list_occurrences(first_interval, draft.repeat_until, timezone)
 
     calendar = load_calendar(assignee.id, intervals, timezone)
-    affected_shift_ids = {shift.id for shift in affected_shifts}
+    excluded_shift_ids = {shift.id for shift in affected_shifts} | set(created_shift_ids)
     return [
         DatedShiftConflictSchema(date=get_local_date(timezone, interval.start), conflict=conflict)
         for interval in intervals
-        for conflict in calendar.find_conflicts(interval, affected_shift_ids)
+        for conflict in calendar.find_conflicts(interval, excluded_shift_ids)
     ]

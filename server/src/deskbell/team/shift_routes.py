@@ -2,7 +2,7 @@ from deskbell.api.access import ADMIN, ANY_STAFF
 from deskbell.api.router import Router
 from deskbell.api.schemas import IdPath
 from deskbell.auth.caller import get_current_center, get_current_staff_member
-from deskbell.idempotency.creation import create_records_once
+from deskbell.idempotency.creation import create_records_once, list_created_record_ids
 from deskbell.team import shift_queries, shift_service
 from deskbell.team.conflict_preview import preview_conflicts
 from deskbell.team.intervals import build_shift_interval
@@ -34,7 +34,9 @@ def list_own_shifts() -> ShiftListSchema:
 
 @router.get("/shift-conflicts", access=ADMIN)
 def list_shift_conflicts(query: ShiftConflictQuery) -> ShiftConflictListSchema:
-    return ShiftConflictListSchema(items=preview_conflicts(get_current_staff_member(), query))
+    created_shift_ids = list_created_record_ids(query.idempotency_key)
+    conflicts = preview_conflicts(get_current_staff_member(), query, created_shift_ids)
+    return ShiftConflictListSchema(items=conflicts)
 
 
 @router.post("/shifts", access=ADMIN, status=201)

@@ -38,12 +38,13 @@ class DeleteShiftQuery(Schema):
 
 
 class ShiftConflictQuery(Schema):
-    """An unsaved shift: a new one with repeatUntil, or an edit of shiftId."""
+    """An unsaved shift: a new one with repeatUntil and idempotencyKey, or an edit of shiftId."""
 
     staff_id: UUID
     start: Instant
     end: Instant
     repeat_until: LocalDate | None = None
+    idempotency_key: UUID | None = None
     shift_id: UUID | None = None
     includes_following: bool = False
 

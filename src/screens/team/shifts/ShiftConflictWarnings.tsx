@@ -16,14 +16,11 @@ const MAX_LISTED_DATE_COUNT = 3;
 interface ShiftConflictWarningsProps {
   draft: CreateShiftBody & UpdateShiftBody;
   shiftId: string | undefined;
-  /** Hides shift_overlap, because the overlapping shift may be draft itself. */
-  isPossiblyCreated: boolean;
 }
 
 export function ShiftConflictWarnings({
   draft,
   shiftId,
-  isPossiblyCreated,
 }: ShiftConflictWarningsProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormats();
@@ -31,9 +28,7 @@ export function ShiftConflictWarnings({
   const { currentData } = useListShiftConflictsQuery(
     staffId && start < end ? { ...draft, staffId, shiftId } : skipToken,
   );
-  const items = (currentData?.items ?? []).filter(
-    item => !(isPossiblyCreated && item.conflict === 'shift_overlap'),
-  );
+  const items = currentData?.items ?? [];
   const conflicts = [...new Set(items.map(item => item.conflict))];
 
   function formatConflictDates(conflict: ShiftConflict): string {

@@ -11,10 +11,14 @@ import { ListGroup } from '../../../components/lists/ListGroup';
 import { SwitchRow } from '../../../components/lists/SwitchRow';
 import { useForm } from '../../../hooks/useForm';
 import { useFormats } from '../../../hooks/useFormats';
+import { useIdempotencyKey } from '../../../hooks/useIdempotencyKey';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { useMembership } from '../../../hooks/useMembership';
 import { useToday } from '../../../hooks/useToday';
-import { useUpdateShiftMutation } from '../../../redux/api/generated-api';
+import {
+  useCreateShiftMutation,
+  useUpdateShiftMutation,
+} from '../../../redux/api/generated-api';
 import type { RootScreenProps } from '../../../types/navigation/root-params';
 import { addDays, getWeekday } from '../../../utils/dates';
 import { FormScreen } from '../../common/FormScreen';
@@ -29,7 +33,6 @@ import {
   MAX_SERIES_DAY_COUNT,
 } from './shift-form';
 import { WEEK_DAY_COUNT } from './shift-weeks';
-import { useCreateShift } from './useCreateShift';
 
 const DEFAULT_SERIES_DAY_COUNT = 12 * WEEK_DAY_COUNT;
 
@@ -41,7 +44,8 @@ export function ShiftFormScreen({ route }: RootScreenProps<'ShiftForm'>) {
   const isReadOnly = useIsReadOnly();
   const { timezone } = useMembership().center;
   const { formatWeekday } = useFormats();
-  const { createShift, isPossiblyCreated } = useCreateShift();
+  const idempotencyKey = useIdempotencyKey();
+  const [createShift] = useCreateShiftMutation();
   const [updateShift] = useUpdateShiftMutation();
   const [isSaved, setIsSaved] = useState(false);
   const form = useForm({
@@ -58,7 +62,9 @@ export function ShiftFormScreen({ route }: RootScreenProps<'ShiftForm'>) {
           updateShiftBody: { ...body, keepsAssignee },
         }).unwrap();
       } else {
-        await createShift(body);
+        await createShift({
+          createShiftBody: { ...body, idempotencyKey },
+        }).unwrap();
       }
       setIsSaved(true);
       showToast(t('team.shiftForm.saved'));
@@ -101,9 +107,8 @@ export function ShiftFormScreen({ route }: RootScreenProps<'ShiftForm'>) {
       {/* The draft overlaps its own shift once the server stores it, even before the response. */}
       {!form.isSubmitting && !isSaved && (
         <ShiftConflictWarnings
-          draft={draft}
+          draft={{ ...draft, idempotencyKey }}
           shiftId={shift?.id}
-          isPossiblyCreated={isPossiblyCreated(draft)}
         />
       )}
       {!shift && (
