@@ -1,4 +1,4 @@
-"""Sends Schemathesis's valid and invalid requests to every operation, as each role it admits.
+"""Sends Schemathesis's valid and invalid requests to every operation, as each role.
 
 The access expectations supply a request that succeeds. Its ids and a random part of its fields
 replace the generated ones, so that a request gets past the 404 and reaches the rules.
@@ -80,8 +80,9 @@ def build_case(generated_case, valid_request, random):
 
 
 def list_actors(expectation):
-    """Return the roles that the route admits, or else None, a user without a membership."""
-    return sorted(expectation.allowed_actors & (STAFF | GUARDIAN)) or [None]
+    """Return every role, and None, a user without a membership, if the route admits no role."""
+    roles = sorted(STAFF | GUARDIAN)
+    return roles if expectation.allowed_actors.intersection(roles) else [*roles, None]
 
 
 def prepare_request(expectation, actor):
@@ -123,7 +124,7 @@ def test_response_is_documented_and_not_a_server_error(app, operation):
             response = send_case(app, case, token)
 
             case.validate_response(response, checks=CHECKS)
-            if case.method != "GET" and response.status_code != 422:
+            if case.method != "GET" and response.status_code not in (403, 422):
                 # The request may have changed its records, or ended its auth session.
                 del prepared_by_actor[actor]
 
