@@ -23,6 +23,8 @@ from deskbell.settings import REDIS_TIMEOUT_OPTIONS, Settings
 
 MAX_REQUEST_BYTES = 11 * 1024 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
+# Engine.IO frees a closed socket only at its next ping, which is 25 s away by default.
+SOCKET_PING_INTERVAL_SECONDS = 10
 DATABASE_POOL_TIMEOUT_SECONDS = 10
 DATABASE_CONNECTION_PARAMETERS = {
     # With the default page cost, which is for spinning disks, joins scan every center's rows.
@@ -86,6 +88,7 @@ def create_app(
         async_mode=async_mode,
         client_manager=create_socket_manager(settings),
         transports=["websocket"],
+        ping_interval=SOCKET_PING_INTERVAL_SECONDS,
         cors_allowed_origins="*",
     )
     register_socket_handlers()

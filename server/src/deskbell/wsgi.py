@@ -3,6 +3,7 @@
 import atexit
 import sys
 
+import gevent
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from deskbell.api.request_forwarding import register_request_forwarding
@@ -15,6 +16,8 @@ from deskbell.production import create_production_app
 SUBPROCESS_COMMAND = (sys.executable, "-m", "deskbell.subprocess_main")
 SUBPROCESS_COUNT_BY_PRIORITY = {CpuPriority.NORMAL: 1, CpuPriority.IDLE: 2}
 
+# Otherwise each greenlet of each socket keeps a copy of the stack that spawned it.
+gevent.config.track_greenlet_tree = False
 app = create_production_app("gevent")
 proxy_count = app.extensions["settings"].trusted_proxy_count
 app.wsgi_app = ProxyFix(  # type: ignore[method-assign]  # Flask's documented way to add middleware.
