@@ -5,6 +5,9 @@ import sys
 from contextlib import suppress
 from enum import StrEnum
 
+# Gets a quarter of a core that it shares with one normal thread.
+LOW_PRIORITY_NICE_VALUE = 5
+
 
 class CpuPriority(StrEnum):
     NORMAL = "normal"
@@ -22,3 +25,10 @@ def set_idle_priority() -> None:
         # A container sandbox can refuse the call, and the work must run there too.
         with suppress(OSError):
             os.sched_setscheduler(0, os.SCHED_IDLE, os.sched_param(0))
+
+
+def set_low_priority() -> None:
+    """Raise the nice value of the calling thread. Only Linux keeps one per thread."""
+    if sys.platform == "linux":
+        with suppress(OSError):
+            os.setpriority(os.PRIO_PROCESS, 0, LOW_PRIORITY_NICE_VALUE)

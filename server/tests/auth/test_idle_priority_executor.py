@@ -9,6 +9,7 @@ from unittest.mock import Mock, patch
 import pytest
 
 from deskbell.auth.idle_priority_executor import IdlePriorityExecutor
+from deskbell.cpu_priority import LOW_PRIORITY_NICE_VALUE
 
 pytestmark = pytest.mark.skipif(sys.platform != "linux", reason="only Linux has SCHED_IDLE")
 
@@ -62,14 +63,20 @@ def test_error_of_a_computation_reaches_the_caller(executor):
         executor.run_computation(Mock(side_effect=MemoryError))
 
 
-def test_starved_computation_runs_again_at_normal_priority(executor, starvation_ended):
+def test_starved_computation_runs_again_without_idle_priority(executor, starvation_ended):
     assert run_starved_computation(executor, starvation_ended) == os.SCHED_OTHER
 
 
-def test_computation_starts_at_normal_priority_during_starvation(executor, starvation_ended):
+def test_computation_starts_without_idle_priority_during_starvation(executor, starvation_ended):
     run_starved_computation(executor, starvation_ended)
 
     assert executor.run_computation(get_scheduling_policy) == os.SCHED_OTHER
+
+
+def test_fallback_thread_has_a_positive_nice_value(executor, starvation_ended):
+    run_starved_computation(executor, starvation_ended)
+
+    assert executor.run_computation(lambda: os.nice(0)) >= LOW_PRIORITY_NICE_VALUE
 
 
 def test_idle_priority_resumes_after_starvation(executor, starvation_ended):

@@ -7,7 +7,7 @@ from typing import Any, TypeVar
 import structlog
 from gevent import monkey, threadpool
 
-from deskbell.cpu_priority import set_idle_priority
+from deskbell.cpu_priority import set_idle_priority, set_low_priority
 
 ResultT = TypeVar("ResultT")
 
@@ -20,18 +20,19 @@ class IdlePriorityExecutor:
     def __init__(self, thread_count: int, starvation_timeout_seconds: float) -> None:
         self.starvation_timeout_seconds = starvation_timeout_seconds
         self.idle_pool = create_native_thread_pool(thread_count)
-        self.normal_pool = create_native_thread_pool(thread_count)
+        # Used while every core is busy, when more threads would starve the event loop.
+        self.fallback_pool = create_native_thread_pool(1)
         self.starved_futures: list[Future[Any]] = []
 
     def run_computation(self, compute: Callable[[], ResultT]) -> ResultT:
         """Return the result of compute, which must have no side effect.
 
-        After starvation_timeout_seconds, compute runs again at normal priority. Later calls start
-        at normal priority until the starved run has ended.
+        After starvation_timeout_seconds, compute runs again in the fallback thread. Later calls
+        start there until the starved run has ended.
         """
         self.starved_futures = [future for future in self.starved_futures if not future.done()]
         if not self.starved_futures:
-            future = self.idle_pool.submit(compute_at_idle_priority, compute)
+            future = self.idle_pool.submit(compute_at_priority, set_idle_priority, compute)
             try:
                 return future.result(self.starvation_timeout_seconds)
             except TimeoutError:
@@ -39,11 +40,13 @@ class IdlePriorityExecutor:
                 logger.warning(
                     "idle_thread_starved", timeout_seconds=self.starvation_timeout_seconds
                 )
-        return self.normal_pool.submit(compute).result()
+        return self.fallback_pool.submit(compute_at_priority, set_low_priority, compute).result()
 
 
-def compute_at_idle_priority(compute: Callable[[], ResultT]) -> ResultT:
-    set_idle_priority()
+def compute_at_priority(
+    set_priority: Callable[[], None], compute: Callable[[], ResultT]
+) -> ResultT:
+    set_priority()
     return compute()
 
 
