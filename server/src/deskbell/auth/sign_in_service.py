@@ -103,10 +103,12 @@ def set_pin(auth_session: AuthSession, pin: str, current_pin: str | None) -> Api
             raise FieldValidationError("currentPin", "missing")
         if error := verify_pin(auth_session, current_pin):
             return error
-    else:
+    # Before the activation, which locks memberships that a revocation would wait for.
+    pin_hash = hash_pin(pin)
+    if auth_session.state is not AuthSessionState.ACTIVE:
         activate_auth_session(auth_session)
         db.session.execute(delete(Passkey).where(Passkey.user_id == user.id))
-    user.pin_hash = hash_pin(pin)
+    user.pin_hash = pin_hash
     user.failed_pin_attempt_count = 0
     end_auth_sessions(
         and_(AuthSession.user_id == user.id, AuthSession.id != auth_session.id),
