@@ -22,7 +22,7 @@ def block_at_idle_priority():
     if os.sched_getscheduler(0) == os.SCHED_IDLE:
         with starvation_lock:
             return "idle"
-    return "normal"
+    return "fallback"
 
 
 with starvation_lock:
