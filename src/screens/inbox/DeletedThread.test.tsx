@@ -1,6 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { flushAsyncWork, pressButton } from '../../../test/actions';
-import { createErrorResponse, mockApi } from '../../../test/fake-api';
+import {
+  createErrorResponse,
+  mockApi,
+  throwNetworkError,
+} from '../../../test/fake-api';
 import {
   createMessage,
   createThread,
@@ -91,6 +95,18 @@ it('keeps a draft selectable when a cached thread returns 404', async () => {
     'readOnly',
     false,
   );
+});
+
+it('keeps the explanation when a later refetch fails', async () => {
+  const getThread = mockDeletionAfterFirstLoad();
+  const { store } = await renderWithUnsentMessage({ getThread });
+  await screen.findByText(/Your message can’t be sent/);
+  getThread.mockImplementation(throwNetworkError);
+
+  act(() => store.dispatch(submitMessage(createMessage())));
+  await flushAsyncWork();
+
+  expect(screen.getByText(/Your message can’t be sent/)).toBeOnTheScreen();
 });
 
 it('shows the load error after a 500 response', async () => {

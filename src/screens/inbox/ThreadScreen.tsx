@@ -1,5 +1,6 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/buttons/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -21,7 +22,16 @@ export function ThreadScreen({ route }: RootScreenProps<'Thread'>) {
   const callPhone = usePhoneCall();
   const threadQuery = useGetThreadQuery({ id: route.params.guardianId });
   const thread = threadQuery.currentData;
-  const isDeleted = getErrorCode(threadQuery.error) === 'not_found';
+  // In state, because the error of a later refetch replaces the 404.
+  const [deletedThreadId, setDeletedThreadId] = useState<string>();
+  const isDeleted = deletedThreadId === route.params.guardianId;
+  if (
+    !isDeleted &&
+    !threadQuery.isFetching &&
+    getErrorCode(threadQuery.error) === 'not_found'
+  ) {
+    setDeletedThreadId(route.params.guardianId);
+  }
   const fallbackTitle = isDeleted
     ? t('messaging.deletedThread.header')
     : undefined;
